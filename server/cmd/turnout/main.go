@@ -1,0 +1,4 @@
+// Command turnout is the production server.
+package main
+
+func main() {}

@@ -1,0 +1,33 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/orgtime"
+)
+
+// Member is a person's enrollment in one organization.
+type Member struct {
+	ID             uuid.UUID
+	OrganizationID uuid.UUID
+	// Email is trimmed and lower case. It is the authSubject.
+	Email          string
+	DisplayName    string
+	Role           api.Role
+	UnitIDs        IDList
+	PositionIDs    IDList
+	Active         bool
+	Phone          *string
+	EmployeeNumber *string
+	HireDate       *orgtime.Date
+	CreatedAt      time.Time
+}
+
+// ListMemberIDs returns the id of each member.
+func ListMemberIDs(members []Member) IDList {
+	return lo.Map(members, func(member Member, _ int) uuid.UUID { return member.ID })
+}

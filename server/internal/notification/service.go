@@ -1,0 +1,17 @@
+package notification
+
+import (
+	"turnout/server/internal/database"
+	"turnout/server/internal/push"
+)
+
+// Service serves notifications and preferences, and drains the push outbox.
+type Service struct {
+	store      *database.Store
+	pushSender push.Sender
+}
+
+// NewService returns a Service.
+func NewService(store *database.Store, pushSender push.Sender) *Service {
+	return &Service{store: store, pushSender: pushSender}
+}

@@ -1,0 +1,134 @@
+package schedule
+
+import (
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/notification"
+)
+
+// ShiftLabels holds the unit and position names that notifications about some shifts need.
+type ShiftLabels struct {
+	unitNames     database.Names
+	positionNames database.Names
+}
+
+// LoadShiftLabels loads the labels of shifts.
+func LoadShiftLabels(tx *database.Tx, shifts ...model.Shift) (ShiftLabels, error) {
+	unitNames, err := database.LoadUnitNames(tx, lo.Map(shifts, func(shift model.Shift, _ int) uuid.UUID { return shift.UnitID }))
+	if err != nil {
+		return ShiftLabels{}, err
+	}
+	positionNames, err := database.LoadPositionNames(tx, lo.Map(shifts, func(shift model.Shift, _ int) uuid.UUID { return shift.PositionID }))
+	return ShiftLabels{unitNames: unitNames, positionNames: positionNames}, err
+}
+
+func loadChangeLabels(tx *database.Tx, changes []Change) (ShiftLabels, error) {
+	return LoadShiftLabels(tx, lo.FilterMap(changes, func(change Change, _ int) (model.Shift, bool) {
+		return lo.FromPtr(change.Before), change.Before != nil
+	})...)
+}
+
+// BuildParams returns the UnitName, PositionName and Start of a notification about shift.
+func (l ShiftLabels) BuildParams(shift model.Shift) model.NotificationParams {
+	return model.NotificationParams{UnitName: l.unitNames[shift.UnitID], PositionName: l.positionNames[shift.PositionID], Start: shift.StartAt}
+}
+
+func notifyShiftChanges(tx *database.Tx, changes []Change, options Options) error {
+	if !options.SkipAssigneeNotifications {
+		if err := notifyAssignees(tx, changes); err != nil {
+			return err
+		}
+	}
+	if options.SkipOpenShiftNotifications {
+		return nil
+	}
+	return NotifyEligibleMembers(tx, lo.FilterMap(changes, func(change Change, _ int) (model.Shift, bool) {
+		return change.After, change.After.Status == api.ShiftStatusOpen && (change.isInsert() || change.changesAssignment())
+	}))
+}
+
+func notifyAssignees(tx *database.Tx, changes []Change) error {
+	digest := shiftDigest{}
+	for _, change := range changes {
+		wasPublished, isPublished := change.hadStatus(api.ShiftStatusPublished), change.After.Status == api.ShiftStatusPublished
+		if !change.changesAssignment() {
+			if isPublished && (change.changesTerms() || change.Before.Notes != change.After.Notes) {
+				digest.add(*change.After.AssigneeID, "shift_changed", change.After)
+			}
+			continue
+		}
+		if wasPublished {
+			digest.add(*change.Before.AssigneeID, "shift_removed", *change.Before)
+		}
+		if isPublished {
+			digest.add(*change.After.AssigneeID, "shift_published", change.After)
+		}
+	}
+	return digest.store(tx, api.NotificationCategoryReminder, "schedule_changed")
+}
+
+// NotifyEligibleMembers tells each member once about those of openShifts that they can bid on.
+func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
+	openShifts = lo.Filter(openShifts, func(shift model.Shift, _ int) bool { return shift.EndAt.After(tx.Now) })
+	if len(openShifts) == 0 {
+		return nil
+	}
+	shiftsByPosition := lo.GroupBy(openShifts, func(shift model.Shift) uuid.UUID { return shift.PositionID })
+	members, err := LoadQualifiedMembers(tx, lo.Keys(shiftsByPosition)...)
+	if err != nil {
+		return err
+	}
+	availability, err := LoadAvailability(tx, model.ListMemberIDs(members), openShifts)
+	if err != nil {
+		return err
+	}
+
+	digest := shiftDigest{}
+	for _, member := range members {
+		for _, positionID := range member.PositionIDs {
+			for _, shift := range shiftsByPosition[positionID] {
+				if availability.FindConflict(member, shift) == nil {
+					digest.add(member.ID, "shift_opened", shift)
+				}
+			}
+		}
+	}
+	return digest.store(tx, api.NotificationCategoryOpenShift, "shifts_opened")
+}
+
+// shiftDigest gives each member one notification: about their one shift, or a summary of several.
+type shiftDigest map[uuid.UUID]*shiftDigestEntry
+
+type shiftDigestEntry struct {
+	firstKind  string
+	firstShift model.Shift
+	shiftCount int
+}
+
+func (d shiftDigest) add(memberID uuid.UUID, kind string, shift model.Shift) {
+	if d[memberID] == nil {
+		d[memberID] = &shiftDigestEntry{firstKind: kind, firstShift: shift}
+	}
+	d[memberID].shiftCount++
+}
+
+func (d shiftDigest) store(tx *database.Tx, category api.NotificationCategory, summaryKind string) error {
+	labels, err := LoadShiftLabels(tx, lo.MapToSlice(d, func(_ uuid.UUID, entry *shiftDigestEntry) model.Shift { return entry.firstShift })...)
+	if err != nil {
+		return err
+	}
+	return notification.Store(tx, lo.MapToSlice(d, func(memberID uuid.UUID, entry *shiftDigestEntry) notification.Draft {
+		draft := notification.Draft{MemberIDs: []uuid.UUID{memberID}, Category: category}
+		if entry.shiftCount > 1 {
+			draft.Kind, draft.RecordType, draft.Params.Count = summaryKind, api.RecordTypeSchedule, entry.shiftCount
+		} else {
+			draft.Kind, draft.RecordType, draft.RecordID = entry.firstKind, api.RecordTypeShift, &entry.firstShift.ID
+			draft.Params = labels.BuildParams(entry.firstShift)
+		}
+		return draft
+	})...)
+}

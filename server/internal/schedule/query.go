@@ -1,0 +1,71 @@
+package schedule
+
+import (
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/orgtime"
+)
+
+// QueryShifts starts a query for the shifts of any status that intersect interval.
+func QueryShifts(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
+	// The lower bound on start_at follows from the other two; it limits the index scan.
+	return tx.Query().Where("start_at > ? AND start_at < ? AND end_at > ?",
+		interval.Start.Add(-model.MaxShiftDuration), interval.End, interval.Start)
+}
+
+// QueryPublishedShifts starts a query for the published shifts that intersect interval.
+func QueryPublishedShifts(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
+	return QueryShifts(tx, interval).Where("status = ?", api.ShiftStatusPublished)
+}
+
+// QueryApprovedTimeOffDays starts a query for the approved days off that can cover a shift in interval.
+func QueryApprovedTimeOffDays(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
+	// A day off reaches into the next date, and a partial one on a night shift into the date after that.
+	const lookbackDays = 2
+	firstDate := orgtime.DateOf(interval.Start, tx.Location()).AddDays(-lookbackDays)
+	return tx.Query().Where("is_approved AND date BETWEEN ? AND ?", firstDate, orgtime.DateOf(interval.End, tx.Location()))
+}
+
+// QueryPendingSwaps starts a query for the swaps and covers that await a decision and have not expired.
+func QueryPendingSwaps(tx *database.Tx) *gorm.DB {
+	return tx.Query().Where("status IN ? AND expires_at > ?", model.PendingSwapStatuses, tx.Now)
+}
+
+// LoadPendingSwaps returns the pending swaps and covers that have one of shiftIDs on either side.
+func LoadPendingSwaps(tx *database.Tx, shiftIDs model.IDList) ([]model.SwapRequest, error) {
+	if len(shiftIDs) == 0 {
+		return nil, nil
+	}
+	return database.FindAll[model.SwapRequest](
+		QueryPendingSwaps(tx).Where("requester_shift_id = ANY(?) OR counterpart_shift_id = ANY(?)", shiftIDs, shiftIDs))
+}
+
+// LoadQualifiedMembers returns the active members who hold one of positionIDs.
+func LoadQualifiedMembers(tx *database.Tx, positionIDs ...uuid.UUID) ([]model.Member, error) {
+	return database.FindAll[model.Member](tx.Query().Where("active AND position_ids && ?", model.IDList(lo.Uniq(positionIDs))))
+}
+
+// LoadAssigneeNames returns the names of the assignees of shifts.
+func LoadAssigneeNames(tx *database.Tx, shifts []model.Shift) (database.Names, error) {
+	assigneeIDs := lo.Map(shifts, func(shift model.Shift, _ int) *uuid.UUID { return shift.AssigneeID })
+	return database.LoadMemberNames(tx, model.CollectIDs(assigneeIDs...))
+}
+
+// ToSummary maps a shift to the form in which other records embed it.
+func ToSummary(shift model.Shift, memberNames database.Names) api.ShiftSummary {
+	return api.ShiftSummary{
+		ID:           shift.ID,
+		UnitID:       shift.UnitID,
+		PositionID:   shift.PositionID,
+		Start:        shift.StartAt,
+		End:          shift.EndAt,
+		AssigneeID:   shift.AssigneeID,
+		AssigneeName: memberNames.Find(shift.AssigneeID),
+		Status:       shift.Status,
+	}
+}

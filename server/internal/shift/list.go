@@ -1,0 +1,77 @@
+package shift
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/apperror"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/orgtime"
+	"turnout/server/internal/schedule"
+)
+
+const (
+	maxRangeDays  = 400
+	rangePageSize = 2000
+)
+
+// StartOrder pages shifts by start time.
+var StartOrder = database.PageOrder[model.Shift, time.Time]{
+	Column: "start_at",
+	GetKey: func(shift model.Shift) (time.Time, uuid.UUID) { return shift.StartAt, shift.ID },
+}
+
+// ListShifts returns the shifts that intersect a range.
+func (s *Service) ListShifts(ctx context.Context, actor authorization.Actor, params api.ListShiftsParams) (api.ShiftList, error) {
+	queryRange, err := orgtime.NewQueryRange(params.From, params.To, maxRangeDays)
+	if err != nil {
+		return api.ShiftList{}, err
+	}
+	statuses := lo.FromPtrOr(params.Status, []api.ShiftStatus{api.ShiftStatusPublished})
+	if !actor.IsAdmin() {
+		statuses = lo.Without(statuses, api.ShiftStatusDraft, api.ShiftStatusCancelled)
+	}
+
+	tx := s.store.Read(ctx, actor.Scope())
+	query := schedule.QueryShifts(tx, queryRange).Where("status IN ?", statuses)
+	if params.AssigneeID != nil {
+		query = query.Where("assignee_id = ?", *params.AssigneeID)
+	}
+	if params.UnitID != nil {
+		query = query.Where("unit_id = ?", *params.UnitID)
+	}
+	if params.PositionID != nil {
+		query = query.Where("position_id = ?", *params.PositionID)
+	}
+	shifts, nextCursor, err := StartOrder.FindPage(query, params.Cursor, new(rangePageSize))
+	if err != nil {
+		return api.ShiftList{}, err
+	}
+	items, err := LoadAPIShifts(tx, actor, shifts)
+	return api.ShiftList{Items: items, NextCursor: nextCursor}, err
+}
+
+// GetShift returns one shift.
+func (s *Service) GetShift(ctx context.Context, actor authorization.Actor, id uuid.UUID) (api.Shift, error) {
+	tx := s.store.Read(ctx, actor.Scope())
+	shift, err := GetVisibleShift(tx, actor, id)
+	if err != nil {
+		return api.Shift{}, err
+	}
+	return LoadAPIShift(tx, actor, shift)
+}
+
+// GetVisibleShift loads a shift, or fails with 404 when it is a draft and the actor is not an admin.
+func GetVisibleShift(tx *database.Tx, actor authorization.Actor, id uuid.UUID) (model.Shift, error) {
+	shift, err := database.GetByID[model.Shift](tx, id)
+	if err == nil && shift.Status == api.ShiftStatusDraft && !actor.IsAdmin() {
+		return model.Shift{}, apperror.NotFound("Shift id=%s does not exist", id)
+	}
+	return shift, err
+}

@@ -1,0 +1,134 @@
+package shift
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/schedule"
+)
+
+// mapper holds the related records that the API form of some shifts needs.
+type mapper struct {
+	actor          authorization.Actor
+	now            time.Time
+	assigneeNames  database.Names
+	bidsByShiftID  map[uuid.UUID][]model.Bid
+	swapsByShiftID map[uuid.UUID]model.SwapRequest
+	availability   schedule.Availability
+}
+
+// LoadAPIShift is LoadAPIShifts for one shift.
+func LoadAPIShift(tx *database.Tx, actor authorization.Actor, shift model.Shift) (api.Shift, error) {
+	items, err := LoadAPIShifts(tx, actor, []model.Shift{shift})
+	return lo.FirstOrEmpty(items), err
+}
+
+// LoadAPIShifts maps shifts to what the actor may see of them and do with them.
+func LoadAPIShifts(tx *database.Tx, actor authorization.Actor, shifts []model.Shift) ([]api.Shift, error) {
+	assigneeNames, err := schedule.LoadAssigneeNames(tx, shifts)
+	if err != nil {
+		return nil, err
+	}
+	openShifts := lo.Filter(shifts, func(shift model.Shift, _ int) bool { return shift.Status == api.ShiftStatusOpen })
+	bidsByShiftID, err := loadBids(tx, openShifts)
+	if err != nil {
+		return nil, err
+	}
+	availability, err := schedule.LoadAvailability(tx, model.IDList{actor.ID}, openShifts)
+	if err != nil {
+		return nil, err
+	}
+	swapsByShiftID, err := loadVisibleSwaps(tx, actor, shifts)
+	if err != nil {
+		return nil, err
+	}
+	m := mapper{actor, tx.Now, assigneeNames, bidsByShiftID, swapsByShiftID, availability}
+	return lo.Map(shifts, func(shift model.Shift, _ int) api.Shift { return m.toAPIShift(shift) }), nil
+}
+
+func loadBids(tx *database.Tx, shifts []model.Shift) (map[uuid.UUID][]model.Bid, error) {
+	if len(shifts) == 0 {
+		return nil, nil
+	}
+	bids, err := database.FindAll[model.Bid](tx.Query().Where("shift_id = ANY(?)", model.ListShiftIDs(shifts)).Order("created_at, id"))
+	return lo.GroupBy(bids, func(bid model.Bid) uuid.UUID { return bid.ShiftID }), err
+}
+
+// loadVisibleSwaps returns the pending request of each shift that the actor works or approves for.
+func loadVisibleSwaps(tx *database.Tx, actor authorization.Actor, shifts []model.Shift) (map[uuid.UUID]model.SwapRequest, error) {
+	shiftIDs := model.ListShiftIDs(lo.Filter(shifts, func(shift model.Shift, _ int) bool {
+		return shift.StartAt.After(tx.Now) && (shift.IsWorkedBy(actor.ID) || actor.IsUnitApprover(shift.UnitID))
+	}))
+	requests, err := schedule.LoadPendingSwaps(tx, shiftIDs)
+	swapsByShiftID := map[uuid.UUID]model.SwapRequest{}
+	for _, request := range requests {
+		for _, shiftID := range request.ShiftIDs() {
+			if shiftIDs.Contains(shiftID) {
+				swapsByShiftID[shiftID] = request
+			}
+		}
+	}
+	return swapsByShiftID, err
+}
+
+func (m mapper) toAPIShift(shift model.Shift) api.Shift {
+	result := api.Shift{
+		ID:               shift.ID,
+		OrgID:            m.actor.OrganizationID,
+		UnitID:           shift.UnitID,
+		PositionID:       shift.PositionID,
+		Start:            shift.StartAt,
+		End:              shift.EndAt,
+		AssigneeID:       shift.AssigneeID,
+		AssigneeName:     m.assigneeNames.Find(shift.AssigneeID),
+		Status:           shift.Status,
+		BidCloseAt:       shift.BidCloseAt,
+		Notes:            shift.Notes,
+		AssignmentKind:   shift.AssignmentKind,
+		CreditedMemberID: shift.CreditedMemberID,
+	}
+	if request, found := m.swapsByShiftID[shift.ID]; found {
+		result.PendingSwap = &api.PendingSwapRef{ID: request.ID, Type: request.Type, Status: request.Status}
+	}
+	if shift.Status == api.ShiftStatusOpen {
+		bids := m.bidsByShiftID[shift.ID]
+		result.BidCount = new(lo.CountBy(bids, func(bid model.Bid) bool { return bid.Status == api.BidStatusPending }))
+		result.MyBid = findOwnBid(bids, m.actor.ID)
+		result.BlockedReason = m.findBidBlock(shift, result.MyBid)
+	}
+	result.AllowedActions = listAllowedActions(m.actor, shift, result, m.now)
+	return result
+}
+
+// findOwnBid returns the member's pending bid, else their latest.
+func findOwnBid(bids []model.Bid, memberID uuid.UUID) *api.OwnBid {
+	var ownBid *api.OwnBid
+	for _, bid := range bids {
+		if bid.MemberID == memberID && !isPending(ownBid) {
+			ownBid = &api.OwnBid{ID: bid.ID, Status: bid.Status}
+		}
+	}
+	return ownBid
+}
+
+func isPending(bid *api.OwnBid) bool { return bid != nil && bid.Status == api.BidStatusPending }
+
+// findBidBlock returns why the actor cannot bid on an open shift, or nil when they can.
+func (m mapper) findBidBlock(shift model.Shift, ownBid *api.OwnBid) *api.BlockedReason {
+	if isPending(ownBid) {
+		return &api.BlockedReason{Code: "already_bid"}
+	}
+	if IsBiddingClosed(shift, m.now) {
+		return &api.BlockedReason{Code: "bidding_closed"}
+	}
+	if conflict := m.availability.FindConflict(m.actor.Member, shift); conflict != nil {
+		return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
+	}
+	return nil
+}

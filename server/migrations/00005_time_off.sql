@@ -1,0 +1,37 @@
+-- +goose Up
+CREATE TABLE time_off_requests (
+    id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    member_id uuid NOT NULL REFERENCES members,
+    pto_type_id uuid NOT NULL REFERENCES pto_types,
+    start_date date NOT NULL,
+    end_date date NOT NULL CHECK (end_date >= start_date),
+    start_time text,
+    hours_per_day numeric(6, 3) NOT NULL CHECK (hours_per_day > 0),
+    total_amount numeric(12, 3) NOT NULL CHECK (total_amount >= 0),
+    note text NOT NULL,
+    status text NOT NULL CHECK (status IN ('pending', 'approved', 'denied', 'cancelled')),
+    is_absence boolean NOT NULL,
+    is_unpaid boolean NOT NULL,
+    approver_id uuid REFERENCES members,
+    created_at timestamptz NOT NULL,
+    updated_at timestamptz NOT NULL
+);
+CREATE INDEX time_off_requests_by_member ON time_off_requests (member_id, created_at, id);
+CREATE INDEX time_off_requests_by_status ON time_off_requests (organization_id, status, updated_at);
+
+CREATE TABLE time_off_days (
+    request_id uuid NOT NULL REFERENCES time_off_requests,
+    date date NOT NULL,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    member_id uuid NOT NULL REFERENCES members,
+    pto_type_id uuid NOT NULL REFERENCES pto_types,
+    partial_start_at timestamptz,
+    partial_end_at timestamptz CHECK (partial_end_at > partial_start_at),
+    paid_minutes integer NOT NULL CHECK (paid_minutes >= 0),
+    is_excluded boolean NOT NULL,
+    is_approved boolean NOT NULL,
+    PRIMARY KEY (request_id, date)
+);
+CREATE INDEX time_off_days_by_member ON time_off_days (member_id, date);
+CREATE INDEX time_off_days_by_date ON time_off_days (organization_id, date) WHERE is_approved;

@@ -1,0 +1,21 @@
+-- +goose Up
+CREATE TABLE swap_requests (
+    id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    type text NOT NULL CHECK (type IN ('swap', 'cover')),
+    requester_id uuid NOT NULL REFERENCES members,
+    requester_shift_id uuid NOT NULL REFERENCES shifts,
+    counterpart_id uuid REFERENCES members CHECK (counterpart_id <> requester_id),
+    counterpart_shift_id uuid REFERENCES shifts,
+    status text NOT NULL CHECK (
+        status IN ('pending_counterpart', 'pending_approval', 'approved', 'declined', 'denied', 'cancelled', 'expired')
+    ),
+    approver_id uuid REFERENCES members,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL,
+    updated_at timestamptz NOT NULL,
+    CHECK ((type = 'swap') = (counterpart_shift_id IS NOT NULL))
+);
+CREATE INDEX swap_requests_by_status ON swap_requests (organization_id, status, updated_at);
+CREATE INDEX swap_requests_by_requester ON swap_requests (requester_id, updated_at);
+CREATE INDEX swap_requests_by_counterpart ON swap_requests (counterpart_id, updated_at);

@@ -1,0 +1,1639 @@
+# Code generated from openapi/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Turnout API
+  version: 1.0.0
+  description: Scheduling, timekeeping and payroll hours for shift-based organizations.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [health]
+      summary: Report that the process is running
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Health'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [health]
+      summary: Report that the database answers
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Health'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/organization:
+    get:
+      operationId: lookUpOrganization
+      tags: [auth]
+      summary: Check an organization code before the sign-in page opens
+      security: []
+      parameters:
+        - name: organizationCode
+          in: query
+          required: true
+          schema: {type: string, minLength: 1, maxLength: 64}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/OrganizationLookup'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      tags: [auth]
+      summary: Mail a sign-in code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/SignInCodeInput'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SignInChallenge'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      tags: [auth]
+      summary: Verify a sign-in code and get the redirect to the app
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/SignInVerification'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SignInRedirect'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/token:
+    post:
+      operationId: exchangeToken
+      tags: [auth]
+      summary: Exchange the single-use token of the redirect for a session token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/TokenExchange'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SessionToken'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags: [auth]
+      summary: Revoke the session
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me:
+    get:
+      operationId: getMe
+      tags: [auth]
+      summary: Get the signed-in member; 404 not_enrolled when the address has none
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Member'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /bids:
+    post:
+      operationId: createBid
+      tags: [bids]
+      summary: Bid on an open shift
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/BidInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Bid'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /bids/{id}/award:
+    post:
+      operationId: awardBid
+      tags: [bids]
+      summary: Award the shift to this bid
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Bid'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /bids/{id}/reject:
+    post:
+      operationId: rejectBid
+      tags: [bids]
+      summary: Reject a bid
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Bid'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /bids/{id}/withdraw:
+    post:
+      operationId: withdrawBid
+      tags: [bids]
+      summary: Withdraw an own bid
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Bid'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /events:
+    get:
+      operationId: listEvents
+      tags: [events]
+      summary: List the events of the member's units that intersect a range
+      parameters:
+        - {$ref: '#/components/parameters/From'}
+        - {$ref: '#/components/parameters/To'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/EventList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createEvent
+      tags: [events]
+      summary: Create an event
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/EventInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Event'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members:
+    get:
+      operationId: listMembers
+      tags: [members]
+      summary: List members by name
+      parameters:
+        - {name: search, in: query, schema: {type: string, maxLength: 80}}
+        - {name: unitId, in: query, schema: {type: string, format: uuid}}
+        - {name: positionId, in: query, schema: {type: string, format: uuid}}
+        - {name: active, in: query, schema: {type: boolean}}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MemberList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createMember
+      tags: [members]
+      summary: Enroll a member
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/MemberInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Member'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members/{id}:
+    get:
+      operationId: getMember
+      tags: [members]
+      summary: Get a member
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Member'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    patch:
+      operationId: updateMember
+      tags: [members]
+      summary: Change, deactivate or reactivate a member
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/MemberPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Member'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages:
+    get:
+      operationId: listMessages
+      tags: [messages]
+      summary: List received messages, newest first
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MessageList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createMessage
+      tags: [messages]
+      summary: Send a message
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/MessageInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Message'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/{id}/read:
+    post:
+      operationId: markMessageRead
+      tags: [messages]
+      summary: Mark a message read
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Message'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /prefs:
+    get:
+      operationId: getPreferences
+      tags: [notifications]
+      summary: Get the member's notification preferences
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Preferences'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updatePreferences
+      tags: [notifications]
+      summary: Change the preferences that the body names
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PreferencesInput'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Preferences'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /organization:
+    get:
+      operationId: getOrganization
+      tags: [organization]
+      summary: Get the organization with its units, positions and PTO types
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Organization'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    patch:
+      operationId: updateOrganization
+      tags: [organization]
+      summary: Change organization settings
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/OrganizationPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Organization'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /units:
+    post:
+      operationId: createUnit
+      tags: [organization]
+      summary: Create a unit
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/UnitInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Unit'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /positions:
+    post:
+      operationId: createPosition
+      tags: [organization]
+      summary: Create a position
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PositionInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Position'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /pto-types:
+    post:
+      operationId: createPtoType
+      tags: [organization]
+      summary: Create a PTO type
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PtoTypeInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/PtoType'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /punches:
+    post:
+      operationId: createPunch
+      tags: [punches]
+      summary: Record a punch; a repeated clientId returns the stored punch
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PunchInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Punch'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timecard:
+    get:
+      operationId: getTimecard
+      tags: [punches]
+      summary: Get the timecard of a pay period
+      parameters:
+        - name: period
+          in: query
+          description: Any date in the period; today when absent.
+          schema: {$ref: '#/components/schemas/Date'}
+        - name: memberId
+          in: query
+          description: The signed-in member when absent.
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Timecard'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts:
+    get:
+      operationId: listShifts
+      tags: [shifts]
+      summary: List the shifts that intersect a range
+      parameters:
+        - {$ref: '#/components/parameters/From'}
+        - {$ref: '#/components/parameters/To'}
+        - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
+        - {name: unitId, in: query, schema: {type: string, format: uuid}}
+        - {name: positionId, in: query, schema: {type: string, format: uuid}}
+        - name: status
+          in: query
+          description: Published when absent. Only admins see drafts.
+          schema: {type: array, maxItems: 4, items: {$ref: '#/components/schemas/ShiftStatus'}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/ShiftList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createShift
+      tags: [shifts]
+      summary: Create a shift
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ShiftInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Shift'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/open:
+    get:
+      operationId: listOpenShifts
+      tags: [shifts]
+      summary: List the open shifts that have not ended
+      parameters:
+        - {name: filter, in: query, schema: {$ref: '#/components/schemas/OpenShiftFilter'}}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/ShiftList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}:
+    get:
+      operationId: getShift
+      tags: [shifts]
+      summary: Get a shift
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Shift'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    patch:
+      operationId: updateShift
+      tags: [shifts]
+      summary: Edit, publish, open or cancel a shift
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ShiftPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Shift'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps:
+    post:
+      operationId: createSwap
+      tags: [swaps]
+      summary: Offer a swap or request a cover
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/SwapInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps/{id}/accept:
+    post:
+      operationId: acceptSwap
+      tags: [swaps]
+      summary: Accept as the counterpart
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps/{id}/decline:
+    post:
+      operationId: declineSwap
+      tags: [swaps]
+      summary: Decline as the counterpart
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps/{id}/approve:
+    post:
+      operationId: approveSwap
+      tags: [swaps]
+      summary: Approve and exchange the assignees
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps/{id}/deny:
+    post:
+      operationId: denySwap
+      tags: [swaps]
+      summary: Deny as an approver
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /swaps/{id}/cancel:
+    post:
+      operationId: cancelSwap
+      tags: [swaps]
+      summary: Cancel as the requester
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/SwapRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /pto:
+    get:
+      operationId: getPto
+      tags: [timeoff]
+      summary: Get balances and the latest requests
+      parameters:
+        - name: memberId
+          in: query
+          description: The signed-in member when absent.
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/PtoOverview'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timeoff:
+    post:
+      operationId: createTimeOff
+      tags: [timeoff]
+      summary: Request time off
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/TimeOffInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/TimeOffRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timeoff/days:
+    get:
+      operationId: listTimeOffDays
+      tags: [timeoff]
+      summary: List the approved days off that intersect a range, for the schedules
+      parameters:
+        - {$ref: '#/components/parameters/From'}
+        - {$ref: '#/components/parameters/To'}
+        - {name: memberId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/TimeOffDayList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timeoff/{id}/approve:
+    post:
+      operationId: approveTimeOff
+      tags: [timeoff]
+      summary: Approve and open the affected shifts
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/TimeOffRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timeoff/{id}/deny:
+    post:
+      operationId: denyTimeOff
+      tags: [timeoff]
+      summary: Deny a request
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/TimeOffRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /timeoff/{id}/cancel:
+    post:
+      operationId: cancelTimeOff
+      tags: [timeoff]
+      summary: Cancel a request and refund its amount
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/TimeOffRequest'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members/{id}/pto-adjustments:
+    post:
+      operationId: createPtoAdjustment
+      tags: [timeoff]
+      summary: Add to or subtract from a balance
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PtoAdjustmentInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/PtoBalance'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+    Cursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema: {type: string, maxLength: 400}
+    Limit:
+      name: limit
+      in: query
+      description: Page size; 50 when absent.
+      schema: {type: integer, minimum: 1, maximum: 200}
+    From:
+      name: from
+      in: query
+      required: true
+      description: Inclusive start of the range.
+      schema: {type: string, format: date-time}
+    To:
+      name: to
+      in: query
+      required: true
+      description: Exclusive end of the range.
+      schema: {type: string, format: date-time}
+  responses:
+    ErrorResponse:
+      description: 400 malformed, 401 no valid session, 403 not permitted, 404 not found, 409 rule violation, 413 too large, 422 insufficient balance, 429 rate limit, 503 dependency unavailable.
+      content:
+        application/json: {schema: {$ref: '#/components/schemas/Error'}}
+  schemas:
+    Error:
+      type: object
+      required: [code, reason, params]
+      properties:
+        code: {type: string, description: Stable identifier from which a client builds its message.}
+        reason: {type: string, description: Technical English.}
+        params: {type: object, additionalProperties: true}
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: {type: string}
+    Date:
+      type: string
+      format: date
+      description: A calendar date in the organization's time zone.
+      x-go-type: orgtime.Date
+      x-go-type-import: {path: turnout/server/internal/orgtime}
+    TimeOfDay:
+      type: string
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      description: A wall-clock time, HH:MM, in the organization's time zone.
+      x-go-type: orgtime.TimeOfDay
+    PatchID:
+      type: string
+      format: uuid
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[openapi_types.UUID]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    PatchInstant:
+      type: string
+      format: date-time
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[time.Time]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    PatchDate:
+      type: string
+      format: date
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[orgtime.Date]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    PatchShortText:
+      type: string
+      maxLength: 40
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[string]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    Language:
+      type: string
+      enum: [en, es]
+    NotificationCategory:
+      type: string
+      enum: [open_shift, swap, bid, event, pto, message, reminder]
+    RecordType:
+      type: string
+      enum:
+        - organization
+        - unit
+        - position
+        - pto_type
+        - member
+        - shift
+        - schedule
+        - bid
+        - swap
+        - time_off
+        - pto_balance
+        - accrual_policy
+        - punch
+        - correction
+        - timecard
+        - pay_rule
+        - payroll_export
+        - event
+        - message
+        - rotation
+        - staffing_requirement
+        - import
+    LiveTopic:
+      type: string
+      enum:
+        - organization
+        - members
+        - member_shifts
+        - organization_shifts
+        - open_shifts
+        - requests
+        - pto
+        - timecard
+        - events
+        - messages
+        - notifications
+        - preferences
+        - session
+      description: Names the data that a client should refetch.
+    MemberRef:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+    Decision:
+      type: object
+      properties:
+        reason: {type: string, maxLength: 500}
+    HistoryEntry:
+      type: object
+      description: One audit entry of a record.
+      required: [id, action, actor, reason, isSelfDecision, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        action: {type: string, description: For example swap.accepted.}
+        actor:
+          allOf: [{$ref: '#/components/schemas/MemberRef'}]
+          nullable: true
+          description: Null for a change that the server made.
+        reason: {type: string}
+        isSelfDecision: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    ConflictCode:
+      type: string
+      enum: [member_inactive, position_not_held, shift_overlap, time_off_overlap]
+    Conflict:
+      type: object
+      description: A reason that a member cannot take a shift. A 409 carries code as its code and the other fields as its params.
+      required: [code, memberId, memberName]
+      properties:
+        code: {$ref: '#/components/schemas/ConflictCode'}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        positionId: {type: string, format: uuid, description: The position that is not held.}
+        shiftId: {type: string, format: uuid, description: The overlapping shift.}
+        unitId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        date:
+          allOf: [{$ref: '#/components/schemas/Date'}]
+          description: The date of the approved time off.
+    WarningCode:
+      type: string
+      enum: [short_rest, continuous_hours, overtime, staffing_gap]
+    Warning:
+      type: object
+      description: A consequence that an approver sees before deciding. It never blocks.
+      required: [code]
+      properties:
+        code: {$ref: '#/components/schemas/WarningCode'}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        minutes: {type: integer, description: 'The rest, the continuous work or the added overtime.'}
+        limitMinutes: {type: integer}
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        missingCount: {type: integer}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+    OrganizationLookup:
+      type: object
+      required: [organizationCode]
+      properties:
+        organizationCode: {type: string}
+    SignInCodeInput:
+      type: object
+      required: [organizationCode, email, codeChallenge, state, redirectUri]
+      properties:
+        organizationCode: {type: string, minLength: 1, maxLength: 64}
+        email: {type: string, minLength: 3, maxLength: 254}
+        codeChallenge: {type: string, minLength: 43, maxLength: 43, description: 'PKCE challenge, method S256.'}
+        state: {type: string, minLength: 1, maxLength: 200}
+        redirectUri: {type: string, minLength: 1, maxLength: 500}
+        createOrganization: {type: boolean}
+        language: {$ref: '#/components/schemas/Language'}
+    SignInChallenge:
+      type: object
+      required: [challengeId, expiresAt]
+      properties:
+        challengeId: {type: string, format: uuid}
+        expiresAt: {type: string, format: date-time}
+    SignInVerification:
+      type: object
+      required: [challengeId, code]
+      properties:
+        challengeId: {type: string, format: uuid}
+        code: {type: string, minLength: 1, maxLength: 32}
+    SignInRedirect:
+      type: object
+      required: [redirectUrl]
+      properties:
+        redirectUrl: {type: string, description: The redirectUri with the query parameters token and state.}
+    TokenExchange:
+      type: object
+      required: [token, codeVerifier]
+      properties:
+        token: {type: string, minLength: 1, maxLength: 200}
+        codeVerifier: {type: string, minLength: 43, maxLength: 128}
+    SessionToken:
+      type: object
+      required: [token, organizationCode, expiresAt]
+      properties:
+        token: {type: string}
+        organizationCode: {type: string}
+        expiresAt: {type: string, format: date-time}
+    BidAction:
+      type: string
+      enum: [award, reject, withdraw]
+    BidStatus:
+      type: string
+      enum: [pending, awarded, rejected, withdrawn]
+    Bid:
+      type: object
+      required: [id, shiftId, memberId, memberName, note, createdAt, status, shift, allowedActions]
+      properties:
+        id: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        note: {type: string}
+        createdAt: {type: string, format: date-time}
+        status: {$ref: '#/components/schemas/BidStatus'}
+        shift: {$ref: '#/components/schemas/ShiftSummary'}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/BidAction'}}
+    BidInput:
+      type: object
+      required: [shiftId]
+      properties:
+        id: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid}
+        note: {type: string, maxLength: 500}
+    Event:
+      type: object
+      required: [id, orgId, unitIds, title, start, end]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        unitIds:
+          type: array
+          items: {type: string, format: uuid}
+          description: Empty means everyone.
+        title: {type: string}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+    EventList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Event'}}
+        nextCursor: {type: string, nullable: true}
+    EventInput:
+      type: object
+      required: [title, start, end]
+      properties:
+        id: {type: string, format: uuid}
+        unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        title: {type: string, minLength: 1, maxLength: 120}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+    Role:
+      type: string
+      enum: [worker, supervisor, admin]
+    Member:
+      type: object
+      description: The optional fields go only to the member and their approvers.
+      required: [id, orgId, displayName, role, unitIds, positionIds, active]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        unitIds: {type: array, items: {type: string, format: uuid}}
+        positionIds: {type: array, items: {type: string, format: uuid}}
+        active: {type: boolean}
+        authSubject: {type: string}
+        email: {type: string}
+        phone: {type: string}
+        employeeNumber: {type: string}
+        hireDate: {$ref: '#/components/schemas/Date'}
+    MemberList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Member'}}
+        nextCursor: {type: string, nullable: true}
+    MemberInput:
+      type: object
+      required: [email, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string, minLength: 3, maxLength: 254}
+        displayName: {type: string, minLength: 1, maxLength: 80}
+        role: {$ref: '#/components/schemas/Role'}
+        unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        positionIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        active: {type: boolean}
+        phone: {type: string, maxLength: 40, nullable: true}
+        employeeNumber: {type: string, maxLength: 40, nullable: true}
+        hireDate: {allOf: [{$ref: '#/components/schemas/Date'}], nullable: true}
+    MemberPatch:
+      type: object
+      properties:
+        email: {type: string, minLength: 3, maxLength: 254}
+        displayName: {type: string, minLength: 1, maxLength: 80}
+        role: {$ref: '#/components/schemas/Role'}
+        unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        positionIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        active: {type: boolean}
+        phone: {$ref: '#/components/schemas/PatchShortText'}
+        employeeNumber: {$ref: '#/components/schemas/PatchShortText'}
+        hireDate: {$ref: '#/components/schemas/PatchDate'}
+    Audience:
+      type: object
+      properties:
+        all: {type: boolean}
+        unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        memberIds: {type: array, maxItems: 2000, items: {type: string, format: uuid}}
+    Message:
+      type: object
+      required: [id, orgId, senderId, senderName, audience, subject, body, sentAt, readBy]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        senderId: {type: string, format: uuid}
+        senderName: {type: string}
+        audience: {$ref: '#/components/schemas/Audience'}
+        subject: {type: string}
+        body: {type: string}
+        sentAt: {type: string, format: date-time}
+        readBy:
+          type: object
+          description: Read times by member id. A recipient sees only their own.
+          additionalProperties: {type: string, format: date-time}
+    MessageList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Message'}}
+        nextCursor: {type: string, nullable: true}
+    MessageInput:
+      type: object
+      required: [audience, subject, body]
+      properties:
+        id: {type: string, format: uuid}
+        audience: {$ref: '#/components/schemas/Audience'}
+        subject: {type: string, minLength: 1, maxLength: 200}
+        body: {type: string, minLength: 1, maxLength: 10000}
+    ReminderOffset:
+      type: integer
+      description: Minutes before the shift; 0 is off.
+      enum: [0, 15, 30, 60, 120]
+    Preferences:
+      type: object
+      required: [memberId, categories, reminderOffsetMin, pushTokens, language]
+      properties:
+        memberId: {type: string, format: uuid}
+        categories:
+          type: object
+          description: Keyed by NotificationCategory.
+          additionalProperties: {type: boolean}
+        reminderOffsetMin: {$ref: '#/components/schemas/ReminderOffset'}
+        pushTokens: {type: array, items: {type: string}}
+        language: {$ref: '#/components/schemas/Language'}
+    PreferencesInput:
+      type: object
+      properties:
+        categories:
+          type: object
+          description: Keyed by NotificationCategory.
+          additionalProperties: {type: boolean}
+        reminderOffsetMin: {$ref: '#/components/schemas/ReminderOffset'}
+        language: {$ref: '#/components/schemas/Language'}
+    Geofence:
+      type: object
+      required: [lat, lng, radiusM]
+      properties:
+        lat: {type: number, format: double, minimum: -90, maximum: 90}
+        lng: {type: number, format: double, minimum: -180, maximum: 180}
+        radiusM: {type: number, format: double, minimum: 1, maximum: 100000}
+    PatchGeofence:
+      allOf: [{$ref: '#/components/schemas/Geofence'}]
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[Geofence]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    CreditRule:
+      type: string
+      enum: [assignee, first_scheduled]
+      description: Who is credited with the hours of a swapped or covered shift.
+    RankingPolicy:
+      type: string
+      enum: [seniority, fewest_extra_hours, longest_since_award]
+    Organization:
+      type: object
+      required:
+        - id
+        - code
+        - name
+        - timeZone
+        - allowedNotifyCategories
+        - requireLocationForClock
+        - geofence
+        - clockGraceMin
+        - payPeriodStart
+        - payPeriodDays
+        - isPublicAgency
+        - swapCreditRule
+        - coverCreditRule
+        - rankingPolicy
+        - units
+        - positions
+        - ptoTypes
+      properties:
+        id: {type: string, format: uuid}
+        code: {type: string}
+        name: {type: string}
+        timeZone: {type: string}
+        allowedNotifyCategories: {type: array, maxItems: 7, items: {$ref: '#/components/schemas/NotificationCategory'}}
+        requireLocationForClock: {type: boolean}
+        geofence: {allOf: [{$ref: '#/components/schemas/Geofence'}], nullable: true}
+        clockGraceMin: {type: integer}
+        payPeriodStart: {$ref: '#/components/schemas/Date'}
+        payPeriodDays: {type: integer}
+        isPublicAgency: {type: boolean}
+        swapCreditRule: {$ref: '#/components/schemas/CreditRule'}
+        coverCreditRule: {$ref: '#/components/schemas/CreditRule'}
+        rankingPolicy: {$ref: '#/components/schemas/RankingPolicy'}
+        units: {type: array, items: {$ref: '#/components/schemas/Unit'}}
+        positions: {type: array, items: {$ref: '#/components/schemas/Position'}}
+        ptoTypes: {type: array, items: {$ref: '#/components/schemas/PtoType'}}
+    OrganizationPatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+        timeZone: {type: string, minLength: 1, maxLength: 64}
+        allowedNotifyCategories: {type: array, maxItems: 7, items: {$ref: '#/components/schemas/NotificationCategory'}}
+        requireLocationForClock: {type: boolean}
+        geofence: {$ref: '#/components/schemas/PatchGeofence'}
+        clockGraceMin: {type: integer, minimum: 0, maximum: 240}
+        payPeriodStart: {$ref: '#/components/schemas/Date'}
+        payPeriodDays: {type: integer, minimum: 1, maximum: 31}
+        isPublicAgency: {type: boolean}
+        swapCreditRule: {$ref: '#/components/schemas/CreditRule'}
+        coverCreditRule: {$ref: '#/components/schemas/CreditRule'}
+        rankingPolicy: {$ref: '#/components/schemas/RankingPolicy'}
+    Unit:
+      type: object
+      required: [id, orgId, name, geofence, archived]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        name: {type: string}
+        geofence: {allOf: [{$ref: '#/components/schemas/Geofence'}], nullable: true}
+        archived: {type: boolean}
+    UnitInput:
+      type: object
+      required: [name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 80}
+        geofence: {allOf: [{$ref: '#/components/schemas/Geofence'}], nullable: true}
+    Position:
+      type: object
+      required: [id, orgId, name, minRestHours, maxContinuousHours, archived]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        name: {type: string}
+        minRestHours: {type: integer, nullable: true}
+        maxContinuousHours: {type: integer, nullable: true}
+        archived: {type: boolean}
+    PositionInput:
+      type: object
+      required: [name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 80}
+        minRestHours: {type: integer, minimum: 1, maximum: 168, nullable: true}
+        maxContinuousHours: {type: integer, minimum: 1, maximum: 168, nullable: true}
+    PtoUnit:
+      type: string
+      enum: [hours, days]
+    PtoType:
+      type: object
+      required: [id, orgId, name, unit, archived]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        name: {type: string}
+        unit: {$ref: '#/components/schemas/PtoUnit'}
+        archived: {type: boolean}
+    PtoTypeInput:
+      type: object
+      required: [name, unit]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 80}
+        unit: {$ref: '#/components/schemas/PtoUnit'}
+    PunchKind:
+      type: string
+      enum: [in, out]
+    PunchException:
+      type: string
+      enum: [early, late, no shift, missing out, outside area, no location, reported]
+    PunchInput:
+      type: object
+      required: [clientId, kind, deviceTime]
+      properties:
+        clientId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/PunchKind'}
+        deviceTime: {type: string, format: date-time}
+        sentAt: {type: string, format: date-time}
+        lat: {type: number, format: double, minimum: -90, maximum: 90, nullable: true}
+        lng: {type: number, format: double, minimum: -180, maximum: 180, nullable: true}
+        accuracyM: {type: number, format: double, minimum: 0, maximum: 40000000, nullable: true}
+        isReported: {type: boolean, description: The member entered the time of this "out" afterwards.}
+    Punch:
+      type: object
+      required:
+        - id
+        - memberId
+        - shiftId
+        - kind
+        - deviceTime
+        - serverTime
+        - lat
+        - lng
+        - exception
+        - exceptions
+        - clientId
+        - hasClockMismatch
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid, nullable: true}
+        kind: {$ref: '#/components/schemas/PunchKind'}
+        deviceTime: {type: string, format: date-time}
+        serverTime: {type: string, format: date-time}
+        lat: {type: number, format: double, nullable: true}
+        lng: {type: number, format: double, nullable: true}
+        exception: {allOf: [{$ref: '#/components/schemas/PunchException'}], nullable: true}
+        exceptions: {type: array, items: {$ref: '#/components/schemas/PunchException'}}
+        clientId: {type: string, format: uuid}
+        hasClockMismatch: {type: boolean}
+    TimecardDay:
+      type: object
+      required: [memberId, date, workedMinutes, timeOffMinutes, exceptions, punches]
+      properties:
+        memberId: {type: string, format: uuid}
+        date: {$ref: '#/components/schemas/Date'}
+        workedMinutes: {type: integer}
+        timeOffMinutes: {type: integer}
+        exceptions: {type: array, items: {$ref: '#/components/schemas/PunchException'}}
+        punches: {type: array, items: {$ref: '#/components/schemas/Punch'}}
+    Timecard:
+      type: object
+      required: [periodStart, periodEnd, totalMinutes, days]
+      properties:
+        periodStart: {$ref: '#/components/schemas/Date'}
+        periodEnd: {allOf: [{$ref: '#/components/schemas/Date'}], description: The last date of the period.}
+        totalMinutes: {type: integer}
+        days: {type: array, items: {$ref: '#/components/schemas/TimecardDay'}}
+    ShiftStatus:
+      type: string
+      enum: [draft, published, open, cancelled]
+    OpenShiftFilter:
+      type: string
+      enum: [all, my_positions, my_bids]
+    AssignmentKind:
+      type: string
+      enum: [scheduled, awarded, volunteer, mandatory, swap, cover]
+      description: How the assignee got the shift.
+    ShiftAction:
+      type: string
+      enum:
+        - edit
+        - publish
+        - cancel
+        - offer_swap
+        - request_cover
+        - set_reminder
+        - bid
+        - withdraw_bid
+        - review_bids
+        - record_absence
+        - assign
+        - split
+        - acknowledge
+        - view_history
+    ShiftSummary:
+      type: object
+      description: A shift as other records embed it.
+      required: [id, unitId, positionId, start, end, assigneeId, assigneeName, status]
+      properties:
+        id: {type: string, format: uuid}
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        assigneeName: {type: string, nullable: true}
+        status: {$ref: '#/components/schemas/ShiftStatus'}
+    BlockedReason:
+      type: object
+      description: Why the main action is not in allowedActions. code is the code that the action would fail with.
+      required: [code]
+      properties:
+        code: {type: string}
+        conflict: {$ref: '#/components/schemas/Conflict'}
+    PendingSwapRef:
+      type: object
+      required: [id, type, status]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SwapType'}
+        status: {$ref: '#/components/schemas/SwapStatus'}
+    OwnBid:
+      type: object
+      required: [id, status]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/BidStatus'}
+    Shift:
+      type: object
+      required:
+        - id
+        - unitId
+        - positionId
+        - start
+        - end
+        - assigneeId
+        - assigneeName
+        - status
+        - orgId
+        - bidCloseAt
+        - notes
+        - assignmentKind
+        - creditedMemberId
+        - allowedActions
+      properties:
+        id: {type: string, format: uuid}
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        assigneeName: {type: string, nullable: true}
+        status: {$ref: '#/components/schemas/ShiftStatus'}
+        orgId: {type: string, format: uuid}
+        bidCloseAt: {type: string, format: date-time, nullable: true}
+        notes: {type: string}
+        assignmentKind: {$ref: '#/components/schemas/AssignmentKind'}
+        creditedMemberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set when a member other than the assignee is credited with the hours.
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/ShiftAction'}}
+        blockedReason: {$ref: '#/components/schemas/BlockedReason'}
+        bidCount: {type: integer, description: 'Pending bids, on an open shift.'}
+        myBid: {$ref: '#/components/schemas/OwnBid'}
+        pendingSwap: {$ref: '#/components/schemas/PendingSwapRef'}
+    ShiftList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Shift'}}
+        nextCursor: {type: string, nullable: true}
+    ShiftInput:
+      type: object
+      required: [unitId, positionId, start, end]
+      properties:
+        id: {type: string, format: uuid}
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        assigneeId: {type: string, format: uuid, nullable: true}
+        status:
+          allOf: [{$ref: '#/components/schemas/ShiftStatus'}]
+          description: When absent, published with an assignee and open without one.
+        bidCloseAt: {type: string, format: date-time, nullable: true}
+        notes: {type: string, maxLength: 2000}
+    ShiftPatch:
+      type: object
+      properties:
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        assigneeId: {$ref: '#/components/schemas/PatchID'}
+        status: {$ref: '#/components/schemas/ShiftStatus'}
+        bidCloseAt: {$ref: '#/components/schemas/PatchInstant'}
+        notes: {type: string, maxLength: 2000}
+    SwapAction:
+      type: string
+      enum: [accept, decline, hide, approve, deny, cancel]
+    SwapType:
+      type: string
+      enum: [swap, cover]
+    SwapStatus:
+      type: string
+      enum: [pending_counterpart, pending_approval, approved, declined, denied, cancelled, expired]
+    SwapRequest:
+      type: object
+      required:
+        - id
+        - type
+        - requesterId
+        - requesterName
+        - requesterShiftId
+        - requesterShift
+        - counterpartId
+        - counterpartName
+        - counterpartShiftId
+        - counterpartShift
+        - status
+        - approverId
+        - createdAt
+        - updatedAt
+        - allowedActions
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SwapType'}
+        requesterId: {type: string, format: uuid}
+        requesterName: {type: string}
+        requesterShiftId: {type: string, format: uuid}
+        requesterShift: {$ref: '#/components/schemas/ShiftSummary'}
+        counterpartId: {type: string, format: uuid, nullable: true}
+        counterpartName: {type: string, nullable: true}
+        counterpartShiftId: {type: string, format: uuid, nullable: true}
+        counterpartShift: {allOf: [{$ref: '#/components/schemas/ShiftSummary'}], nullable: true}
+        status: {$ref: '#/components/schemas/SwapStatus'}
+        approverId: {type: string, format: uuid, nullable: true}
+        createdAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/SwapAction'}}
+        blockedReason: {$ref: '#/components/schemas/BlockedReason'}
+        warnings:
+          type: array
+          items: {$ref: '#/components/schemas/Warning'}
+          description: For approvers, while the request is pending.
+    SwapInput:
+      type: object
+      required: [type, requesterShiftId]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SwapType'}
+        requesterShiftId: {type: string, format: uuid}
+        counterpartId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null on a cover means anyone eligible.
+        counterpartShiftId: {type: string, format: uuid, nullable: true}
+    TimeOffAction:
+      type: string
+      enum: [approve, deny, cancel]
+    TimeOffStatus:
+      type: string
+      enum: [pending, approved, denied, cancelled]
+    PtoBalance:
+      type: object
+      required: [memberId, ptoTypeId, available, pending, used]
+      properties:
+        memberId: {type: string, format: uuid}
+        ptoTypeId: {type: string, format: uuid}
+        available: {type: number, format: double}
+        pending: {type: number, format: double}
+        used: {type: number, format: double}
+    PtoOverview:
+      type: object
+      required: [balances, requests]
+      properties:
+        balances: {type: array, items: {$ref: '#/components/schemas/PtoBalance'}}
+        requests: {type: array, items: {$ref: '#/components/schemas/TimeOffRequest'}}
+    PtoAdjustmentInput:
+      type: object
+      required: [ptoTypeId, amount, reason]
+      properties:
+        id: {type: string, format: uuid}
+        ptoTypeId: {type: string, format: uuid}
+        amount: {type: number, format: double, minimum: -100000, maximum: 100000}
+        reason: {type: string, minLength: 1, maxLength: 500}
+    TimeOffRequest:
+      type: object
+      required:
+        - id
+        - memberId
+        - memberName
+        - ptoTypeId
+        - startDate
+        - endDate
+        - startTime
+        - excludedDates
+        - hoursPerDay
+        - totalAmount
+        - note
+        - status
+        - createdAt
+        - allowedActions
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        ptoTypeId: {type: string, format: uuid}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        startTime: {allOf: [{$ref: '#/components/schemas/TimeOfDay'}], nullable: true}
+        excludedDates: {type: array, items: {$ref: '#/components/schemas/Date'}}
+        hoursPerDay: {type: number, format: double}
+        totalAmount: {type: number, format: double}
+        note: {type: string}
+        status: {$ref: '#/components/schemas/TimeOffStatus'}
+        createdAt: {type: string, format: date-time}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/TimeOffAction'}}
+        blockedReason: {$ref: '#/components/schemas/BlockedReason'}
+        warnings:
+          type: array
+          items: {$ref: '#/components/schemas/Warning'}
+          description: For approvers, while the request is pending.
+    TimeOffInput:
+      type: object
+      required: [ptoTypeId, startDate, endDate]
+      properties:
+        id: {type: string, format: uuid}
+        ptoTypeId: {type: string, format: uuid}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        hoursPerDay:
+          type: number
+          format: double
+          minimum: 0.001
+          maximum: 24
+          description: When absent, the length of the shift on those dates, else 8.
+        startTime: {allOf: [{$ref: '#/components/schemas/TimeOfDay'}], nullable: true}
+        excludedDates: {type: array, maxItems: 366, items: {$ref: '#/components/schemas/Date'}}
+        note: {type: string, maxLength: 500}
+    TimeOffDay:
+      type: object
+      description: The optional fields go only to the member and their approvers.
+      required: [memberId, memberName, date, partialStart, partialEnd]
+      properties:
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        date: {$ref: '#/components/schemas/Date'}
+        partialStart: {type: string, format: date-time, nullable: true}
+        partialEnd: {type: string, format: date-time, nullable: true}
+        requestId: {type: string, format: uuid}
+        ptoTypeId: {type: string, format: uuid}
+    TimeOffDayList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/TimeOffDay'}}
+        nextCursor: {type: string, nullable: true}
