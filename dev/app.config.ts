@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Turnout',
+  slug: 'turnout-dev',
+  scheme: 'turnout',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

@@ -1,0 +1,5 @@
+import type { AuthBrowser } from '@/services/device/authBrowser';
+
+export function createBrowserAuth(): AuthBrowser {
+  return { redirectUri: `${window.location.origin}/` };
+}

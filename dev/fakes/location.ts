@@ -1,0 +1,6 @@
+import {
+  deviceLocation,
+  type LocationService,
+} from '@/services/device/location';
+
+export const browserLocation: LocationService = deviceLocation;

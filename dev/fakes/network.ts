@@ -1,0 +1,16 @@
+import type { NetworkMonitor } from '@/services/device/network';
+
+export const browserNetwork: NetworkMonitor = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportState, {
+      signal: subscription.signal,
+    });
+    window.addEventListener('offline', reportState, {
+      signal: subscription.signal,
+    });
+    reportState();
+    return () => subscription.abort();
+  },
+};

@@ -1,0 +1,5 @@
+import type { ReminderScheduler } from '@/services/device/reminders';
+
+export const browserReminders: ReminderScheduler = {
+  cancelAll: async () => undefined,
+};

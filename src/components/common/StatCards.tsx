@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText, type TextColor } from './AppText';
+import { Card } from './Card';
+import { Row } from './Layout';
+
+export interface Stat {
+  label: string;
+  value: string;
+  color?: TextColor;
+  onPress?: () => void;
+}
+
+export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const longestValueLength = Math.max(
+    ...stats.map((stat) => stat.value.length),
+  );
+  const isCrowded = longestValueLength > (width < 360 ? 5 : 7);
+  return (
+    <Row isWrapping align="stretch" gap={8}>
+      {stats.map(({ label, value, color, onPress }) => (
+        <Card
+          key={label}
+          onPress={onPress}
+          style={[styles.card, { flexBasis: 80 * fontScale }]}
+        >
+          <AppText
+            variant={isCrowded ? 'strong' : 'heading'}
+            weight="bold"
+            color={color}
+            align="center"
+          >
+            {value}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" align="center">
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 2, paddingHorizontal: 4, paddingVertical: 14 },
+});

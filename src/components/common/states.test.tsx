@@ -1,0 +1,156 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { createTestContext, renderScreen } from '@test/renderScreen';
+import { buildShift, parseTime } from '@test/fakeServer/builders';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { unwrapResponse } from '@/services/api/client';
+import {
+  AppText,
+  FormField,
+  FormScreen,
+  QueryContent,
+  Screen,
+  TextField,
+} from '.';
+
+function NotesScreen() {
+  const query = useApiQuery({
+    queryKey: ['notes'],
+    topics: [],
+    isPersisted: true,
+    load: (api) =>
+      unwrapResponse(
+        api.GET('/shifts/{id}', { params: { path: { id: 'shift' } } }),
+      ),
+  });
+  return (
+    <Screen title="Notes">
+      <QueryContent query={query}>
+        {(shift) => <AppText>{shift.notes}</AppText>}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function NameFormScreen() {
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { name: '' },
+  });
+  const mutation = useApiMutation({
+    send: (api, body) => unwrapResponse(api.POST('/units', { body })),
+  });
+  return (
+    <FormScreen
+      title="Unit"
+      submitLabel="Save"
+      mutation={mutation}
+      isDirty={formState.isDirty}
+      onSubmit={handleSubmit((values) => mutation.mutate(values))}
+    >
+      <FormField control={control} name="name" isRequired>
+        {(field) => <TextField label="Name" {...field} />}
+      </FormField>
+    </FormScreen>
+  );
+}
+
+async function renderCachedNotes() {
+  const context = createTestContext();
+  context.server.shifts = [buildShift({ id: 'shift', notes: 'Rig check' })];
+  await renderScreen(context, NotesScreen);
+  await screen.findByText('Rig check');
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  await screen.unmountAsync();
+  return context;
+}
+
+async function submitName(context) {
+  await renderScreen(context, NameFormScreen);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Station 9');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+describe('QueryContent', () => {
+  it('offers Retry when a read fails with nothing cached', async () => {
+    const context = createTestContext();
+    context.server.setError('get', '/shifts/{id}', 503, 'unavailable');
+
+    await renderScreen(context, NotesScreen);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
+  it('shows cached data with its age after an offline cold start', async () => {
+    const context = await renderCachedNotes();
+    jest.setSystemTime(new Date(parseTime('01-08 09:00')));
+    context.services.network.setOnline(false);
+
+    await renderScreen(context, NotesScreen);
+
+    expect(
+      await screen.findByText('Offline. Last updated 06:00.'),
+    ).toBeVisible();
+    expect(screen.getByText('Rig check')).toBeVisible();
+  });
+
+  it('signs out on a 401', async () => {
+    const context = createTestContext();
+    context.server.setError('get', '/shifts/{id}', 401, 'unauthenticated');
+
+    await renderScreen(context, NotesScreen);
+
+    expect(await screen.findByText('Signed out')).toBeVisible();
+  });
+
+  it("stays signed in on a captive portal's 401", async () => {
+    const context = createTestContext();
+    context.server.setHandler(
+      'get',
+      '/shifts/{id}',
+      () => new Response('<html></html>', { status: 401 }),
+    );
+
+    await renderScreen(context, NotesScreen);
+
+    expect(await screen.findByText(/Can't reach the server/)).toBeVisible();
+  });
+});
+
+describe('FormScreen', () => {
+  it('closes after a successful write', async () => {
+    const context = createTestContext();
+    context.server.setHandler(
+      'post',
+      '/units',
+      () => context.server.organization.units[0],
+    );
+
+    await submitName(context);
+
+    expect(await screen.findByText('Previous screen')).toBeVisible();
+  });
+
+  it('keeps the input beside a refusal', async () => {
+    const context = createTestContext();
+    context.server.setError('post', '/units', 409, 'record_archived', {
+      name: 'Station 2',
+    });
+
+    await submitName(context);
+
+    expect(
+      await screen.findByText('Station 2 is archived. Choose another.'),
+    ).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Station 9');
+  });
+
+  it('asks before discarding input', async () => {
+    await renderScreen(createTestContext(), NameFormScreen);
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Station 9');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+});

@@ -1,0 +1,92 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { createI18n } from '@/i18n';
+import type { Language } from '@/services/api/schema';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface DisplayChoices {
+  language: Language | 'system';
+  appearance: 'light' | 'dark' | 'system';
+}
+
+interface DisplaySettings {
+  /** What the user picked on this phone. */
+  choices: DisplayChoices;
+  updateChoices: (changes: Partial<DisplayChoices>) => void;
+  language: Language;
+  uses24HourClock: boolean;
+  deviceTimeZone: string;
+}
+
+const storageKey = 'displayChoices';
+const defaultChoices: DisplayChoices = {
+  language: 'system',
+  appearance: 'system',
+};
+
+const DisplaySettingsContext = createContext<DisplaySettings | null>(null);
+
+export function DisplaySettingsProvider({
+  children,
+}: PropsWithChildren): ReactNode {
+  const { storage, getLocale } = useServices();
+  const [choices, setChoices] = useState<DisplayChoices | null>(null);
+  const [locale, setLocale] = useState(getLocale);
+
+  useEffect(() => {
+    storage
+      .getItem(storageKey)
+      .then((stored) =>
+        setChoices({ ...defaultChoices, ...JSON.parse(stored ?? '{}') }),
+      )
+      .catch(() => setChoices(defaultChoices));
+  }, [storage]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setLocale(getLocale()),
+    );
+    return () => subscription.remove();
+  }, [getLocale]);
+
+  const language =
+    !choices || choices.language === 'system'
+      ? locale.language
+      : choices.language;
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const settings = useMemo(
+    (): DisplaySettings | null =>
+      choices && {
+        choices,
+        language,
+        uses24HourClock: locale.uses24HourClock,
+        deviceTimeZone: locale.timeZone,
+        updateChoices(changes) {
+          const updatedChoices = { ...choices, ...changes };
+          setChoices(updatedChoices);
+          void storage.setItem(storageKey, JSON.stringify(updatedChoices));
+        },
+      },
+    [choices, language, locale.uses24HourClock, locale.timeZone, storage],
+  );
+
+  if (!settings) return null;
+  return (
+    <DisplaySettingsContext value={settings}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </DisplaySettingsContext>
+  );
+}
+
+export function useDisplaySettings(): DisplaySettings {
+  return useRequiredContext(DisplaySettingsContext, 'DisplaySettingsContext');
+}

@@ -1,0 +1,16 @@
+import { createContext } from 'react';
+import type { Member, Organization } from '@/services/api/schema';
+import { useRequiredContext } from './useRequiredContext';
+
+export const MemberContext = createContext<{
+  member: Member;
+  organization: Organization;
+} | null>(null);
+
+export function useCurrentMember(): Member {
+  return useRequiredContext(MemberContext, 'MemberContext').member;
+}
+
+export function useOrganization(): Organization {
+  return useRequiredContext(MemberContext, 'MemberContext').organization;
+}

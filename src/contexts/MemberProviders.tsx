@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+} from 'react';
+import { LaunchState } from '@/components/common/LaunchState';
+import { useApi } from '@/hooks/useApi';
+import { type ApiQuery, toQueryOptions } from '@/hooks/useApiQuery';
+import { unwrapResponse } from '@/services/api/client';
+import { hasErrorCode } from '@/services/api/errors';
+import type { Member, Organization } from '@/services/api/schema';
+import { MemberContext } from './MemberContext';
+import { PunchQueueProvider } from './PunchQueueContext';
+import { useSession } from './SessionContext';
+
+const currentMemberQuery: ApiQuery<Member> = {
+  queryKey: ['me'],
+  topics: ['members'],
+  isPersisted: true,
+  load: (api) => unwrapResponse(api.GET('/me')),
+};
+
+const organizationQuery: ApiQuery<Organization> = {
+  queryKey: ['organization'],
+  topics: ['organization'],
+  isPersisted: true,
+  load: (api) => unwrapResponse(api.GET('/organization')),
+};
+
+/** The contexts of a signed-in member. Children render once the member and organization are cached or loaded. */
+export function MemberProviders({ children }: PropsWithChildren): ReactNode {
+  const api = useApi();
+  const { discardSession } = useSession();
+  const {
+    data: member,
+    error: memberError,
+    refetch: refetchMember,
+  } = useQuery(toQueryOptions(api, currentMemberQuery));
+  const {
+    data: organization,
+    error: organizationError,
+    refetch: refetchOrganization,
+  } = useQuery(toQueryOptions(api, organizationQuery));
+  const value = useMemo(
+    () => (member && organization ? { member, organization } : null),
+    [member, organization],
+  );
+
+  useEffect(() => {
+    if (hasErrorCode(memberError, 'not_enrolled')) void discardSession();
+  }, [memberError, discardSession]);
+
+  if (!value) {
+    return (
+      <LaunchState
+        error={memberError ?? organizationError}
+        onRetry={() => Promise.all([refetchMember(), refetchOrganization()])}
+      />
+    );
+  }
+  return (
+    <MemberContext value={value}>
+      <PunchQueueProvider>{children}</PunchQueueProvider>
+    </MemberContext>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { createApiClient, unwrapResponse } from '@/services/api/client';
+import { removePersistedQueries } from '@/services/queryCache';
+import {
+  loadSession,
+  removeSession,
+  saveSession,
+  type Session,
+} from '@/services/sessionStore';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+type SignOutListener = () => Promise<unknown>;
+
+interface SessionState {
+  session: Session | null;
+  /** Stores a session token. Rejects with ApiError `not_enrolled` when its address is not a member's. */
+  signIn: (token: string) => Promise<void>;
+  /** Returns to Sign-in at once, then revokes the token if the server can be reached. */
+  signOut: () => Promise<void>;
+  /** Returns to Sign-in after the server has refused the token. */
+  discardSession: () => Promise<void>;
+  /** Runs `listener` at sign-out, before the token is revoked. Returns the unsubscribe function. */
+  addSignOutListener: (listener: SignOutListener) => () => void;
+}
+
+const SessionContext = createContext<SessionState | null>(null);
+
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [session, setSession] = useState<Session | null>();
+  const [signOutListeners] = useState(() => new Set<SignOutListener>());
+
+  useEffect(() => {
+    loadSession(services).then(setSession, () => setSession(null));
+  }, [services]);
+
+  const state = useMemo((): SessionState => {
+    async function discardSession(): Promise<void> {
+      setSession(null);
+      await removeSession(services);
+      await removePersistedQueries(services.storage);
+    }
+
+    return {
+      session: session ?? null,
+      discardSession,
+      async signIn(token) {
+        const member = await unwrapResponse(
+          createApiClient(services, { token }).GET('/me'),
+        );
+        const newSession = { token, memberId: member.id };
+        await saveSession(services, newSession);
+        setSession(newSession);
+      },
+      async signOut() {
+        const listenerResults = [...signOutListeners].map((listener) =>
+          listener(),
+        );
+        await Promise.allSettled([discardSession(), ...listenerResults]);
+        await Promise.allSettled([
+          createApiClient(services, { token: session?.token }).POST(
+            '/auth/sign-out',
+          ),
+        ]);
+      },
+      addSignOutListener(listener) {
+        signOutListeners.add(listener);
+        return () => signOutListeners.delete(listener);
+      },
+    };
+  }, [services, session, signOutListeners]);
+
+  if (session === undefined) return null;
+  return <SessionContext value={state}>{children}</SessionContext>;
+}
+
+export function useSession(): SessionState {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiClient } from '@/services/api/client';
+import type { Page } from '@/services/api/pages';
+import type { LiveTopic } from '@/services/api/schema';
+import { useApi } from './useApi';
+
+interface QueryDefinition {
+  queryKey: QueryKey;
+  /** The live updates that make the data stale. */
+  topics: LiveTopic[];
+  /** Keeps the data on the device for offline reads. */
+  isPersisted?: boolean;
+  isEnabled?: boolean;
+  /** Shows the previous key's data while a new search or preview loads. */
+  keepsPreviousData?: boolean;
+}
+
+export interface ApiQuery<Data> extends QueryDefinition {
+  load: (api: ApiClient) => Promise<Data>;
+}
+
+export interface PagedApiQuery<Item> extends QueryDefinition {
+  loadPage: (api: ApiClient, cursor: string | undefined) => Promise<Page<Item>>;
+}
+
+export type QueryResult<Data> = UseQueryResult<Data>;
+export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
+
+function toSharedOptions({
+  queryKey,
+  topics,
+  isPersisted,
+  isEnabled = true,
+  keepsPreviousData,
+}: QueryDefinition) {
+  return {
+    queryKey,
+    meta: { topics, isPersisted },
+    enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  };
+}
+
+export function toQueryOptions<Data>(
+  api: ApiClient,
+  query: ApiQuery<Data>,
+): UseQueryOptions<Data> {
+  return { ...toSharedOptions(query), queryFn: () => query.load(api) };
+}
+
+/** Loads data for a screen. It refetches only while that screen is visible, and on return if it went stale. */
+export function useApiQuery<Data>(query: ApiQuery<Data>): QueryResult<Data> {
+  return useQuery({
+    ...toQueryOptions(useApi(), query),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** `useApiQuery` for a paged list. `data` holds the items of all loaded pages. */
+export function usePagedApiQuery<Item>(
+  query: PagedApiQuery<Item>,
+): PagedQueryResult<Item> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...toSharedOptions(query),
+    queryFn: ({ pageParam }) => query.loadPage(api, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+    subscribed: useIsFocused(),
+  });
+}
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}

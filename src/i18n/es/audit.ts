@@ -1,0 +1,5 @@
+import type { audit as english } from '../en/audit';
+
+export const audit: typeof english = {
+  errors: {},
+};

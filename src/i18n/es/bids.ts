@@ -1,0 +1,5 @@
+import type { bids as english } from '../en/bids';
+
+export const bids: typeof english = {
+  errors: {},
+};

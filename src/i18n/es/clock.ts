@@ -1,0 +1,5 @@
+import type { clock as english } from '../en/clock';
+
+export const clock: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { requests as english } from '../en/requests';
+
+export const requests: typeof english = {
+  errors: {},
+};

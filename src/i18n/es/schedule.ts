@@ -1,0 +1,5 @@
+import type { schedule as english } from '../en/schedule';
+
+export const schedule: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { timeOff as english } from '../en/timeOff';
+
+export const timeOff: typeof english = {
+  errors: {},
+};

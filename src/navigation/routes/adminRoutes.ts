@@ -1,0 +1,7 @@
+import type { RouteTable } from '../types';
+
+export type AdminParamList = {
+  AdminHome: undefined;
+};
+
+export const adminRoutes: Partial<RouteTable<AdminParamList>> = {};

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../types';
+
+export type ClockParamList = {
+  Timecard: { memberId?: string; period?: string } | undefined;
+  OnDuty: undefined;
+  WorkAreas: undefined;
+};
+
+export const clockRoutes: Partial<RouteTable<ClockParamList>> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../types';
+
+export type RotationParamList = {
+  Rotations: undefined;
+};
+
+export const rotationRoutes: Partial<RouteTable<RotationParamList>> = {};

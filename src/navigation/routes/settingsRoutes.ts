@@ -1,0 +1,9 @@
+import type { RouteTable } from '../types';
+
+export type SettingsParamList = {
+  Settings: undefined;
+  Notifications: undefined;
+  NotificationConfig: undefined;
+};
+
+export const settingsRoutes: Partial<RouteTable<SettingsParamList>> = {};

@@ -1,0 +1,41 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../types';
+import { createAuthBrowser } from './authBrowser';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { deviceLinks } from './links';
+import { getDeviceLocale } from './locale';
+import { deviceLocation } from './location';
+import { createNetworkMonitor } from './network';
+import { devicePush } from './push';
+import { deviceReminders } from './reminders';
+import { createDeviceSocket } from './socket';
+import { deviceStorage } from './storage';
+import { deviceTokenStore } from './tokenStore';
+
+export function createDeviceServices(): Services {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') {
+    throw new Error(
+      'extra.apiUrl is missing; set API_URL when building the app',
+    );
+  }
+  return {
+    apiUrl,
+    fetch: (request, init) => fetch(request, init),
+    createId: randomUUID,
+    createSocket: createDeviceSocket,
+    getLocale: getDeviceLocale,
+    authBrowser: createAuthBrowser(),
+    files: deviceFiles,
+    haptics: deviceHaptics,
+    links: deviceLinks,
+    location: deviceLocation,
+    network: createNetworkMonitor(apiUrl),
+    push: devicePush,
+    reminders: deviceReminders,
+    storage: deviceStorage,
+    tokenStore: deviceTokenStore,
+  };
+}

@@ -1,0 +1,31 @@
+import type { AuthBrowser } from './device/authBrowser';
+import type { FileService } from './device/files';
+import type { Haptics } from './device/haptics';
+import type { LinkOpener } from './device/links';
+import type { DeviceLocale } from './device/locale';
+import type { LocationService } from './device/location';
+import type { NetworkMonitor } from './device/network';
+import type { PushService } from './device/push';
+import type { ReminderScheduler } from './device/reminders';
+import type { SocketFactory } from './device/socket';
+import type { KeyValueStorage } from './device/storage';
+import type { TokenStore } from './device/tokenStore';
+
+/** Everything that touches the device or the network. An entry point hands it to `App`. */
+export interface Services {
+  apiUrl: string;
+  fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
+  createId: () => string;
+  createSocket: SocketFactory;
+  getLocale: () => DeviceLocale;
+  authBrowser: AuthBrowser;
+  files: FileService;
+  haptics: Haptics;
+  links: LinkOpener;
+  location: LocationService;
+  network: NetworkMonitor;
+  push: PushService;
+  reminders: ReminderScheduler;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+}

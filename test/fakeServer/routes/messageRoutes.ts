@@ -1,0 +1,7 @@
+import type { FakeServer } from '..';
+import { buildPage } from '../responses';
+
+export function addMessageRoutes(server: FakeServer): void {
+  server.setHandler('get', '/messages', () => buildPage([]));
+  server.setHandler('get', '/events', () => buildPage([]));
+}

@@ -1,0 +1,5 @@
+import type { FakeServer } from '..';
+
+export function addPunchRoutes(server: FakeServer): void {
+  void server;
+}

@@ -1,0 +1,3 @@
+export function createFakeAuthBrowser() {
+  return { redirectUri: 'turnout://auth' };
+}

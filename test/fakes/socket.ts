@@ -1,0 +1,3 @@
+export function createFakeSocketFactory() {
+  return () => ({ close: () => undefined });
+}
