@@ -25,3 +25,8 @@ func (h *handler) UpdateShift(ctx context.Context, request api.UpdateShiftReques
 	shift, err := h.Shift.UpdateShift(ctx, getActor(ctx), request.ID, *request.Body)
 	return api.UpdateShift200JSONResponse(shift), err
 }
+
+func (h *handler) ListOpenShifts(ctx context.Context, request api.ListOpenShiftsRequestObject) (api.ListOpenShiftsResponseObject, error) {
+	shifts, err := h.Shift.ListOpenShifts(ctx, getActor(ctx), request.Params)
+	return api.ListOpenShifts200JSONResponse(shifts), err
+}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -49,7 +50,11 @@ func (s *Service) ListShifts(ctx context.Context, actor authorization.Actor, par
 	if params.PositionID != nil {
 		query = query.Where("position_id = ?", *params.PositionID)
 	}
-	shifts, nextCursor, err := StartOrder.FindPage(query, params.Cursor, new(rangePageSize))
+	return loadPage(tx, actor, query, params.Cursor, new(rangePageSize))
+}
+
+func loadPage(tx *database.Tx, actor authorization.Actor, query *gorm.DB, cursor *string, limit *int) (api.ShiftList, error) {
+	shifts, nextCursor, err := StartOrder.FindPage(query, cursor, limit)
 	if err != nil {
 		return api.ShiftList{}, err
 	}
