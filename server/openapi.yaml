@@ -181,6 +181,36 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/Bid'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/bids:
+    get:
+      operationId: listShiftBids
+      tags: [bids]
+      summary: List a shift's pending bids in rank order, for its approvers
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/BidList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/awards:
+    get:
+      operationId: listShiftAwards
+      tags: [bids]
+      summary: List a shift's awards with their stored rankings, newest first, for its approvers
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/AwardList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /events:
     get:
       operationId: listEvents
@@ -735,6 +765,76 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/PtoBalance'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/candidates:
+    get:
+      operationId: listVacancyCandidates
+      tags: [vacancies]
+      summary: List the members who can work an open shift in rank order, for its approvers
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+        - name: kind
+          in: query
+          description: Volunteer when absent.
+          schema: {$ref: '#/components/schemas/VacancyAssignmentKind'}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+        - name: search
+          in: query
+          description: Part of a name. Matching members keep their rank.
+          schema: {type: string, maxLength: 80}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/VacancyCandidateList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/assign:
+    post:
+      operationId: assignShift
+      tags: [vacancies]
+      summary: Assign an open shift to a volunteer, or as a mandatory assignment
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/VacancyAssignmentInput'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Shift'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/acknowledge:
+    post:
+      operationId: acknowledgeShift
+      tags: [vacancies]
+      summary: Acknowledge an own mandatory assignment
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Shift'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /shifts/{id}/split:
+    post:
+      operationId: splitShift
+      tags: [vacancies]
+      summary: Split a shift into consecutive parts
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/ShiftSplitInput'}}
+      responses:
+        '200':
+          description: Every part, in time order. The first keeps the shift's id.
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/ShiftList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
 components:
   securitySchemes:
     bearerAuth:
@@ -1004,6 +1104,23 @@ components:
         status: {$ref: '#/components/schemas/BidStatus'}
         shift: {$ref: '#/components/schemas/ShiftSummary'}
         allowedActions: {type: array, items: {$ref: '#/components/schemas/BidAction'}}
+        blockedReason: {$ref: '#/components/schemas/BlockedReason'}
+        rank: {type: integer, description: 'From 1, while the bid can be decided.'}
+        rankReason: {$ref: '#/components/schemas/RankReason'}
+        bidCount: {type: integer, description: The pending bids that rank counts among.}
+        isOutOfOrder:
+          type: boolean
+          description: For approvers. True when an award would pass over a higher-ranked bidder who has no conflict.
+        warnings:
+          type: array
+          items: {$ref: '#/components/schemas/Warning'}
+          description: For approvers, while the bid can be decided.
+    BidList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Bid'}}
+        nextCursor: {type: string, nullable: true}
     BidInput:
       type: object
       required: [shiftId]
@@ -1011,6 +1128,62 @@ components:
         id: {type: string, format: uuid}
         shiftId: {type: string, format: uuid}
         note: {type: string, maxLength: 500}
+    RankCriterion:
+      type: string
+      enum: [seniority, fewest_extra_hours, longest_since_award, longest_since_mandatory]
+      description: A RankingPolicy, or the order of the mandatory list.
+    RankTieBreak:
+      type: string
+      enum: [hire_date, bid_time, name]
+      description: What separated a member from a neighbor in the ranking who is equal under the criterion.
+    RankReason:
+      type: object
+      description: The figures that a member was ranked by.
+      required: [criterion, hireDate, extraMinutes, lastAwardAt, lastMandatoryAt]
+      properties:
+        criterion: {$ref: '#/components/schemas/RankCriterion'}
+        tieBreak: {$ref: '#/components/schemas/RankTieBreak'}
+        hireDate: {allOf: [{$ref: '#/components/schemas/Date'}], nullable: true}
+        extraMinutes: {type: integer, description: 'Awarded, volunteered and mandatory time dated from January 1.'}
+        lastAwardAt: {type: string, format: date-time, nullable: true}
+        lastMandatoryAt: {type: string, format: date-time, nullable: true}
+    RankingEntry:
+      type: object
+      required: [rank, memberId, memberName, rankReason, hasBid, hasConflict]
+      properties:
+        rank: {type: integer}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        rankReason: {$ref: '#/components/schemas/RankReason'}
+        hasBid: {type: boolean}
+        hasConflict: {type: boolean}
+    AwardKind:
+      type: string
+      enum: [awarded, volunteer, mandatory]
+      description: The AssignmentKind that the award gave its shift.
+    Award:
+      type: object
+      required: [id, shiftId, member, approver, kind, ranking, candidateCount, isOutOfOrder, reason, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid}
+        member: {$ref: '#/components/schemas/MemberRef'}
+        approver: {$ref: '#/components/schemas/MemberRef'}
+        kind: {$ref: '#/components/schemas/AwardKind'}
+        ranking:
+          type: array
+          items: {$ref: '#/components/schemas/RankingEntry'}
+          description: As it stood at the award. It holds the first 25 candidates, every bidder and the chosen member.
+        candidateCount: {type: integer}
+        isOutOfOrder: {type: boolean}
+        reason: {type: string}
+        createdAt: {type: string, format: date-time}
+    AwardList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Award'}}
+        nextCursor: {type: string, nullable: true}
     Event:
       type: object
       required: [id, orgId, unitIds, title, start, end]
@@ -1637,3 +1810,51 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/TimeOffDay'}}
         nextCursor: {type: string, nullable: true}
+    VacancyAssignmentKind:
+      type: string
+      enum: [volunteer, mandatory]
+    VacancyCandidate:
+      type: object
+      required: [rank, memberId, memberName, phone, rankReason, hasBid, isOutOfOrder, warnings]
+      properties:
+        rank: {type: integer}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        phone: {type: string, nullable: true}
+        rankReason: {$ref: '#/components/schemas/RankReason'}
+        hasBid: {type: boolean}
+        isOutOfOrder:
+          type: boolean
+          description: True when assigning would pass over a higher-ranked bidder or, on the mandatory list, anyone.
+        warnings: {type: array, items: {$ref: '#/components/schemas/Warning'}}
+        blockedReason: {$ref: '#/components/schemas/BlockedReason'}
+    VacancyCandidateList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/VacancyCandidate'}}
+        nextCursor: {type: string, nullable: true}
+    VacancyAssignmentInput:
+      type: object
+      required: [memberId, kind]
+      properties:
+        id: {type: string, format: uuid, description: The id of the award.}
+        memberId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/VacancyAssignmentKind'}
+        reason: {type: string, maxLength: 500}
+    ShiftPartInput:
+      type: object
+      required: [start]
+      properties:
+        id: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+    ShiftSplitInput:
+      type: object
+      required: [newParts]
+      properties:
+        newParts:
+          type: array
+          minItems: 1
+          maxItems: 7
+          items: {$ref: '#/components/schemas/ShiftPartInput'}
+          description: The parts after the first, in time order. Each ends where the next starts.

@@ -19,3 +19,9 @@ type Bid struct {
 	CreatedAt      time.Time
 	UpdatedAt      time.Time
 }
+
+// BidClosing records that approvers were told that bidding on a shift closed at ClosedAt.
+type BidClosing struct {
+	ShiftID  uuid.UUID `gorm:"primaryKey"`
+	ClosedAt time.Time `gorm:"primaryKey"`
+}
