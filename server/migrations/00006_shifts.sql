@@ -20,6 +20,7 @@ CREATE TABLE shifts (
     vacated_by_time_off_id uuid REFERENCES time_off_requests,
     crew_membership_id uuid,
     is_modified boolean NOT NULL,
+    is_discarded boolean NOT NULL CHECK (NOT is_discarded OR status = 'cancelled'),
     CHECK (status <> 'published' OR assignee_id IS NOT NULL),
     CHECK (status <> 'open' OR assignee_id IS NULL),
     -- Deferred, because a valid swap overlaps between its two row updates.
@@ -27,6 +28,7 @@ CREATE TABLE shifts (
         WHERE (status = 'published') DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX shifts_by_start ON shifts (organization_id, status, start_at);
+CREATE INDEX shifts_by_unit ON shifts (unit_id, start_at);
 CREATE INDEX shifts_by_assignee ON shifts (assignee_id, start_at);
 CREATE INDEX shifts_by_credited_member ON shifts (credited_member_id, start_at) WHERE credited_member_id IS NOT NULL;
 CREATE INDEX shifts_by_time_off ON shifts (vacated_by_time_off_id) WHERE vacated_by_time_off_id IS NOT NULL;

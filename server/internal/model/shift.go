@@ -38,6 +38,8 @@ type Shift struct {
 	CrewMembershipID *uuid.UUID
 	// IsModified is true once the shift has changed after its creation.
 	IsModified bool
+	// IsDiscarded marks a shift that was cancelled as a draft. Only admins see it.
+	IsDiscarded bool
 }
 
 // ShiftDay is the part of a shift that counts toward one date.

@@ -2,6 +2,7 @@ package shift
 
 import (
 	"context"
+	"time"
 
 	"github.com/samber/lo"
 
@@ -32,12 +33,21 @@ func insertShift(tx *database.Tx, input api.ShiftInput) (model.Shift, error) {
 	if existing, err := database.FindByID[model.Shift](tx, input.ID); err != nil || existing != nil {
 		return lo.FromPtr(existing), err
 	}
-	shift := model.NewShift(input.UnitID, input.PositionID, orgtime.Interval{Start: input.Start, End: input.End})
+	shift := buildShift(input)
+	return shift, applyChange(tx, schedule.Change{After: shift})
+}
+
+func buildShift(input api.ShiftInput) model.Shift {
+	shift := model.NewShift(input.UnitID, input.PositionID, newInterval(input.Start, input.End))
 	shift.AssigneeID, shift.BidCloseAt = input.AssigneeID, input.BidCloseAt
-	shift.Status = lo.FromPtrOr(input.Status, getVisibleStatus(shift))
 	api.PatchField(&shift.ID, input.ID)
 	api.PatchField(&shift.Notes, input.Notes)
-	return shift, applyChange(tx, schedule.Change{After: shift})
+	return changeStatus(shift, lo.FromPtrOr(input.Status, getVisibleStatus(shift)))
+}
+
+// newInterval truncates start and end to the precision that PostgreSQL stores, so that checks see the stored values.
+func newInterval(start, end time.Time) orgtime.Interval {
+	return orgtime.Interval{Start: start.Truncate(time.Microsecond), End: end.Truncate(time.Microsecond)}
 }
 
 // getVisibleStatus returns the status under which members see shift: published, or open without an assignee.
@@ -48,8 +58,24 @@ func getVisibleStatus(shift model.Shift) api.ShiftStatus {
 	return api.ShiftStatusPublished
 }
 
-// applyChange checks the ids that an admin's input brought into the shift, then writes it.
+// changeStatus returns a copy of shift with status. Cancelling a draft discards it.
+func changeStatus(shift model.Shift, status api.ShiftStatus) model.Shift {
+	if shift.Status == api.ShiftStatusDraft && status == api.ShiftStatusCancelled {
+		shift.IsDiscarded = true
+	}
+	shift.Status = status
+	return shift
+}
+
 func applyChange(tx *database.Tx, change schedule.Change) error {
+	if err := validateChange(tx, change); err != nil {
+		return err
+	}
+	return schedule.ApplyShiftChanges(tx, []schedule.Change{change}, schedule.Options{})
+}
+
+// validateChange checks the shift that an admin's input describes, and the ids that the input brought into it.
+func validateChange(tx *database.Tx, change schedule.Change) error {
 	before, after := lo.FromPtr(change.Before), change.After
 	if after.UnitID != before.UnitID || change.Before == nil {
 		if err := organization.RequireUsableUnits(tx, after.UnitID); err != nil {
@@ -64,5 +90,5 @@ func applyChange(tx *database.Tx, change schedule.Change) error {
 	if _, err := database.GetByIDs[model.Member](tx, model.CollectIDs(after.AssigneeID)); err != nil {
 		return err
 	}
-	return schedule.ApplyShiftChanges(tx, []schedule.Change{change}, schedule.Options{})
+	return schedule.ValidateShift(after)
 }

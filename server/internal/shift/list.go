@@ -18,8 +18,9 @@ import (
 )
 
 const (
-	maxRangeDays  = 400
-	rangePageSize = 2000
+	maxRangeDays               = 400
+	maxRangeDaysWithColleagues = 62
+	rangePageSize              = 2000
 )
 
 // StartOrder pages shifts by start time.
@@ -30,7 +31,8 @@ var StartOrder = database.PageOrder[model.Shift, time.Time]{
 
 // ListShifts returns the shifts that intersect a range.
 func (s *Service) ListShifts(ctx context.Context, actor authorization.Actor, params api.ListShiftsParams) (api.ShiftList, error) {
-	queryRange, err := orgtime.NewQueryRange(params.From, params.To, maxRangeDays)
+	includesColleagues := lo.FromPtr(params.IncludeColleagues)
+	queryRange, err := orgtime.NewQueryRange(params.From, params.To, lo.Ternary(includesColleagues, maxRangeDaysWithColleagues, maxRangeDays))
 	if err != nil {
 		return api.ShiftList{}, err
 	}
@@ -50,7 +52,31 @@ func (s *Service) ListShifts(ctx context.Context, actor authorization.Actor, par
 	if params.PositionID != nil {
 		query = query.Where("position_id = ?", *params.PositionID)
 	}
-	return loadPage(tx, actor, query, params.Cursor, new(rangePageSize))
+	page, err := loadPage(tx, actor, query, params.Cursor, new(rangePageSize))
+	if err != nil {
+		return api.ShiftList{}, err
+	}
+	if len(page.Items) == 0 {
+		return page, requireFilterRecords(tx, params)
+	}
+	if includesColleagues {
+		err = attachColleagues(tx, lo.Filter(lo.ToSlicePtr(page.Items), func(shift *api.Shift, _ int) bool {
+			return model.IsSameID(shift.AssigneeID, &actor.ID)
+		})...)
+	}
+	return page, err
+}
+
+// requireFilterRecords fails with 404 when a filter names a record that is not the organization's.
+func requireFilterRecords(tx *database.Tx, params api.ListShiftsParams) error {
+	if _, err := database.GetByIDs[model.Member](tx, model.CollectIDs(params.AssigneeID)); err != nil {
+		return err
+	}
+	if _, err := database.GetByIDs[model.Unit](tx, model.CollectIDs(params.UnitID)); err != nil {
+		return err
+	}
+	_, err := database.GetByIDs[model.Position](tx, model.CollectIDs(params.PositionID))
+	return err
 }
 
 func loadPage(tx *database.Tx, actor authorization.Actor, query *gorm.DB, cursor *string, limit *int) (api.ShiftList, error) {
@@ -62,20 +88,24 @@ func loadPage(tx *database.Tx, actor authorization.Actor, query *gorm.DB, cursor
 	return api.ShiftList{Items: items, NextCursor: nextCursor}, err
 }
 
-// GetShift returns one shift.
+// GetShift returns one shift with its colleagues.
 func (s *Service) GetShift(ctx context.Context, actor authorization.Actor, id uuid.UUID) (api.Shift, error) {
 	tx := s.store.Read(ctx, actor.Scope())
 	shift, err := GetVisibleShift(tx, actor, id)
 	if err != nil {
 		return api.Shift{}, err
 	}
-	return LoadAPIShift(tx, actor, shift)
+	result, err := LoadAPIShift(tx, actor, shift)
+	if err == nil && shift.Status != api.ShiftStatusCancelled {
+		err = attachColleagues(tx, &result)
+	}
+	return result, err
 }
 
-// GetVisibleShift loads a shift, or fails with 404 when it is a draft and the actor is not an admin.
+// GetVisibleShift loads a shift, or fails with 404 when it is a draft, discarded or not, and the actor is not an admin.
 func GetVisibleShift(tx *database.Tx, actor authorization.Actor, id uuid.UUID) (model.Shift, error) {
 	shift, err := database.GetByID[model.Shift](tx, id)
-	if err == nil && shift.Status == api.ShiftStatusDraft && !actor.IsAdmin() {
+	if err == nil && (shift.Status == api.ShiftStatusDraft || shift.IsDiscarded) && !actor.IsAdmin() {
 		return model.Shift{}, apperror.NotFound("Shift id=%s does not exist", id)
 	}
 	return shift, err

@@ -15,12 +15,15 @@ import (
 
 // mapper holds the related records that the API form of some shifts needs.
 type mapper struct {
-	actor          authorization.Actor
-	now            time.Time
-	assigneeNames  database.Names
-	bidsByShiftID  map[uuid.UUID][]model.Bid
-	swapsByShiftID map[uuid.UUID]model.SwapRequest
-	availability   schedule.Availability
+	actor              authorization.Actor
+	now                time.Time
+	memberNames        database.Names
+	bidsByShiftID      map[uuid.UUID][]model.Bid
+	swapsByShiftID     map[uuid.UUID]model.SwapRequest
+	availability       schedule.Availability
+	conflictsByDraftID map[uuid.UUID]*api.Conflict
+	// approvers is loaded only when the actor approves for the unit of a shift that they work.
+	approvers authorization.Approvers
 }
 
 // LoadAPIShift is LoadAPIShifts for one shift.
@@ -31,7 +34,9 @@ func LoadAPIShift(tx *database.Tx, actor authorization.Actor, shift model.Shift)
 
 // LoadAPIShifts maps shifts to what the actor may see of them and do with them.
 func LoadAPIShifts(tx *database.Tx, actor authorization.Actor, shifts []model.Shift) ([]api.Shift, error) {
-	assigneeNames, err := schedule.LoadAssigneeNames(tx, shifts)
+	memberNames, err := database.LoadMemberNames(tx, lo.FlatMap(shifts, func(shift model.Shift, _ int) []uuid.UUID {
+		return model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID)
+	}))
 	if err != nil {
 		return nil, err
 	}
@@ -48,7 +53,17 @@ func LoadAPIShifts(tx *database.Tx, actor authorization.Actor, shifts []model.Sh
 	if err != nil {
 		return nil, err
 	}
-	m := mapper{actor, tx.Now, assigneeNames, bidsByShiftID, swapsByShiftID, availability}
+	conflictsByDraftID, err := findDraftConflicts(tx, shifts)
+	if err != nil {
+		return nil, err
+	}
+	var approvers authorization.Approvers
+	if lo.SomeBy(shifts, func(shift model.Shift) bool { return shift.IsWorkedBy(actor.ID) && actor.IsUnitApprover(shift.UnitID) }) {
+		if approvers, err = authorization.LoadApprovers(tx); err != nil {
+			return nil, err
+		}
+	}
+	m := mapper{actor, tx.Now, memberNames, bidsByShiftID, swapsByShiftID, availability, conflictsByDraftID, approvers}
 	return lo.Map(shifts, func(shift model.Shift, _ int) api.Shift { return m.toAPIShift(shift) }), nil
 }
 
@@ -79,19 +94,22 @@ func loadVisibleSwaps(tx *database.Tx, actor authorization.Actor, shifts []model
 
 func (m mapper) toAPIShift(shift model.Shift) api.Shift {
 	result := api.Shift{
-		ID:               shift.ID,
-		OrgID:            m.actor.OrganizationID,
-		UnitID:           shift.UnitID,
-		PositionID:       shift.PositionID,
-		Start:            shift.StartAt,
-		End:              shift.EndAt,
-		AssigneeID:       shift.AssigneeID,
-		AssigneeName:     m.assigneeNames.Find(shift.AssigneeID),
-		Status:           shift.Status,
-		BidCloseAt:       shift.BidCloseAt,
-		Notes:            shift.Notes,
-		AssignmentKind:   shift.AssignmentKind,
-		CreditedMemberID: shift.CreditedMemberID,
+		ID:                 shift.ID,
+		OrgID:              m.actor.OrganizationID,
+		UnitID:             shift.UnitID,
+		PositionID:         shift.PositionID,
+		Start:              shift.StartAt,
+		End:                shift.EndAt,
+		AssigneeID:         shift.AssigneeID,
+		AssigneeName:       m.memberNames.Find(shift.AssigneeID),
+		Status:             shift.Status,
+		BidCloseAt:         shift.BidCloseAt,
+		Notes:              shift.Notes,
+		AssignmentKind:     shift.AssignmentKind,
+		CreditedMemberID:   shift.CreditedMemberID,
+		CreditedMemberName: m.memberNames.Find(shift.CreditedMemberID),
+		AcknowledgedAt:     shift.AcknowledgedAt,
+		BlockedReason:      toBlockedReason(m.conflictsByDraftID[shift.ID]),
 	}
 	if request, found := m.swapsByShiftID[shift.ID]; found {
 		result.PendingSwap = &api.PendingSwapRef{ID: request.ID, Type: request.Type, Status: request.Status}
@@ -102,7 +120,7 @@ func (m mapper) toAPIShift(shift model.Shift) api.Shift {
 		result.MyBid = findOwnBid(bids, m.actor.ID)
 		result.BlockedReason = m.findBidBlock(shift, result.MyBid)
 	}
-	result.AllowedActions = listAllowedActions(m.actor, shift, result, m.now)
+	result.AllowedActions = m.listAllowedActions(shift, result)
 	return result
 }
 
@@ -127,8 +145,12 @@ func (m mapper) findBidBlock(shift model.Shift, ownBid *api.OwnBid) *api.Blocked
 	if IsBiddingClosed(shift, m.now) {
 		return &api.BlockedReason{Code: "bidding_closed"}
 	}
-	if conflict := m.availability.FindConflict(m.actor.Member, shift); conflict != nil {
-		return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
+	return toBlockedReason(m.availability.FindConflict(m.actor.Member, shift))
+}
+
+func toBlockedReason(conflict *api.Conflict) *api.BlockedReason {
+	if conflict == nil {
+		return nil
 	}
-	return nil
+	return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
 }

@@ -7,14 +7,14 @@ import (
 	"github.com/samber/lo"
 
 	"turnout/server/internal/api"
+	"turnout/server/internal/apperror"
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
-	"turnout/server/internal/orgtime"
 	"turnout/server/internal/schedule"
 )
 
-// UpdateShift edits, publishes, opens or cancels a shift.
+// UpdateShift edits, publishes, opens or cancels a shift. A patch that changes nothing writes nothing.
 func (s *Service) UpdateShift(ctx context.Context, actor authorization.Actor, id uuid.UUID, patch api.ShiftPatch) (api.Shift, error) {
 	if err := authorization.RequireAdmin(actor); err != nil {
 		return api.Shift{}, err
@@ -25,18 +25,32 @@ func (s *Service) UpdateShift(ctx context.Context, actor authorization.Actor, id
 			return api.Shift{}, err
 		}
 		updated := applyPatch(shift, patch)
+		if hasSameEditableFields(shift, updated) {
+			return LoadAPIShift(tx, actor, shift)
+		}
+		if !isEditable(shift) {
+			return api.Shift{}, apperror.Conflict("shift_cancelled", "shift id=%s has status cancelled", id)
+		}
 		if err := applyChange(tx, schedule.NewChange(shift, updated)); err != nil {
 			return api.Shift{}, err
 		}
-		return LoadAPIShift(tx, actor, updated)
+		stored, err := database.GetByID[model.Shift](tx, id)
+		if err != nil {
+			return api.Shift{}, err
+		}
+		return LoadAPIShift(tx, actor, stored)
 	})
 }
 
+func hasSameEditableFields(a, b model.Shift) bool {
+	return a.UnitID == b.UnitID && a.PositionID == b.PositionID && a.Interval().Equal(b.Interval()) &&
+		a.Status == b.Status && model.IsSameID(a.AssigneeID, b.AssigneeID) &&
+		a.Notes == b.Notes && lo.FromPtr(a.BidCloseAt).Equal(lo.FromPtr(b.BidCloseAt))
+}
+
 func applyPatch(shift model.Shift, patch api.ShiftPatch) model.Shift {
-	updated := applyAssignmentPatch(shift, patch).WithInterval(orgtime.Interval{
-		Start: lo.FromPtrOr(patch.Start, shift.StartAt),
-		End:   lo.FromPtrOr(patch.End, shift.EndAt),
-	})
+	interval := newInterval(lo.FromPtrOr(patch.Start, shift.StartAt), lo.FromPtrOr(patch.End, shift.EndAt))
+	updated := applyAssignmentPatch(shift, patch).WithInterval(interval)
 	api.PatchField(&updated.UnitID, patch.UnitID)
 	api.PatchField(&updated.PositionID, patch.PositionID)
 	api.PatchField(&updated.Notes, patch.Notes)
@@ -59,9 +73,8 @@ func applyAssignmentPatch(shift model.Shift, patch api.ShiftPatch) model.Shift {
 	} else if !model.IsSameID(assigneeID, shift.AssigneeID) {
 		updated = shift.WithAssignee(*assigneeID, api.AssignmentKindScheduled)
 	}
-	if shift.Status == api.ShiftStatusDraft || shift.Status == api.ShiftStatusCancelled {
+	if shift.Status == api.ShiftStatusDraft {
 		updated.Status = shift.Status
 	}
-	api.PatchField(&updated.Status, patch.Status)
-	return updated
+	return changeStatus(updated, lo.FromPtrOr(patch.Status, updated.Status))
 }

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { QueryState } from '@/components/common';
+import { unwrapResponse } from '@/services/api/client';
+import type { Shift } from '@/services/api/schema';
+import { type QueryResult, useApiQuery } from './useApiQuery';
+import {
+  findCachedShift,
+  listOfflineScheduleQueries,
+  useScheduleQueries,
+  useScheduleScope,
+} from './useSchedule';
+
+export function useShift(shiftId: string): QueryResult<Shift> {
+  return useApiQuery({
+    queryKey: ['shift', shiftId],
+    topics: ['organization_shifts', 'member_shifts', 'open_shifts', 'requests'],
+    load: (api) =>
+      unwrapResponse(
+        api.GET('/shifts/{id}', { params: { path: { id: shiftId } } }),
+      ),
+  });
+}
+
+/** `useShift` that falls back on the schedules' copy of the shift while its own request is pending or has failed. */
+export function useShiftWithFallback(shiftId: string): QueryState<Shift> {
+  const { data, error, dataUpdatedAt, refetch } = useShift(shiftId);
+  const queryClient = useQueryClient();
+  const scope = useScheduleScope();
+  // A reminder can open the shift from a cold start, before any screen has restored the stored schedules.
+  useScheduleQueries(error && !data ? listOfflineScheduleQueries(scope) : []);
+  const fallback = data
+    ? undefined
+    : findCachedShift(queryClient, scope, shiftId);
+  return { data, error, dataUpdatedAt, refetch, ...fallback };
+}
