@@ -272,6 +272,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/BidStatus' }
+        rank: { type: integer, description: 'Among the pending bids, from 1.' }
     Shift:
       type: object
       required:
@@ -308,7 +309,7 @@ components:
           nullable: true
           description: Set when a member other than the assignee is credited with the hours.
         creditedMemberName: { type: string }
-        acknowledgedAt: { type: string, format: date-time, description: When the assignee acknowledged a mandatory assignment. }
+        acknowledgedAt: { type: string, format: date-time, description: When the assignee acknowledged a mandatory assignment. For them and the unit's approvers. }
         colleagues:
           type: array
           items: { $ref: '#/components/schemas/ShiftSummary' }

@@ -34,6 +34,8 @@ type Shift struct {
 	Notes            string
 	// VacatedByTimeOffID is the request whose approval opened the shift. Assigning the shift clears it.
 	VacatedByTimeOffID *uuid.UUID
+	// AwardID is the award that filled the shift. It stays through a split, swap or cover, so the hours stay with its winner.
+	AwardID *uuid.UUID
 	// CrewMembershipID is the crew membership that generated the shift.
 	CrewMembershipID *uuid.UUID
 	// IsModified is true once the shift has changed after its creation.
@@ -80,13 +82,16 @@ func (s Shift) WithInterval(interval orgtime.Interval) Shift {
 func (s Shift) WithAssignee(memberID uuid.UUID, kind api.AssignmentKind) Shift {
 	s.Status, s.AssigneeID, s.AssignmentKind = api.ShiftStatusPublished, &memberID, kind
 	s.AcknowledgedAt, s.CreditedMemberID, s.VacatedByTimeOffID = nil, nil, nil
+	if kind != api.AssignmentKindSwap && kind != api.AssignmentKindCover {
+		s.AwardID = nil
+	}
 	return s
 }
 
 // WithoutAssignee returns an open copy that takes bids until it ends.
 func (s Shift) WithoutAssignee() Shift {
 	s.Status, s.AssigneeID, s.AssignmentKind = api.ShiftStatusOpen, nil, api.AssignmentKindScheduled
-	s.AcknowledgedAt, s.CreditedMemberID, s.BidCloseAt = nil, nil, nil
+	s.AcknowledgedAt, s.CreditedMemberID, s.BidCloseAt, s.AwardID = nil, nil, nil, nil
 	return s
 }
 

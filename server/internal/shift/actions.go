@@ -8,7 +8,7 @@ import (
 )
 
 // listAllowedActions returns what the actor may do with shift, whose other API fields are in view.
-func (m mapper) listAllowedActions(shift model.Shift, view api.Shift) []api.ShiftAction {
+func (m *mapper) listAllowedActions(shift model.Shift, view api.Shift) []api.ShiftAction {
 	isPublished, isOpen := shift.Status == api.ShiftStatusPublished, shift.Status == api.ShiftStatusOpen
 	canEdit := m.actor.IsAdmin() && isEditable(shift)
 	isApprover := m.actor.IsUnitApprover(shift.UnitID)
@@ -27,7 +27,7 @@ func (m mapper) listAllowedActions(shift model.Shift, view api.Shift) []api.Shif
 	allowIf(api.ShiftActionSetReminder, isOwnUpcoming)
 	allowIf(api.ShiftActionAcknowledge, isOwn && shift.AssignmentKind == api.AssignmentKindMandatory && shift.AcknowledgedAt == nil)
 	allowIf(api.ShiftActionBid, isOpen && view.BlockedReason == nil)
-	allowIf(api.ShiftActionWithdrawBid, isPending(view.MyBid))
+	allowIf(api.ShiftActionWithdrawBid, isPending(view.MyBid) && !hasEnded)
 	allowIf(api.ShiftActionReviewBids, isApprover && isOpen)
 	allowIf(api.ShiftActionAssign, isApprover && isOpen && !hasEnded)
 	allowIf(api.ShiftActionRecordAbsence, isApprover && isPublished && (!isOwn || m.canRecordOwnAbsence(shift)))
@@ -41,7 +41,7 @@ func (m mapper) listAllowedActions(shift model.Shift, view api.Shift) []api.Shif
 
 func isEditable(shift model.Shift) bool { return shift.Status != api.ShiftStatusCancelled }
 
-func (m mapper) canRecordOwnAbsence(shift model.Shift) bool {
+func (m *mapper) canRecordOwnAbsence(shift model.Shift) bool {
 	_, err := m.approvers.AuthorizeDecision(m.actor, []uuid.UUID{shift.UnitID}, []uuid.UUID{m.actor.ID})
 	return err == nil
 }

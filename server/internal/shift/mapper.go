@@ -11,6 +11,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/schedule"
+	"turnout/server/internal/staffing"
 )
 
 // mapper holds the related records that the API form of some shifts needs.
@@ -19,6 +20,7 @@ type mapper struct {
 	now                time.Time
 	memberNames        database.Names
 	bidsByShiftID      map[uuid.UUID][]model.Bid
+	ownRanksByShiftID  map[uuid.UUID]*int
 	swapsByShiftID     map[uuid.UUID]model.SwapRequest
 	availability       schedule.Availability
 	conflictsByDraftID map[uuid.UUID]*api.Conflict
@@ -34,45 +36,52 @@ func LoadAPIShift(tx *database.Tx, actor authorization.Actor, shift model.Shift)
 
 // LoadAPIShifts maps shifts to what the actor may see of them and do with them.
 func LoadAPIShifts(tx *database.Tx, actor authorization.Actor, shifts []model.Shift) ([]api.Shift, error) {
-	memberNames, err := database.LoadMemberNames(tx, lo.FlatMap(shifts, func(shift model.Shift, _ int) []uuid.UUID {
-		return model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID)
-	}))
-	if err != nil {
+	m := &mapper{actor: actor, now: tx.Now}
+	if err := m.loadAssignmentRecords(tx, shifts); err != nil {
 		return nil, err
 	}
 	openShifts := lo.Filter(shifts, func(shift model.Shift, _ int) bool { return shift.Status == api.ShiftStatusOpen })
-	bidsByShiftID, err := loadBids(tx, openShifts)
-	if err != nil {
+	if err := m.loadBiddingRecords(tx, openShifts); err != nil {
 		return nil, err
 	}
-	availability, err := schedule.LoadAvailability(tx, model.IDList{actor.ID}, openShifts)
-	if err != nil {
-		return nil, err
-	}
-	swapsByShiftID, err := loadVisibleSwaps(tx, actor, shifts)
-	if err != nil {
-		return nil, err
-	}
-	conflictsByDraftID, err := findDraftConflicts(tx, shifts)
-	if err != nil {
-		return nil, err
-	}
-	var approvers authorization.Approvers
-	if lo.SomeBy(shifts, func(shift model.Shift) bool { return shift.IsWorkedBy(actor.ID) && actor.IsUnitApprover(shift.UnitID) }) {
-		if approvers, err = authorization.LoadApprovers(tx); err != nil {
-			return nil, err
-		}
-	}
-	m := mapper{actor, tx.Now, memberNames, bidsByShiftID, swapsByShiftID, availability, conflictsByDraftID, approvers}
 	return lo.Map(shifts, func(shift model.Shift, _ int) api.Shift { return m.toAPIShift(shift) }), nil
 }
 
-func loadBids(tx *database.Tx, shifts []model.Shift) (map[uuid.UUID][]model.Bid, error) {
-	if len(shifts) == 0 {
-		return nil, nil
+func (m *mapper) loadAssignmentRecords(tx *database.Tx, shifts []model.Shift) (err error) {
+	memberIDs := lo.FlatMap(shifts, func(shift model.Shift, _ int) []uuid.UUID {
+		return model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID)
+	})
+	if m.memberNames, err = database.LoadMemberNames(tx, memberIDs); err != nil {
+		return err
 	}
-	bids, err := database.FindAll[model.Bid](tx.Query().Where("shift_id = ANY(?)", model.ListShiftIDs(shifts)).Order("created_at, id"))
-	return lo.GroupBy(bids, func(bid model.Bid) uuid.UUID { return bid.ShiftID }), err
+	if m.swapsByShiftID, err = loadVisibleSwaps(tx, m.actor, shifts); err != nil {
+		return err
+	}
+	if m.conflictsByDraftID, err = findDraftConflicts(tx, shifts); err != nil {
+		return err
+	}
+	if lo.SomeBy(shifts, func(shift model.Shift) bool {
+		return shift.IsWorkedBy(m.actor.ID) && m.actor.IsUnitApprover(shift.UnitID)
+	}) {
+		m.approvers, err = authorization.LoadApprovers(tx)
+	}
+	return err
+}
+
+func (m *mapper) loadBiddingRecords(tx *database.Tx, openShifts []model.Shift) error {
+	if len(openShifts) == 0 {
+		return nil
+	}
+	bids, err := database.FindAll[model.Bid](tx.Query().Where("shift_id = ANY(?)", model.ListShiftIDs(openShifts)).Order("created_at, id"))
+	if err != nil {
+		return err
+	}
+	m.bidsByShiftID = lo.GroupBy(bids, func(bid model.Bid) uuid.UUID { return bid.ShiftID })
+	if m.ownRanksByShiftID, err = staffing.LoadMemberBidRanks(tx, m.actor.ID, bids); err != nil {
+		return err
+	}
+	m.availability, err = schedule.LoadAvailability(tx, model.IDList{m.actor.ID}, openShifts)
+	return err
 }
 
 // loadVisibleSwaps returns the pending request of each shift that the actor works or approves for.
@@ -92,7 +101,7 @@ func loadVisibleSwaps(tx *database.Tx, actor authorization.Actor, shifts []model
 	return swapsByShiftID, err
 }
 
-func (m mapper) toAPIShift(shift model.Shift) api.Shift {
+func (m *mapper) toAPIShift(shift model.Shift) api.Shift {
 	result := api.Shift{
 		ID:                 shift.ID,
 		OrgID:              m.actor.OrganizationID,
@@ -108,8 +117,10 @@ func (m mapper) toAPIShift(shift model.Shift) api.Shift {
 		AssignmentKind:     shift.AssignmentKind,
 		CreditedMemberID:   shift.CreditedMemberID,
 		CreditedMemberName: m.memberNames.Find(shift.CreditedMemberID),
-		AcknowledgedAt:     shift.AcknowledgedAt,
 		BlockedReason:      toBlockedReason(m.conflictsByDraftID[shift.ID]),
+	}
+	if shift.IsWorkedBy(m.actor.ID) || m.actor.IsUnitApprover(shift.UnitID) {
+		result.AcknowledgedAt = shift.AcknowledgedAt
 	}
 	if request, found := m.swapsByShiftID[shift.ID]; found {
 		result.PendingSwap = &api.PendingSwapRef{ID: request.ID, Type: request.Type, Status: request.Status}
@@ -117,19 +128,19 @@ func (m mapper) toAPIShift(shift model.Shift) api.Shift {
 	if shift.Status == api.ShiftStatusOpen {
 		bids := m.bidsByShiftID[shift.ID]
 		result.BidCount = new(lo.CountBy(bids, func(bid model.Bid) bool { return bid.Status == api.BidStatusPending }))
-		result.MyBid = findOwnBid(bids, m.actor.ID)
+		result.MyBid = m.findOwnBid(bids)
 		result.BlockedReason = m.findBidBlock(shift, result.MyBid)
 	}
 	result.AllowedActions = m.listAllowedActions(shift, result)
 	return result
 }
 
-// findOwnBid returns the member's pending bid, else their latest.
-func findOwnBid(bids []model.Bid, memberID uuid.UUID) *api.OwnBid {
+// findOwnBid returns the actor's pending bid, else their latest.
+func (m *mapper) findOwnBid(bids []model.Bid) *api.OwnBid {
 	var ownBid *api.OwnBid
 	for _, bid := range bids {
-		if bid.MemberID == memberID && !isPending(ownBid) {
-			ownBid = &api.OwnBid{ID: bid.ID, Status: bid.Status}
+		if bid.MemberID == m.actor.ID && !isPending(ownBid) {
+			ownBid = &api.OwnBid{ID: bid.ID, Status: bid.Status, Rank: m.ownRanksByShiftID[bid.ShiftID]}
 		}
 	}
 	return ownBid
@@ -138,7 +149,7 @@ func findOwnBid(bids []model.Bid, memberID uuid.UUID) *api.OwnBid {
 func isPending(bid *api.OwnBid) bool { return bid != nil && bid.Status == api.BidStatusPending }
 
 // findBidBlock returns why the actor cannot bid on an open shift, or nil when they can.
-func (m mapper) findBidBlock(shift model.Shift, ownBid *api.OwnBid) *api.BlockedReason {
+func (m *mapper) findBidBlock(shift model.Shift, ownBid *api.OwnBid) *api.BlockedReason {
 	if isPending(ownBid) {
 		return &api.BlockedReason{Code: "already_bid"}
 	}
