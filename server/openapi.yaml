@@ -211,14 +211,65 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/AwardList'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /calendar-subscription:
+    get:
+      operationId: getCalendarSubscription
+      tags: [calendar]
+      summary: Get the state of the member's calendar subscription
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CalendarSubscription'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createCalendarSubscription
+      tags: [calendar]
+      summary: Create the member's feed address, which revokes the previous one
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CalendarFeedAddress'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteCalendarSubscription
+      tags: [calendar]
+      summary: Revoke the member's feed address
+      responses:
+        '204':
+          description: No content
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /calendar/{id}/{secret}/turnout.ics:
+    get:
+      operationId: getCalendarFeed
+      tags: [calendar, raw]
+      summary: Get a member's shifts, approved time off and events as iCalendar
+      description: Covers 90 days back and 400 days ahead. The secret in the path is the credential.
+      security: []
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+        - {name: secret, in: path, required: true, schema: {type: string, maxLength: 64}}
+      responses:
+        '200':
+          description: OK
+          content:
+            text/calendar: {schema: {type: string}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /events:
     get:
       operationId: listEvents
       tags: [events]
       summary: List the events of the member's units that intersect a range
+      description: The range is at most 400 days. Cancelled events are left out.
       parameters:
         - {$ref: '#/components/parameters/From'}
         - {$ref: '#/components/parameters/To'}
+        - name: allUnits
+          in: query
+          description: For an admin, includes the events of units that they are not in.
+          schema: {type: boolean}
+        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -236,6 +287,66 @@ paths:
       responses:
         '201':
           description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Event'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /events/all:
+    get:
+      operationId: listAllEvents
+      tags: [events]
+      summary: List the events of all units for an admin, cancelled ones included
+      parameters:
+        - name: hasEnded
+          in: query
+          description: True lists ended events, latest first. Otherwise the list has the others, earliest first.
+          schema: {type: boolean}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/EventList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /events/{id}:
+    get:
+      operationId: getEvent
+      tags: [events]
+      summary: Get an event
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Event'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    patch:
+      operationId: updateEvent
+      tags: [events]
+      summary: Edit an event
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/EventPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Event'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /events/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      tags: [events]
+      summary: Cancel an event
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
           content:
             application/json: {schema: {$ref: '#/components/schemas/Event'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
@@ -328,6 +439,85 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/Message'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/sent:
+    get:
+      operationId: listSentMessages
+      tags: [messages]
+      summary: List the messages that the member sent, newest first
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MessageList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/unread-count:
+    get:
+      operationId: countUnreadMessages
+      tags: [messages]
+      summary: Count the member's unread messages
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MessageCount'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/recipient-count:
+    post:
+      operationId: countMessageRecipients
+      tags: [messages]
+      summary: Count the members that a message to an audience would reach
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Audience'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MessageCount'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/{id}:
+    get:
+      operationId: getMessage
+      tags: [messages]
+      summary: Get a message that the member sent or received
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Message'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteMessage
+      tags: [messages]
+      summary: Delete a sent message for all of its recipients
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204':
+          description: No content
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /messages/{id}/recipients:
+    get:
+      operationId: listMessageRecipients
+      tags: [messages]
+      summary: List a sent message's recipients by name
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+        - {name: hasRead, in: query, schema: {type: boolean}}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/MessageRecipientList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /messages/{id}/read:
     post:
       operationId: markMessageRead
@@ -340,6 +530,43 @@ paths:
           description: OK
           content:
             application/json: {schema: {$ref: '#/components/schemas/Message'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /attachments:
+    post:
+      operationId: uploadAttachment
+      tags: [messages, raw]
+      summary: Upload a file for a message
+      description: The file is a PDF, PNG or JPEG of at most 10 MB. It is deleted unless a message uses it within 24 hours. An admin can have 100 unused files.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+                fileName: {type: string, description: Replaces the file part's name. It is cut to 60 characters and the extension.}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Attachment'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /attachments/{id}:
+    get:
+      operationId: downloadAttachment
+      tags: [messages, raw]
+      summary: Download a file that the member uploaded or received
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/pdf: {schema: {type: string, format: binary}}
+            image/png: {schema: {type: string, format: binary}}
+            image/jpeg: {schema: {type: string, format: binary}}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /prefs:
     get:
@@ -1315,9 +1542,20 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Award'}}
         nextCursor: {type: string, nullable: true}
+    CalendarSubscription:
+      type: object
+      required: [isActive, lastFetchedAt]
+      properties:
+        isActive: {type: boolean}
+        lastFetchedAt: {type: string, format: date-time, nullable: true}
+    CalendarFeedAddress:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string, description: 'Returned once, because the server keeps only a hash of its secret.'}
     Event:
       type: object
-      required: [id, orgId, unitIds, title, start, end]
+      required: [id, orgId, unitIds, title, start, end, location, notes, isCancelled, allowedActions]
       properties:
         id: {type: string, format: uuid}
         orgId: {type: string, format: uuid}
@@ -1328,6 +1566,13 @@ components:
         title: {type: string}
         start: {type: string, format: date-time}
         end: {type: string, format: date-time}
+        location: {type: string}
+        notes: {type: string}
+        isCancelled: {type: boolean}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/EventAction'}}
+    EventAction:
+      type: string
+      enum: [edit, cancel]
     EventList:
       type: object
       required: [items, nextCursor]
@@ -1340,9 +1585,20 @@ components:
       properties:
         id: {type: string, format: uuid}
         unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
-        title: {type: string, minLength: 1, maxLength: 120}
+        title: {type: string, minLength: 1, maxLength: 120, pattern: '\S'}
         start: {type: string, format: date-time}
-        end: {type: string, format: date-time}
+        end: {type: string, format: date-time, description: At most 31 days after start.}
+        location: {type: string, maxLength: 200}
+        notes: {type: string, maxLength: 2000}
+    EventPatch:
+      type: object
+      properties:
+        unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+        title: {type: string, minLength: 1, maxLength: 120, pattern: '\S'}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time, description: At most 31 days after start.}
+        location: {type: string, maxLength: 200}
+        notes: {type: string, maxLength: 2000}
     Role:
       type: string
       enum: [worker, supervisor, admin]
@@ -1397,13 +1653,14 @@ components:
         hireDate: {$ref: '#/components/schemas/PatchDate'}
     Audience:
       type: object
+      description: Everyone, or the members of unitIds together with memberIds. A recipient sees only their own id in memberIds.
       properties:
         all: {type: boolean}
         unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
         memberIds: {type: array, maxItems: 2000, items: {type: string, format: uuid}}
     Message:
       type: object
-      required: [id, orgId, senderId, senderName, audience, subject, body, sentAt, readBy]
+      required: [id, orgId, senderId, senderName, audience, subject, body, sentAt, readBy, recipientCount, attachments, allowedActions]
       properties:
         id: {type: string, format: uuid}
         orgId: {type: string, format: uuid}
@@ -1415,8 +1672,16 @@ components:
         sentAt: {type: string, format: date-time}
         readBy:
           type: object
-          description: Read times by member id. A recipient sees only their own.
+          description: The member's own read time, by member id. The sender gets the others from /messages/{id}/recipients.
           additionalProperties: {type: string, format: date-time}
+        recipientCount: {type: integer}
+        readCount: {type: integer, description: For the sender only.}
+        attachments: {type: array, items: {$ref: '#/components/schemas/Attachment'}}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/MessageAction'}}
+    MessageAction:
+      type: string
+      enum: [mark_read, list_recipients, delete]
+      description: A message is unread exactly while it has mark_read.
     MessageList:
       type: object
       required: [items, nextCursor]
@@ -1429,8 +1694,35 @@ components:
       properties:
         id: {type: string, format: uuid}
         audience: {$ref: '#/components/schemas/Audience'}
-        subject: {type: string, minLength: 1, maxLength: 200}
-        body: {type: string, minLength: 1, maxLength: 10000}
+        subject: {type: string, minLength: 1, maxLength: 200, pattern: '\S'}
+        body: {type: string, minLength: 1, maxLength: 10000, pattern: '\S'}
+        attachmentIds: {type: array, maxItems: 5, uniqueItems: true, items: {type: string, format: uuid}}
+    MessageCount:
+      type: object
+      required: [count]
+      properties:
+        count: {type: integer}
+    MessageRecipient:
+      type: object
+      required: [id, displayName, readAt]
+      properties:
+        id: {type: string, format: uuid, description: The member's id.}
+        displayName: {type: string}
+        readAt: {type: string, format: date-time, nullable: true}
+    MessageRecipientList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MessageRecipient'}}
+        nextCursor: {type: string, nullable: true}
+    Attachment:
+      type: object
+      required: [id, fileName, contentType, sizeBytes]
+      properties:
+        id: {type: string, format: uuid}
+        fileName: {type: string}
+        contentType: {type: string}
+        sizeBytes: {type: integer, format: int64}
     ReminderOffset:
       type: integer
       description: Minutes before the shift; 0 is off.

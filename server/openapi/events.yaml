@@ -4,9 +4,15 @@ paths:
       operationId: listEvents
       tags: [ events ]
       summary: List the events of the member's units that intersect a range
+      description: The range is at most 400 days. Cancelled events are left out.
       parameters:
         - { $ref: '#/components/parameters/From' }
         - { $ref: '#/components/parameters/To' }
+        - name: allUnits
+          in: query
+          description: For an admin, includes the events of units that they are not in.
+          schema: { type: boolean }
+        - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
           description: OK
@@ -27,11 +33,71 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/Event' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /events/all:
+    get:
+      operationId: listAllEvents
+      tags: [ events ]
+      summary: List the events of all units for an admin, cancelled ones included
+      parameters:
+        - name: hasEnded
+          in: query
+          description: True lists ended events, latest first. Otherwise the list has the others, earliest first.
+          schema: { type: boolean }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/EventList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /events/{id}:
+    get:
+      operationId: getEvent
+      tags: [ events ]
+      summary: Get an event
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Event' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    patch:
+      operationId: updateEvent
+      tags: [ events ]
+      summary: Edit an event
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/EventPatch' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Event' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /events/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      tags: [ events ]
+      summary: Cancel an event
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Event' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   schemas:
     Event:
       type: object
-      required: [ id, orgId, unitIds, title, start, end ]
+      required: [ id, orgId, unitIds, title, start, end, location, notes, isCancelled, allowedActions ]
       properties:
         id: { type: string, format: uuid }
         orgId: { type: string, format: uuid }
@@ -42,6 +108,13 @@ components:
         title: { type: string }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
+        location: { type: string }
+        notes: { type: string }
+        isCancelled: { type: boolean }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/EventAction' } }
+    EventAction:
+      type: string
+      enum: [ edit, cancel ]
     EventList:
       type: object
       required: [ items, nextCursor ]
@@ -54,6 +127,17 @@ components:
       properties:
         id: { type: string, format: uuid }
         unitIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
-        title: { type: string, minLength: 1, maxLength: 120 }
+        title: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
         start: { type: string, format: date-time }
-        end: { type: string, format: date-time }
+        end: { type: string, format: date-time, description: At most 31 days after start. }
+        location: { type: string, maxLength: 200 }
+        notes: { type: string, maxLength: 2000 }
+    EventPatch:
+      type: object
+      properties:
+        unitIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
+        title: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time, description: At most 31 days after start. }
+        location: { type: string, maxLength: 200 }
+        notes: { type: string, maxLength: 2000 }

@@ -1,3 +1,4 @@
 export const messages = {
+  title: 'Messages',
   errors: {},
 };

@@ -1,0 +1,4 @@
+notification:
+  message_sent:
+    title: 'Message from {{.MemberName}}'
+    body: '{{.Title}}'

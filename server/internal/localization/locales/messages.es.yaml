@@ -1,0 +1,4 @@
+notification:
+  message_sent:
+    title: 'Mensaje de {{.MemberName}}'
+    body: '{{.Title}}'

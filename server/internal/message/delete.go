@@ -1,0 +1,47 @@
+package message
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/audit"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+)
+
+// DeleteMessage removes a message that the actor sent, for everyone. DeleteUnusedAttachments removes its files later.
+func (s *Service) DeleteMessage(ctx context.Context, actor authorization.Actor, id uuid.UUID) error {
+	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
+		return struct{}{}, deleteMessage(tx, actor, id)
+	})
+	return err
+}
+
+func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) error {
+	message, err := lockVisibleMessage(tx, actor, id)
+	if err != nil {
+		return err
+	}
+	if err := requireSender(actor, message); err != nil {
+		return err
+	}
+	var recipientIDs []uuid.UUID
+	if err := tx.DB.Model(&model.MessageRecipient{}).Where("message_id = ?", id).Pluck("member_id", &recipientIDs).Error; err != nil {
+		return fmt.Errorf("load recipients of message id=%s: %w", id, err)
+	}
+	// The notifications repeat the subject. member_id and created_at select them through their index.
+	notifications := tx.Query().Where("member_id = ANY(?) AND created_at = ? AND record_id = ?", model.IDList(recipientIDs), message.SentAt, id)
+	if err := notifications.Delete(&model.Notification{}).Error; err != nil {
+		return fmt.Errorf("delete notifications of message id=%s: %w", id, err)
+	}
+	if err := tx.DB.Delete(&message).Error; err != nil {
+		return fmt.Errorf("delete message id=%s: %w", id, err)
+	}
+	tx.PublishToMembers(api.LiveTopicNotifications, recipientIDs...)
+	tx.PublishToMembers(api.LiveTopicMessages, append(recipientIDs, actor.ID)...)
+	return audit.Record(tx, audit.Entry{RecordType: api.RecordTypeMessage, RecordID: id, Verb: "deleted", OldValues: toAuditValues(message)})
+}

@@ -1,0 +1,67 @@
+package message
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+)
+
+var recipientOrder = database.PageOrder[api.MessageRecipient, string]{
+	Column: "display_name",
+	GetKey: func(recipient api.MessageRecipient) (string, uuid.UUID) { return recipient.DisplayName, recipient.ID },
+}
+
+// MarkMessageRead records the first time that the actor opened a message.
+func (s *Service) MarkMessageRead(ctx context.Context, actor authorization.Actor, id uuid.UUID) (api.Message, error) {
+	return database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (api.Message, error) {
+		message, err := lockVisibleMessage(tx, actor, id)
+		if err != nil {
+			return api.Message{}, err
+		}
+		result := queryOwnRecipientRows(tx, actor).Where("message_id = ? AND read_at IS NULL", id).Update("read_at", tx.Now)
+		if result.Error != nil {
+			return api.Message{}, fmt.Errorf("mark message id=%s read: %w", id, result.Error)
+		}
+		if result.RowsAffected > 0 {
+			message.ReadCount++
+			if err := tx.DB.Model(&message).Update("read_count", message.ReadCount).Error; err != nil {
+				return api.Message{}, fmt.Errorf("update read_count of message id=%s: %w", id, err)
+			}
+			tx.PublishToMembers(api.LiveTopicMessages, actor.ID, message.SenderID)
+		}
+		return loadAPIMessage(tx, actor, message)
+	})
+}
+
+// CountUnreadMessages returns the number of received messages that the actor has not opened.
+func (s *Service) CountUnreadMessages(ctx context.Context, actor authorization.Actor) (api.MessageCount, error) {
+	var unreadCount int64
+	if err := queryOwnRecipientRows(s.store.Read(ctx, actor.Scope()), actor).Where("read_at IS NULL").Count(&unreadCount).Error; err != nil {
+		return api.MessageCount{}, fmt.Errorf("count unread messages of member id=%s: %w", actor.ID, err)
+	}
+	return api.MessageCount{Count: int(unreadCount)}, nil
+}
+
+// ListRecipients returns one page of a message's recipients, with their read times, to its sender.
+func (s *Service) ListRecipients(ctx context.Context, actor authorization.Actor, id uuid.UUID, params api.ListMessageRecipientsParams) (api.MessageRecipientList, error) {
+	tx := s.store.Read(ctx, actor.Scope())
+	message, err := getVisibleMessage(tx, actor, id)
+	if err != nil {
+		return api.MessageRecipientList{}, err
+	}
+	if err := requireSender(actor, message); err != nil {
+		return api.MessageRecipientList{}, err
+	}
+	query := tx.Query().Table("members").Select("id, display_name, read_at").
+		Joins("JOIN message_recipients ON member_id = id").Where("message_id = ?", id)
+	if params.HasRead != nil {
+		query = query.Where("(read_at IS NOT NULL) = ?", *params.HasRead)
+	}
+	items, nextCursor, err := recipientOrder.FindPage(query, params.Cursor, params.Limit)
+	return api.MessageRecipientList{Items: items, NextCursor: nextCursor}, err
+}

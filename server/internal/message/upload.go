@@ -1,0 +1,66 @@
+package message
+
+import (
+	"fmt"
+	"io"
+	"net/http"
+	"path"
+	"slices"
+	"strings"
+	"unicode"
+
+	"github.com/samber/lo"
+
+	"turnout/server/internal/apperror"
+)
+
+const (
+	// sniffLengthBytes is all that http.DetectContentType reads.
+	sniffLengthBytes = 512
+	// maxBaseNameLength keeps a name of 4-byte characters under the 255-byte limit of a phone's file system.
+	maxBaseNameLength = 60
+	defaultBaseName   = "attachment"
+)
+
+// extensionsByContentType lists the accepted types. The first extension of each is its default.
+var extensionsByContentType = map[string][]string{
+	"application/pdf": {".pdf"},
+	"image/png":       {".png"},
+	"image/jpeg":      {".jpg", ".jpeg"},
+}
+
+// Upload is a received file that is not stored yet.
+type Upload struct {
+	FileName  string
+	SizeBytes int64
+	// Content is read only to detect the type.
+	Content io.Reader
+	// Save writes the whole file to filePath, and creates its directory.
+	Save func(filePath string) error
+}
+
+func detectContentType(content io.Reader) (string, error) {
+	prefix, err := io.ReadAll(io.LimitReader(content, sniffLengthBytes))
+	if err != nil {
+		return "", fmt.Errorf("read upload: %w", err)
+	}
+	contentType := http.DetectContentType(prefix)
+	if !lo.HasKey(extensionsByContentType, contentType) {
+		return "", apperror.Invalid("unsupported_attachment", "file content is %s, expected PDF, PNG or JPEG", contentType)
+	}
+	return contentType, nil
+}
+
+// normalizeFileName drops the directory and invisible characters of fileName, and makes its extension
+// agree with contentType, because phones and desktops choose the app that opens a file by its extension.
+func normalizeFileName(fileName, contentType string) string {
+	fileName = fileName[strings.LastIndexAny(fileName, `/\`)+1:]
+	fileName = strings.TrimSpace(string(lo.Filter([]rune(fileName), func(character rune, _ int) bool { return unicode.IsGraphic(character) })))
+
+	extension := path.Ext(fileName)
+	if extensions := extensionsByContentType[contentType]; !slices.Contains(extensions, strings.ToLower(extension)) {
+		extension = extensions[0]
+	}
+	baseName := lo.Substring(strings.TrimSuffix(fileName, extension), 0, maxBaseNameLength)
+	return lo.CoalesceOrEmpty(baseName, defaultBaseName) + extension
+}
