@@ -86,6 +86,31 @@ export class Formatter {
       : moment.utc(time, 'HH:mm').format('h:mm\u00A0A');
   }
 
+  /** "19:00 – 07:00⁺¹". An `endTime` at or before `startTime` is on the next day. */
+  formatTimeOfDayRange(startTime: TimeOfDay, endTime: TimeOfDay): string {
+    return `${this.formatTimeOfDay(startTime)} – ${this.formatTimeOfDay(endTime)}${endTime <= startTime ? '⁺¹' : ''}`;
+  }
+
+  /** 0 is Sunday. */
+  formatWeekday(
+    weekday: number,
+    style: 'weekday' | 'fullWeekday' = 'weekday',
+  ): string {
+    const { language } = this.options;
+    return moment
+      .utc()
+      .day(weekday)
+      .locale(language)
+      .format(dateFormats[style][language]);
+  }
+
+  /** "Every day" or "Mon, Wed". */
+  formatWeekdays(weekdays: number[]): string {
+    return weekdays.length === 7
+      ? this.options.t('common.time.everyDay')
+      : weekdays.map((weekday) => this.formatWeekday(weekday)).join(', ');
+  }
+
   formatTime(instant: Instant): string {
     return this.formatTimeOfDay(getTimeOfDay(instant, this.options.timeZone));
   }

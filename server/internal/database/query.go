@@ -86,3 +86,12 @@ func Update[T any](tx *Tx, row *T) error {
 	}
 	return nil
 }
+
+// Count returns the number of rows that query matches. The query must name its model or table.
+func Count(query *gorm.DB) (int, error) {
+	var rowCount int64
+	if err := query.Count(&rowCount).Error; err != nil {
+		return 0, fmt.Errorf("count rows of %s: %w", query.Statement.Table, err)
+	}
+	return int(rowCount), nil
+}

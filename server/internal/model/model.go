@@ -18,6 +18,9 @@ func IsSameID(a, b *uuid.UUID) bool {
 	return a == b || (a != nil && b != nil && *a == *b)
 }
 
+// CompareIDs orders ids as PostgreSQL does.
+func CompareIDs(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) }
+
 // IDList is a uuid[] column, or the single parameter of `column = ANY(?)`.
 type IDList []uuid.UUID
 

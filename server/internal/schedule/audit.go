@@ -46,6 +46,8 @@ func getAuditVerb(change Change) string {
 		return "assigned"
 	case change.Before.Status != change.After.Status:
 		return auditVerbsByNewStatus[change.After.Status]
+	case change.Before.AcknowledgedAt == nil && change.After.AcknowledgedAt != nil:
+		return "acknowledged"
 	default:
 		return "updated"
 	}

@@ -45,9 +45,9 @@ func (c Change) changesAssignment() bool {
 	return c.Before == nil || c.Before.Status != c.After.Status || !model.IsSameID(c.Before.AssigneeID, c.After.AssigneeID)
 }
 
-// addsWork reports whether the assignee gets time or a position that the shift did not already give them.
+// AddsWork reports whether the assignee gets time or a position that the shift did not already give them.
 // Only such a change can conflict, so shortening a shift or editing its notes is never refused.
-func (c Change) addsWork() bool {
+func (c Change) AddsWork() bool {
 	if c.After.AssigneeID == nil || c.After.Status == api.ShiftStatusCancelled {
 		return false
 	}

@@ -19,7 +19,7 @@ type ShiftConflict struct {
 // FindConflicts checks the schedule as it would be after all of changes, and returns at most one
 // conflict for each change, in their order.
 func FindConflicts(tx *database.Tx, changes []Change) ([]ShiftConflict, error) {
-	shifts := lo.FilterMap(changes, func(change Change, _ int) (model.Shift, bool) { return change.After, change.addsWork() })
+	shifts := lo.FilterMap(changes, func(change Change, _ int) (model.Shift, bool) { return change.After, change.AddsWork() })
 	assigneeIDs := lo.Map(shifts, func(shift model.Shift, _ int) uuid.UUID { return *shift.AssigneeID })
 	members, err := database.GetByIDs[model.Member](tx, assigneeIDs)
 	if err != nil {

@@ -52,23 +52,23 @@ func notifyShiftChanges(tx *database.Tx, changes []Change, options Options) erro
 }
 
 func notifyAssignees(tx *database.Tx, changes []Change) error {
-	digest := shiftDigest{}
+	digest := ShiftDigest{}
 	for _, change := range changes {
 		wasPublished, isPublished := change.hadStatus(api.ShiftStatusPublished), change.After.Status == api.ShiftStatusPublished
 		if !change.changesAssignment() {
 			if isPublished && (change.changesTerms() || change.Before.Notes != change.After.Notes) {
-				digest.add(*change.After.AssigneeID, "shift_changed", change.After)
+				digest.Add(*change.After.AssigneeID, "shift_changed", change.After)
 			}
 			continue
 		}
 		if wasPublished {
-			digest.add(*change.Before.AssigneeID, "shift_removed", *change.Before)
+			digest.Add(*change.Before.AssigneeID, "shift_removed", *change.Before)
 		}
 		if isPublished {
-			digest.add(*change.After.AssigneeID, "shift_published", change.After)
+			digest.Add(*change.After.AssigneeID, "shift_published", change.After)
 		}
 	}
-	return digest.store(tx, api.NotificationCategoryReminder, "schedule_changed")
+	return digest.Store(tx, api.NotificationCategoryReminder, "schedule_changed")
 }
 
 // NotifyEligibleMembers tells each member once about those of openShifts that they can bid on.
@@ -87,21 +87,21 @@ func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
 		return err
 	}
 
-	digest := shiftDigest{}
+	digest := ShiftDigest{}
 	for _, member := range members {
 		for _, positionID := range member.PositionIDs {
 			for _, shift := range shiftsByPosition[positionID] {
 				if availability.FindConflict(member, shift) == nil {
-					digest.add(member.ID, "shift_opened", shift)
+					digest.Add(member.ID, "shift_opened", shift)
 				}
 			}
 		}
 	}
-	return digest.store(tx, api.NotificationCategoryOpenShift, "shifts_opened")
+	return digest.Store(tx, api.NotificationCategoryOpenShift, "shifts_opened")
 }
 
-// shiftDigest gives each member one notification: about their one shift, or a summary of several.
-type shiftDigest map[uuid.UUID]*shiftDigestEntry
+// ShiftDigest gives each member one notification: about their one shift, or a summary of several.
+type ShiftDigest map[uuid.UUID]*shiftDigestEntry
 
 type shiftDigestEntry struct {
 	firstKind  string
@@ -109,14 +109,16 @@ type shiftDigestEntry struct {
 	shiftCount int
 }
 
-func (d shiftDigest) add(memberID uuid.UUID, kind string, shift model.Shift) {
+// Add counts shift for the member. kind is the notification that they get if it is their only one.
+func (d ShiftDigest) Add(memberID uuid.UUID, kind string, shift model.Shift) {
 	if d[memberID] == nil {
 		d[memberID] = &shiftDigestEntry{firstKind: kind, firstShift: shift}
 	}
 	d[memberID].shiftCount++
 }
 
-func (d shiftDigest) store(tx *database.Tx, category api.NotificationCategory, summaryKind string) error {
+// Store writes the notifications.
+func (d ShiftDigest) Store(tx *database.Tx, category api.NotificationCategory, summaryKind string) error {
 	labels, err := LoadShiftLabels(tx, lo.MapToSlice(d, func(_ uuid.UUID, entry *shiftDigestEntry) model.Shift { return entry.firstShift })...)
 	if err != nil {
 		return err

@@ -51,3 +51,5 @@ export { SwitchRow } from './form/SwitchRow';
 export { TextField, SearchField } from './form/TextField';
 export { TimeField } from './form/TimeField';
 export { type QueryState } from './queryState';
+export { WeekdaysField } from './form/WeekdaysField';
+export { toRecordOptions } from './form/recordOptions';

@@ -38,6 +38,7 @@ export const common = {
     hoursAndMinutes: '{{hours}}h {{minutes}}m',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    everyDay: 'Every day',
     justNow: 'just now',
     ago: '{{duration}} ago',
   },

@@ -44,6 +44,7 @@ export const common: typeof english = {
     hoursAndMinutes: '{{hours}}h {{minutes}}min',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
+    everyDay: 'Todos los días',
     justNow: 'ahora mismo',
     ago: 'hace {{duration}}',
   },
