@@ -433,7 +433,11 @@ paths:
       tags: [members]
       summary: List members by name
       parameters:
-        - {name: search, in: query, schema: {type: string, maxLength: 80}}
+        - name: search
+          in: query
+          description: Part of a name, ignoring case and accents. For an admin, also of an email or employeeNumber.
+          schema: {type: string, maxLength: 80}
+        - {name: role, in: query, schema: {$ref: '#/components/schemas/Role'}}
         - {name: unitId, in: query, schema: {type: string, format: uuid}}
         - {name: positionId, in: query, schema: {type: string, format: uuid}}
         - {name: active, in: query, schema: {type: boolean}}
@@ -487,6 +491,39 @@ paths:
           description: OK
           content:
             application/json: {schema: {$ref: '#/components/schemas/Member'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members/{id}/deactivation:
+    get:
+      operationId: previewDeactivation
+      tags: [members]
+      summary: Count what deactivating a member would change
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/DeactivationPreview'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members/{id}/invite:
+    post:
+      operationId: inviteMember
+      tags: [members]
+      summary: Queue an invitation mail; a repeat within 10 minutes queues none
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /members/{id}/sign-out:
+    post:
+      operationId: signOutMember
+      tags: [members]
+      summary: Revoke every session of a member
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204': {description: No content}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /messages:
     get:
@@ -695,6 +732,21 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/Organization'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /organization/setup:
+    post:
+      operationId: setUpOrganization
+      tags: [organization]
+      summary: Apply the first-run settings, and add the units, positions and PTO types whose names are new
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/OrganizationSetup'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Organization'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /units:
     post:
       operationId: createUnit
@@ -709,6 +761,32 @@ paths:
           description: Created
           content:
             application/json: {schema: {$ref: '#/components/schemas/Unit'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /units/{id}:
+    patch:
+      operationId: updateUnit
+      tags: [organization]
+      summary: Change, archive or restore a unit
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/UnitPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Unit'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteUnit
+      tags: [organization]
+      summary: Delete a unit; 409 record_in_use when a record refers to it
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204': {description: No content}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /positions:
     post:
@@ -725,6 +803,32 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/Position'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /positions/{id}:
+    patch:
+      operationId: updatePosition
+      tags: [organization]
+      summary: Change, archive or restore a position
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PositionPatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Position'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deletePosition
+      tags: [organization]
+      summary: Delete a position; 409 record_in_use when a record refers to it
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /pto-types:
     post:
       operationId: createPtoType
@@ -739,6 +843,32 @@ paths:
           description: Created
           content:
             application/json: {schema: {$ref: '#/components/schemas/PtoType'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /pto-types/{id}:
+    patch:
+      operationId: updatePtoType
+      tags: [organization]
+      summary: Change, archive or restore a PTO type
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/PtoTypePatch'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/PtoType'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deletePtoType
+      tags: [organization]
+      summary: Delete a PTO type; 409 record_in_use when a record refers to it
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '204': {description: No content}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /punches:
     post:
@@ -1786,6 +1916,7 @@ components:
         phone: {type: string, maxLength: 40, nullable: true}
         employeeNumber: {type: string, maxLength: 40, nullable: true}
         hireDate: {allOf: [{$ref: '#/components/schemas/Date'}], nullable: true}
+        sendInvitation: {type: boolean}
     MemberPatch:
       type: object
       properties:
@@ -1798,6 +1929,17 @@ components:
         phone: {$ref: '#/components/schemas/PatchShortText'}
         employeeNumber: {$ref: '#/components/schemas/PatchShortText'}
         hireDate: {$ref: '#/components/schemas/PatchDate'}
+    DeactivationPreview:
+      type: object
+      required: [isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount]
+      properties:
+        isLastAdmin: {type: boolean, description: The deactivation would be refused.}
+        hasShiftInProgress: {type: boolean, description: The rest of that shift would open.}
+        futureShiftCount: {type: integer, description: Published shifts that would open.}
+        draftCount: {type: integer, description: Drafts that would lose their assignee.}
+        bidCount: {type: integer}
+        swapCount: {type: integer}
+        timeOffCount: {type: integer}
     Audience:
       type: object
       description: Everyone, or the members of unitIds together with memberIds. A recipient sees only their own id in memberIds.
@@ -1969,6 +2111,15 @@ components:
         swapCreditRule: {$ref: '#/components/schemas/CreditRule'}
         coverCreditRule: {$ref: '#/components/schemas/CreditRule'}
         rankingPolicy: {$ref: '#/components/schemas/RankingPolicy'}
+    OrganizationSetup:
+      type: object
+      required: [adminName, settings, units, positions, ptoTypes]
+      properties:
+        adminName: {type: string, minLength: 1, maxLength: 80, description: The caller's displayName.}
+        settings: {$ref: '#/components/schemas/OrganizationPatch'}
+        units: {type: array, minItems: 1, maxItems: 200, items: {$ref: '#/components/schemas/UnitInput'}}
+        positions: {type: array, minItems: 1, maxItems: 200, items: {$ref: '#/components/schemas/PositionInput'}}
+        ptoTypes: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/PtoTypeInput'}}
     Unit:
       type: object
       required: [id, orgId, name, geofence, archived]
@@ -1985,6 +2136,12 @@ components:
         id: {type: string, format: uuid}
         name: {type: string, minLength: 1, maxLength: 80}
         geofence: {allOf: [{$ref: '#/components/schemas/Geofence'}], nullable: true}
+    UnitPatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+        geofence: {$ref: '#/components/schemas/PatchGeofence'}
+        archived: {type: boolean}
     Position:
       type: object
       required: [id, orgId, name, minRestHours, maxContinuousHours, archived]
@@ -2003,6 +2160,22 @@ components:
         name: {type: string, minLength: 1, maxLength: 80}
         minRestHours: {type: integer, minimum: 1, maximum: 168, nullable: true}
         maxContinuousHours: {type: integer, minimum: 1, maximum: 168, nullable: true}
+    PatchHourLimit:
+      type: integer
+      minimum: 1
+      maximum: 168
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[int]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    PositionPatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+        minRestHours: {$ref: '#/components/schemas/PatchHourLimit'}
+        maxContinuousHours: {$ref: '#/components/schemas/PatchHourLimit'}
+        archived: {type: boolean}
     PtoUnit:
       type: string
       enum: [hours, days]
@@ -2022,6 +2195,12 @@ components:
         id: {type: string, format: uuid}
         name: {type: string, minLength: 1, maxLength: 80}
         unit: {$ref: '#/components/schemas/PtoUnit'}
+    PtoTypePatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+        unit: {$ref: '#/components/schemas/PtoUnit'}
+        archived: {type: boolean}
     PunchKind:
       type: string
       enum: [in, out]

@@ -61,4 +61,17 @@ CREATE TABLE members (
     CONSTRAINT email_taken UNIQUE (organization_id, email),
     CONSTRAINT employee_number_taken UNIQUE (organization_id, employee_number)
 );
-CREATE INDEX members_by_name ON members (organization_id, display_name, id);
+
+-- Removes case and accents, so that names sort and match alike under every database locale.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'));
+CREATE INDEX members_by_name ON members (organization_id, fold_name(display_name), id);
+
+CREATE TABLE invitations (
+    member_id uuid PRIMARY KEY REFERENCES members,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    language text NOT NULL,
+    queued_at timestamptz NOT NULL,
+    next_attempt_at timestamptz
+);
+CREATE INDEX invitations_outbox ON invitations (next_attempt_at) WHERE next_attempt_at IS NOT NULL;

@@ -5,7 +5,11 @@ paths:
       tags: [ members ]
       summary: List members by name
       parameters:
-        - { name: search, in: query, schema: { type: string, maxLength: 80 } }
+        - name: search
+          in: query
+          description: Part of a name, ignoring case and accents. For an admin, also of an email or employeeNumber.
+          schema: { type: string, maxLength: 80 }
+        - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
         - { name: unitId, in: query, schema: { type: string, format: uuid } }
         - { name: positionId, in: query, schema: { type: string, format: uuid } }
         - { name: active, in: query, schema: { type: boolean } }
@@ -60,6 +64,39 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/Member' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /members/{id}/deactivation:
+    get:
+      operationId: previewDeactivation
+      tags: [ members ]
+      summary: Count what deactivating a member would change
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/DeactivationPreview' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /members/{id}/invite:
+    post:
+      operationId: inviteMember
+      tags: [ members ]
+      summary: Queue an invitation mail; a repeat within 10 minutes queues none
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /members/{id}/sign-out:
+    post:
+      operationId: signOutMember
+      tags: [ members ]
+      summary: Revoke every session of a member
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   schemas:
     Role:
@@ -102,6 +139,7 @@ components:
         phone: { type: string, maxLength: 40, nullable: true }
         employeeNumber: { type: string, maxLength: 40, nullable: true }
         hireDate: { allOf: [ { $ref: '#/components/schemas/Date' } ], nullable: true }
+        sendInvitation: { type: boolean }
     MemberPatch:
       type: object
       properties:
@@ -114,3 +152,14 @@ components:
         phone: { $ref: '#/components/schemas/PatchShortText' }
         employeeNumber: { $ref: '#/components/schemas/PatchShortText' }
         hireDate: { $ref: '#/components/schemas/PatchDate' }
+    DeactivationPreview:
+      type: object
+      required: [ isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount ]
+      properties:
+        isLastAdmin: { type: boolean, description: The deactivation would be refused. }
+        hasShiftInProgress: { type: boolean, description: The rest of that shift would open. }
+        futureShiftCount: { type: integer, description: Published shifts that would open. }
+        draftCount: { type: integer, description: Drafts that would lose their assignee. }
+        bidCount: { type: integer }
+        swapCount: { type: integer }
+        timeOffCount: { type: integer }

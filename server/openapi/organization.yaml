@@ -24,6 +24,21 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/Organization' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /organization/setup:
+    post:
+      operationId: setUpOrganization
+      tags: [ organization ]
+      summary: Apply the first-run settings, and add the units, positions and PTO types whose names are new
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/OrganizationSetup' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Organization' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /units:
     post:
       operationId: createUnit
@@ -38,6 +53,32 @@ paths:
           description: Created
           content:
             application/json: { schema: { $ref: '#/components/schemas/Unit' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /units/{id}:
+    patch:
+      operationId: updateUnit
+      tags: [ organization ]
+      summary: Change, archive or restore a unit
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/UnitPatch' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Unit' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deleteUnit
+      tags: [ organization ]
+      summary: Delete a unit; 409 record_in_use when a record refers to it
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: No content }
         default: { $ref: '#/components/responses/ErrorResponse' }
   /positions:
     post:
@@ -54,6 +95,32 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/Position' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /positions/{id}:
+    patch:
+      operationId: updatePosition
+      tags: [ organization ]
+      summary: Change, archive or restore a position
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/PositionPatch' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Position' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deletePosition
+      tags: [ organization ]
+      summary: Delete a position; 409 record_in_use when a record refers to it
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /pto-types:
     post:
       operationId: createPtoType
@@ -68,6 +135,32 @@ paths:
           description: Created
           content:
             application/json: { schema: { $ref: '#/components/schemas/PtoType' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /pto-types/{id}:
+    patch:
+      operationId: updatePtoType
+      tags: [ organization ]
+      summary: Change, archive or restore a PTO type
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/PtoTypePatch' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/PtoType' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deletePtoType
+      tags: [ organization ]
+      summary: Delete a PTO type; 409 record_in_use when a record refers to it
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
+      responses:
+        '204': { description: No content }
         default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   schemas:
@@ -145,6 +238,15 @@ components:
         swapCreditRule: { $ref: '#/components/schemas/CreditRule' }
         coverCreditRule: { $ref: '#/components/schemas/CreditRule' }
         rankingPolicy: { $ref: '#/components/schemas/RankingPolicy' }
+    OrganizationSetup:
+      type: object
+      required: [ adminName, settings, units, positions, ptoTypes ]
+      properties:
+        adminName: { type: string, minLength: 1, maxLength: 80, description: The caller's displayName. }
+        settings: { $ref: '#/components/schemas/OrganizationPatch' }
+        units: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/UnitInput' } }
+        positions: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/PositionInput' } }
+        ptoTypes: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/PtoTypeInput' } }
     Unit:
       type: object
       required: [ id, orgId, name, geofence, archived ]
@@ -161,6 +263,12 @@ components:
         id: { type: string, format: uuid }
         name: { type: string, minLength: 1, maxLength: 80 }
         geofence: { allOf: [ { $ref: '#/components/schemas/Geofence' } ], nullable: true }
+    UnitPatch:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        geofence: { $ref: '#/components/schemas/PatchGeofence' }
+        archived: { type: boolean }
     Position:
       type: object
       required: [ id, orgId, name, minRestHours, maxContinuousHours, archived ]
@@ -179,6 +287,22 @@ components:
         name: { type: string, minLength: 1, maxLength: 80 }
         minRestHours: { type: integer, minimum: 1, maximum: 168, nullable: true }
         maxContinuousHours: { type: integer, minimum: 1, maximum: 168, nullable: true }
+    PatchHourLimit:
+      type: integer
+      minimum: 1
+      maximum: 168
+      nullable: true
+      description: In a PATCH body, an absent field keeps its value and null clears it.
+      x-go-type: nullable.Nullable[int]
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: true
+    PositionPatch:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        minRestHours: { $ref: '#/components/schemas/PatchHourLimit' }
+        maxContinuousHours: { $ref: '#/components/schemas/PatchHourLimit' }
+        archived: { type: boolean }
     PtoUnit:
       type: string
       enum: [ hours, days ]
@@ -198,3 +322,9 @@ components:
         id: { type: string, format: uuid }
         name: { type: string, minLength: 1, maxLength: 80 }
         unit: { $ref: '#/components/schemas/PtoUnit' }
+    PtoTypePatch:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        unit: { $ref: '#/components/schemas/PtoUnit' }
+        archived: { type: boolean }

@@ -7,6 +7,9 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/lib/pq"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -49,28 +52,28 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 	if err != nil {
 		return authorization.Actor{}, apperror.Unauthenticated("bearer token is missing, invalid or expired")
 	}
-	db := s.store.DB.WithContext(ctx)
-	session, err := database.FindFirst[model.Session](db.Where("id = ?", sessionID))
-	if err != nil {
-		return authorization.Actor{}, err
-	}
-	if session == nil {
-		return authorization.Actor{}, apperror.Unauthenticated("session is revoked")
-	}
-	row, err := database.FindFirst[memberWithOrganization](db.Table("members").Joins("Organization").
-		Where("members.organization_id = ? AND members.email = ? AND members.active", session.OrganizationID, session.Email))
+	row, err := database.FindFirst[model.MemberWithOrganization](s.store.DB.WithContext(ctx).InnerJoins("Organization").
+		Joins("JOIN sessions ON sessions.organization_id = members.organization_id AND sessions.email = members.email").
+		Where("sessions.id = ? AND members.active", sessionID))
 	if err != nil {
 		return authorization.Actor{}, err
 	}
 	if row == nil {
-		return authorization.Actor{}, apperror.Forbidden(CodeNotEnrolled, "the session's address has no active member")
+		return authorization.Actor{}, s.getMissingMemberError(ctx, sessionID)
 	}
 	return authorization.Actor{Member: row.Member, Organization: row.Organization, SessionID: sessionID}, nil
 }
 
-type memberWithOrganization struct {
-	model.Member
-	Organization model.Organization
+// getMissingMemberError distinguishes a revoked session from one whose address has no active member.
+func (s *Service) getMissingMemberError(ctx context.Context, sessionID uuid.UUID) error {
+	session, err := database.FindFirst[model.Session](s.store.DB.WithContext(ctx).Where("id = ?", sessionID))
+	if err != nil {
+		return err
+	}
+	if session == nil {
+		return apperror.Unauthenticated("session is revoked")
+	}
+	return apperror.Forbidden(CodeNotEnrolled, "the session's address has no active member")
 }
 
 func (s *Service) parseSessionToken(token string) (uuid.UUID, error) {
@@ -81,4 +84,35 @@ func (s *Service) parseSessionToken(token string) (uuid.UUID, error) {
 		return uuid.Nil, err
 	}
 	return uuid.Parse(claims.ID)
+}
+
+// SignOut revokes the session of the actor's request.
+func (s *Service) SignOut(ctx context.Context, actor authorization.Actor) error {
+	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
+		tx.PublishToMembers(api.LiveTopicSession, actor.ID)
+		return struct{}{}, deleteSessions(tx.Query().Where("id = ?", actor.SessionID))
+	})
+	return err
+}
+
+// RevokeSessions revokes every session of members.
+func RevokeSessions(tx *database.Tx, members ...model.Member) error {
+	if len(members) == 0 {
+		return nil
+	}
+	tx.PublishToMembers(api.LiveTopicSession, model.ListMemberIDs(members)...)
+	emails := lo.Map(members, func(member model.Member, _ int) string { return member.Email })
+	return deleteSessions(tx.Query().Where("email = ANY(?)", pq.StringArray(emails)))
+}
+
+func deleteSessions(query *gorm.DB) error {
+	if err := query.Delete(&model.Session{}).Error; err != nil {
+		return fmt.Errorf("delete sessions: %w", err)
+	}
+	return nil
+}
+
+// DeleteExpiredRecords deletes expired sessions.
+func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
+	return deleteSessions(s.store.DB.WithContext(ctx).Where("expires_at <= ?", s.store.Now()))
 }

@@ -1,13 +1,7 @@
 // Package config reads the server's settings from the environment.
 package config
 
-import (
-	"fmt"
-
-	"github.com/caarlos0/env/v11"
-)
-
-const minSecretBytes = 32
+import "github.com/caarlos0/env/v11"
 
 // Config holds every setting. docs/operations.md describes each one.
 type Config struct {
@@ -22,6 +16,23 @@ type Config struct {
 	RedirectURIs                 []string `env:"REDIRECT_URIS" envDefault:"turnout://auth"`
 	OrganizationCreatorAllowlist []string `env:"ORGANIZATION_CREATOR_ALLOWLIST"`
 	AttachmentDirectory          string   `env:"ATTACHMENT_DIRECTORY,notEmpty"`
+	SMTP                         SMTP     `envPrefix:"SMTP_"`
+	// PushRelayURL is empty when push is off.
+	PushRelayURL string `env:"PUSH_RELAY_URL"`
+	PushIOSTopic string `env:"PUSH_IOS_TOPIC" envDefault:"org.turnout.app"`
+	// MetricsAddress is empty when metrics are off.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
+}
+
+// SMTP holds the mail server's settings. mail.NewSMTPMailer validates them.
+type SMTP struct {
+	Host string `env:"HOST"`
+	Port int    `env:"PORT" envDefault:"587"`
+	// Security is starttls, tls or none.
+	Security string `env:"SECURITY" envDefault:"starttls"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM"`
 }
 
 // Load parses and validates the settings in environment.
@@ -30,8 +41,8 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(config.JWTSecret) < minSecretBytes {
-		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, minimum is %d", len(config.JWTSecret), minSecretBytes)
+	if err := validateSecret(config.JWTSecret); err != nil {
+		return Config{}, err
 	}
 	return config, nil
 }

@@ -24,3 +24,21 @@ func (h *handler) CreateMember(ctx context.Context, request api.CreateMemberRequ
 	member, err := h.Member.CreateMember(ctx, getActor(ctx), *request.Body)
 	return api.CreateMember201JSONResponse(member), err
 }
+
+func (h *handler) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
+	member, err := h.Member.UpdateMember(ctx, getActor(ctx), request.ID, *request.Body)
+	return api.UpdateMember200JSONResponse(member), err
+}
+
+func (h *handler) PreviewDeactivation(ctx context.Context, request api.PreviewDeactivationRequestObject) (api.PreviewDeactivationResponseObject, error) {
+	preview, err := h.Member.PreviewDeactivation(ctx, getActor(ctx), request.ID)
+	return api.PreviewDeactivation200JSONResponse(preview), err
+}
+
+func (h *handler) InviteMember(ctx context.Context, request api.InviteMemberRequestObject) (api.InviteMemberResponseObject, error) {
+	return api.InviteMember204Response{}, h.Member.InviteMember(ctx, getActor(ctx), request.ID)
+}
+
+func (h *handler) SignOutMember(ctx context.Context, request api.SignOutMemberRequestObject) (api.SignOutMemberResponseObject, error) {
+	return api.SignOutMember204Response{}, h.Member.SignOutMember(ctx, getActor(ctx), request.ID)
+}

@@ -30,3 +30,35 @@ func (h *handler) CreatePtoType(ctx context.Context, request api.CreatePtoTypeRe
 	ptoType, err := h.Organization.CreatePtoType(ctx, getActor(ctx), *request.Body)
 	return api.CreatePtoType201JSONResponse(ptoType), err
 }
+
+func (h *handler) UpdateUnit(ctx context.Context, request api.UpdateUnitRequestObject) (api.UpdateUnitResponseObject, error) {
+	unit, err := h.Organization.UpdateUnit(ctx, getActor(ctx), request.ID, *request.Body)
+	return api.UpdateUnit200JSONResponse(unit), err
+}
+
+func (h *handler) UpdatePosition(ctx context.Context, request api.UpdatePositionRequestObject) (api.UpdatePositionResponseObject, error) {
+	position, err := h.Organization.UpdatePosition(ctx, getActor(ctx), request.ID, *request.Body)
+	return api.UpdatePosition200JSONResponse(position), err
+}
+
+func (h *handler) UpdatePtoType(ctx context.Context, request api.UpdatePtoTypeRequestObject) (api.UpdatePtoTypeResponseObject, error) {
+	ptoType, err := h.Organization.UpdatePtoType(ctx, getActor(ctx), request.ID, *request.Body)
+	return api.UpdatePtoType200JSONResponse(ptoType), err
+}
+
+func (h *handler) DeleteUnit(ctx context.Context, request api.DeleteUnitRequestObject) (api.DeleteUnitResponseObject, error) {
+	return api.DeleteUnit204Response{}, h.Organization.DeleteUnit(ctx, getActor(ctx), request.ID)
+}
+
+func (h *handler) DeletePosition(ctx context.Context, request api.DeletePositionRequestObject) (api.DeletePositionResponseObject, error) {
+	return api.DeletePosition204Response{}, h.Organization.DeletePosition(ctx, getActor(ctx), request.ID)
+}
+
+func (h *handler) DeletePtoType(ctx context.Context, request api.DeletePtoTypeRequestObject) (api.DeletePtoTypeResponseObject, error) {
+	return api.DeletePtoType204Response{}, h.Organization.DeletePtoType(ctx, getActor(ctx), request.ID)
+}
+
+func (h *handler) SetUpOrganization(ctx context.Context, request api.SetUpOrganizationRequestObject) (api.SetUpOrganizationResponseObject, error) {
+	organization, err := h.Organization.SetUpOrganization(ctx, getActor(ctx), *request.Body)
+	return api.SetUpOrganization200JSONResponse(organization), err
+}

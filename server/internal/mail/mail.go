@@ -9,6 +9,8 @@ import (
 	"turnout/server/internal/apperror"
 )
 
+const maxAddressBytes = 254
+
 // Message is one email to one recipient.
 type Message struct {
 	To      string `json:"to"`
@@ -25,7 +27,7 @@ type Mailer interface {
 // NormalizeAddress returns the trimmed, lower-case form in which addresses are stored and compared.
 func NormalizeAddress(address string) (string, error) {
 	normalized := strings.ToLower(strings.TrimSpace(address))
-	if parsed, err := netmail.ParseAddress(normalized); err != nil || parsed.Address != normalized {
+	if parsed, err := netmail.ParseAddress(normalized); err != nil || parsed.Address != normalized || len(normalized) > maxAddressBytes {
 		return "", apperror.Invalid("invalid_email", "email is not a single bare address")
 	}
 	return normalized, nil

@@ -13,16 +13,26 @@ import (
 	"turnout/server/internal/model"
 )
 
-var nameOrder = database.PageOrder[model.Member, string]{
-	Column: "display_name",
-	GetKey: func(member model.Member) (string, uuid.UUID) { return member.DisplayName, member.ID },
+const sortNameExpression = "fold_name(display_name)"
+
+type listRow struct {
+	model.Member
+	SortName string
+}
+
+var nameOrder = database.PageOrder[listRow, string]{
+	Column: sortNameExpression,
+	GetKey: func(row listRow) (string, uuid.UUID) { return row.SortName, row.ID },
 }
 
 // ListMembers returns one page of members by name.
 func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, params api.ListMembersParams) (api.MemberList, error) {
-	query := s.store.Read(ctx, actor.Scope()).Query()
-	if search := strings.TrimSpace(lo.FromPtr(params.Search)); search != "" {
-		query = query.Where("strpos(lower(display_name), lower(?)) > 0", search)
+	query := s.store.Read(ctx, actor.Scope()).Query().Table("members").Select("*, " + sortNameExpression + " AS sort_name")
+	for term := range strings.FieldsSeq(lo.FromPtr(params.Search)) {
+		query = query.Where("strpos("+getSearchExpression(actor)+", fold_name(?)) > 0", term)
+	}
+	if params.Role != nil {
+		query = query.Where("role = ?", *params.Role)
 	}
 	if params.UnitID != nil {
 		query = query.Where("? = ANY(unit_ids)", *params.UnitID)
@@ -33,9 +43,17 @@ func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, pa
 	if params.Active != nil {
 		query = query.Where("active = ?", *params.Active)
 	}
-	members, nextCursor, err := nameOrder.FindPage(query, params.Cursor, params.Limit)
-	items := lo.Map(members, func(member model.Member, _ int) api.Member { return toAPIMember(actor, member) })
+	rows, nextCursor, err := nameOrder.FindPage(query, params.Cursor, params.Limit)
+	items := lo.Map(rows, func(row listRow, _ int) api.Member { return toAPIMember(actor, row.Member) })
 	return api.MemberList{Items: items, NextCursor: nextCursor}, err
+}
+
+// getSearchExpression includes private fields only for an admin, because a match reveals their content.
+func getSearchExpression(actor authorization.Actor) string {
+	if actor.IsAdmin() {
+		return "fold_name(concat_ws(' ', display_name, email, employee_number))"
+	}
+	return sortNameExpression
 }
 
 // GetMember returns one member.

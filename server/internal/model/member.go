@@ -31,3 +31,22 @@ type Member struct {
 func ListMemberIDs(members []Member) IDList {
 	return lo.Map(members, func(member Member, _ int) uuid.UUID { return member.ID })
 }
+
+// Invitation is a member's latest invitation mail.
+type Invitation struct {
+	MemberID       uuid.UUID `gorm:"primaryKey"`
+	OrganizationID uuid.UUID
+	Language       api.Language
+	QueuedAt       time.Time
+	// NextAttemptAt is nil once the mail has left the outbox.
+	NextAttemptAt *time.Time
+}
+
+// MemberWithOrganization is a row of members that is loaded with Joins("Organization").
+type MemberWithOrganization struct {
+	Member
+	Organization Organization
+}
+
+// TableName implements schema.Tabler.
+func (MemberWithOrganization) TableName() string { return "members" }

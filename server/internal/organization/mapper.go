@@ -8,16 +8,19 @@ import (
 	"turnout/server/internal/model"
 )
 
+// nameOrder sorts by the text before the first digit and then by that number, so "Station 2" precedes "Station 10".
+const nameOrder = `substring(fold_name(name) FROM '^[^0-9]*'), substring(name FROM '[0-9]+')::numeric NULLS FIRST, name`
+
 func loadOrganization(tx *database.Tx, organization model.Organization) (api.Organization, error) {
-	units, err := database.FindAll[model.Unit](tx.Query().Order("name"))
+	units, err := database.FindAll[model.Unit](tx.Query().Order(nameOrder))
 	if err != nil {
 		return api.Organization{}, err
 	}
-	positions, err := database.FindAll[model.Position](tx.Query().Order("name"))
+	positions, err := database.FindAll[model.Position](tx.Query().Order(nameOrder))
 	if err != nil {
 		return api.Organization{}, err
 	}
-	ptoTypes, err := database.FindAll[model.PtoType](tx.Query().Order("name"))
+	ptoTypes, err := database.FindAll[model.PtoType](tx.Query().Order(nameOrder))
 	if err != nil {
 		return api.Organization{}, err
 	}

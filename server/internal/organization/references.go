@@ -1,7 +1,12 @@
 package organization
 
 import (
+	"errors"
+	"fmt"
+
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/samber/lo"
 
 	"turnout/server/internal/apperror"
@@ -30,4 +35,34 @@ func RequireUsablePositions(tx *database.Tx, positionIDs ...uuid.UUID) error {
 // NewArchivedError returns the 409 for a new reference to an archived record.
 func NewArchivedError(id uuid.UUID, name string) error {
 	return apperror.Conflict("record_archived", "record id=%s is archived", id).WithParams(apperror.Params{"name": name})
+}
+
+type arrayReference struct{ table, column string }
+
+// requireUnreferenced fails with a 409 of errorCode when a record refers to entry.
+func (c catalog[Row]) requireUnreferenced(tx *database.Tx, entry catalogEntry, errorCode string) error {
+	refusal := apperror.Conflict(errorCode, "records refer to %s id=%s", c.recordType, entry.id).WithParams(apperror.Params{"name": entry.name})
+	for _, reference := range c.arrayReferences {
+		var rowCount int64
+		if err := tx.Query().Table(reference.table).Where("? = ANY("+reference.column+")", entry.id).Count(&rowCount).Error; err != nil {
+			return fmt.Errorf("count references in %s.%s: %w", reference.table, reference.column, err)
+		}
+		if rowCount > 0 {
+			return refusal
+		}
+	}
+
+	// A delete that is rolled back checks every foreign key, so this package needs no list of other features' tables.
+	const savepoint = "reference_check"
+	if err := tx.DB.SavePoint(savepoint).Error; err != nil {
+		return fmt.Errorf("create savepoint %s: %w", savepoint, err)
+	}
+	deleteErr := tx.Query().Where("id = ?", entry.id).Delete(new(Row)).Error
+	if err := tx.DB.RollbackTo(savepoint).Error; err != nil {
+		return fmt.Errorf("roll back to savepoint %s: %w", savepoint, err)
+	}
+	if postgresError, ok := errors.AsType[*pgconn.PgError](deleteErr); ok && postgresError.Code == pgerrcode.ForeignKeyViolation {
+		return refusal
+	}
+	return deleteErr
 }

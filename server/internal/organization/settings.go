@@ -2,6 +2,7 @@ package organization
 
 import (
 	"context"
+	"reflect"
 
 	"github.com/samber/lo"
 
@@ -21,30 +22,43 @@ func (s *Service) GetOrganization(ctx context.Context, actor authorization.Actor
 
 // UpdateOrganization changes the settings that patch names.
 func (s *Service) UpdateOrganization(ctx context.Context, actor authorization.Actor, patch api.OrganizationPatch) (api.Organization, error) {
-	if err := authorization.RequireAdmin(actor); err != nil {
-		return api.Organization{}, err
-	}
-	return database.WriteLocked(ctx, s.store, actor.Scope(), func(tx *database.Tx) (api.Organization, error) {
-		updated := applyPatch(tx.Organization, patch)
-		if _, err := orgtime.LoadLocation(updated.TimeZone); err != nil {
-			return api.Organization{}, apperror.Invalid("invalid_time_zone", "timeZone %q is not an IANA name", updated.TimeZone)
-		}
-		if err := database.Update(tx, &updated); err != nil {
-			return api.Organization{}, err
-		}
-		err := audit.Record(tx, audit.Entry{
-			RecordType: api.RecordTypeOrganization,
-			RecordID:   updated.ID,
-			Verb:       "updated",
-			OldValues:  toAuditValues(tx.Organization),
-			NewValues:  toAuditValues(updated),
-		})
+	return writeAsAdmin(ctx, s.store, actor, func(tx *database.Tx) (api.Organization, error) {
+		updated, err := updateSettings(tx, patch)
 		if err != nil {
 			return api.Organization{}, err
 		}
-		tx.PublishToOrganization(api.LiveTopicOrganization)
 		return loadOrganization(tx, updated)
 	})
+}
+
+func updateSettings(tx *database.Tx, patch api.OrganizationPatch) (model.Organization, error) {
+	updated := applyPatch(tx.Organization, patch)
+	updated.Name = NormalizeName(updated.Name)
+	if err := validateSettings(updated); err != nil || reflect.DeepEqual(updated, tx.Organization) {
+		return updated, err
+	}
+	if err := database.Update(tx, &updated); err != nil {
+		return updated, err
+	}
+	tx.PublishToOrganization(api.LiveTopicOrganization)
+	return updated, audit.Record(tx, audit.Entry{
+		RecordType: api.RecordTypeOrganization,
+		RecordID:   updated.ID,
+		Verb:       "updated",
+		OldValues:  toAuditValues(tx.Organization),
+		NewValues:  toAuditValues(updated),
+	})
+}
+
+func validateSettings(organization model.Organization) error {
+	if _, err := orgtime.LoadLocation(organization.TimeZone); err != nil {
+		return apperror.Invalid("invalid_time_zone", "timeZone %q is not an IANA name", organization.TimeZone)
+	}
+	creditsFirstScheduled := organization.SwapCreditRule == api.CreditRuleFirstScheduled || organization.CoverCreditRule == api.CreditRuleFirstScheduled
+	if creditsFirstScheduled && !organization.IsPublicAgency {
+		return apperror.Conflict("credit_rule_not_allowed", "credit rule first_scheduled requires isPublicAgency")
+	}
+	return ValidateName(organization.Name)
 }
 
 func applyPatch(organization model.Organization, patch api.OrganizationPatch) model.Organization {
