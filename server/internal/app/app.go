@@ -2,23 +2,21 @@
 package app
 
 import (
-	"context"
 	"errors"
-	"fmt"
 	"log/slog"
-	"net"
 	"net/http"
-	"time"
+
+	"github.com/redis/go-redis/v9"
 
 	"turnout/server/internal/clock"
 	"turnout/server/internal/config"
 	"turnout/server/internal/database"
 	"turnout/server/internal/httpapi"
+	"turnout/server/internal/jobs"
+	"turnout/server/internal/liveupdate"
 	"turnout/server/internal/mail"
 	"turnout/server/internal/push"
 )
-
-const shutdownTimeout = 20 * time.Second
 
 // Dependencies are the parts of the outside world that an entry point hands in.
 type Dependencies struct {
@@ -35,51 +33,41 @@ type App struct {
 	// Handler is what Serve serves. An entry point may wrap it first.
 	Handler http.Handler
 
-	config config.Config
-	logger *slog.Logger
+	config      config.Config
+	logger      *slog.Logger
+	redisClient *redis.Client
+	liveUpdates *liveupdate.Hub
+	outboxQueue *jobs.OutboxQueue
 }
 
-// New connects to the database and builds the services and the router.
+// New connects to the database and builds the services and the router. Redis need not be reachable.
 func New(config config.Config, dependencies Dependencies) (*App, error) {
+	redisOptions, err := redis.ParseURL(config.RedisURL)
+	if err != nil {
+		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL") // err would quote the password.
+	}
+	redisOptions.ContextTimeoutEnabled = true
 	store, err := database.Open(config.DatabaseURL, config.DatabaseMaxConnections, dependencies.Clock)
 	if err != nil {
 		return nil, err
 	}
-	services := newServices(config, store, dependencies)
-	router, err := httpapi.NewRouter(httpapi.Options{Services: services, Config: config, Store: store, Logger: dependencies.Logger})
+
+	a := &App{Store: store, config: config, logger: dependencies.Logger, redisClient: redis.NewClient(redisOptions)}
+	a.Services = newServices(config, store, dependencies)
+	a.liveUpdates = liveupdate.NewHub(a.redisClient, config.RedisNamespace, a.Services.Auth.Authenticate, a.logger)
+	a.outboxQueue = jobs.NewOutboxQueue(a.redisClient, config.RedisNamespace, a.Services.Notification, a.logger)
+	store.AddCommitListener(a.liveUpdates.PublishUpdates)
+	store.AddCommitListener(a.outboxQueue.HandleCommit)
+
+	a.Handler, err = httpapi.NewRouter(httpapi.Options{Services: a.Services, Config: config, Store: store, LiveUpdates: a.liveUpdates, Logger: a.logger})
 	if err != nil {
-		return nil, errors.Join(err, store.Pool.Close())
+		return nil, errors.Join(err, a.Close())
 	}
-	return &App{Store: store, Services: services, Handler: router, config: config, logger: dependencies.Logger}, nil
+	return a, nil
 }
 
-// Serve answers requests until ctx is done, then lets those in progress finish.
-func (a *App) Serve(ctx context.Context) error {
-	listener, err := net.Listen("tcp", a.config.ListenAddress)
-	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
-	}
-	server := &http.Server{
-		Handler:           a.Handler,
-		ReadHeaderTimeout: 10 * time.Second,
-		ReadTimeout:       2 * time.Minute,
-		WriteTimeout:      3 * time.Minute,
-		IdleTimeout:       2 * time.Minute,
-		MaxHeaderBytes:    16 << 10,
-	}
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
-	a.logger.Info("server listening", "address", listener.Addr().String())
-
-	select {
-	case err := <-serveErrors:
-		return err
-	case <-ctx.Done():
-		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownContext)
-	}
+// Close closes the app's sockets and releases its connections.
+func (a *App) Close() error {
+	a.liveUpdates.Close()
+	return errors.Join(a.redisClient.Close(), a.Store.Pool.Close())
 }
-
-// Close releases the app's connections.
-func (a *App) Close() error { return a.Store.Pool.Close() }

@@ -39,7 +39,7 @@ func newServices(config config.Config, store *database.Store, dependencies Depen
 		Inbox:        inbox.NewService(store),
 		Member:       member.NewService(store, dependencies.Mailer),
 		Message:      message.NewService(store, config.AttachmentDirectory),
-		Notification: notification.NewService(store, dependencies.PushSender),
+		Notification: notification.NewService(store, dependencies.PushSender, dependencies.Logger),
 		Organization: organization.NewService(store),
 		Payroll:      payroll.NewService(store),
 		Punch:        punch.NewService(store),

@@ -12,14 +12,16 @@ import (
 	"turnout/server/internal/apperror"
 	"turnout/server/internal/config"
 	"turnout/server/internal/database"
+	"turnout/server/internal/liveupdate"
 )
 
 // Options are what the router is built from.
 type Options struct {
 	Services
-	Config config.Config
-	Store  *database.Store
-	Logger *slog.Logger
+	Config      config.Config
+	Store       *database.Store
+	LiveUpdates *liveupdate.Hub
+	Logger      *slog.Logger
 }
 
 type handler struct {
@@ -44,6 +46,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	operations := router.Group("", limitBody, h.authenticate, validateRequest)
 	h.registerGeneratedRoutes(operations)
 	h.registerSignInPageRoutes(operations)
+	h.registerLiveUpdateRoutes(operations)
 	h.registerAttachmentRoutes(operations)
 	h.registerCalendarRoutes(operations)
 	h.registerImportRoutes(operations)

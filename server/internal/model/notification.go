@@ -36,3 +36,40 @@ type NotificationParams struct {
 	StartDate    orgtime.Date `json:"startDate,omitzero"`
 	EndDate      orgtime.Date `json:"endDate,omitzero"`
 }
+
+// NotificationPreference is a member's choice of pushes, reminder offset and language.
+type NotificationPreference struct {
+	MemberID          uuid.UUID `gorm:"primaryKey"`
+	OrganizationID    uuid.UUID
+	Categories        map[api.NotificationCategory]bool `gorm:"serializer:json"`
+	ReminderOffsetMin api.ReminderOffset
+	Language          api.Language
+}
+
+// NewNotificationPreference returns the preferences that a member starts with.
+func NewNotificationPreference(organizationID, memberID uuid.UUID) NotificationPreference {
+	return NotificationPreference{
+		MemberID:       memberID,
+		OrganizationID: organizationID,
+		Categories: map[api.NotificationCategory]bool{
+			api.NotificationCategoryOpenShift: true,
+			api.NotificationCategorySwap:      true,
+			api.NotificationCategoryBid:       true,
+			api.NotificationCategoryEvent:     true,
+			api.NotificationCategoryPto:       true,
+			api.NotificationCategoryMessage:   true,
+			api.NotificationCategoryReminder:  true,
+		},
+		ReminderOffsetMin: api.ReminderOffsetN60,
+		Language:          api.LanguageEn,
+	}
+}
+
+// PushToken is the push address of the phone that holds a session. It is deleted with that session.
+type PushToken struct {
+	Token          string `gorm:"primaryKey"`
+	Platform       api.PushPlatform
+	OrganizationID uuid.UUID
+	MemberID       uuid.UUID
+	SessionID      uuid.UUID
+}

@@ -1,6 +1,8 @@
 package notification
 
 import (
+	"log/slog"
+
 	"turnout/server/internal/database"
 	"turnout/server/internal/push"
 )
@@ -9,9 +11,10 @@ import (
 type Service struct {
 	store      *database.Store
 	pushSender push.Sender
+	logger     *slog.Logger
 }
 
 // NewService returns a Service.
-func NewService(store *database.Store, pushSender push.Sender) *Service {
-	return &Service{store: store, pushSender: pushSender}
+func NewService(store *database.Store, pushSender push.Sender, logger *slog.Logger) *Service {
+	return &Service{store: store, pushSender: pushSender, logger: logger}
 }

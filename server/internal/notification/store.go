@@ -18,7 +18,8 @@ import (
 type Draft struct {
 	MemberIDs []uuid.UUID
 	Category  api.NotificationCategory
-	// Kind selects the messages notification.<Kind>.title and .body. Params.Count, when set, needs plural forms.
+	// Kind selects the messages notification.<Kind>.title and .body. Only the body gets Params.Count,
+	// and it needs plural forms when that is set.
 	Kind   string
 	Params model.NotificationParams
 	// RecordType and RecordID name what a tap opens. A summary has no RecordID.
@@ -32,10 +33,12 @@ func Store(tx *database.Tx, drafts ...Draft) error {
 	if len(recipientIDs) == 0 {
 		return nil
 	}
-	var activeIDs []uuid.UUID
-	err := tx.Query().Model(&model.Member{}).Where("active AND id = ANY(?)", model.IDList(recipientIDs)).Pluck("id", &activeIDs).Error
+	if err := validateDrafts(tx, drafts); err != nil {
+		return err
+	}
+	activeIDs, err := filterActiveMembers(tx, recipientIDs)
 	if err != nil {
-		return fmt.Errorf("load %d notification recipients: %w", len(recipientIDs), err)
+		return err
 	}
 
 	activeIDSet := lo.Keyify(activeIDs)
@@ -49,6 +52,24 @@ func Store(tx *database.Tx, drafts ...Draft) error {
 	}
 	tx.PublishToMembers(api.LiveTopicNotifications, activeIDs...)
 	return database.Insert(tx, rows...)
+}
+
+// validateDrafts refuses a kind without text, because one such row would make its member's list unreadable.
+func validateDrafts(tx *database.Tx, drafts []Draft) error {
+	for _, draft := range lo.UniqBy(drafts, func(draft Draft) string { return draft.Kind }) {
+		if _, err := renderText(draft.Kind, draft.Params, api.LanguageEn, tx.Location()); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func filterActiveMembers(tx *database.Tx, memberIDs model.IDList) ([]uuid.UUID, error) {
+	var activeIDs []uuid.UUID
+	if err := tx.Query().Model(&model.Member{}).Where("active AND id = ANY(?)", memberIDs).Pluck("id", &activeIDs).Error; err != nil {
+		return nil, fmt.Errorf("load %d notification recipients: %w", len(memberIDs), err)
+	}
+	return activeIDs, nil
 }
 
 func (d Draft) toRow(organizationID, memberID uuid.UUID) model.Notification {
