@@ -256,6 +256,106 @@ paths:
           content:
             text/calendar: {schema: {type: string}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /corrections:
+    get:
+      operationId: listCorrections
+      tags: [corrections]
+      summary: List the corrections of a member's pay period, newest first
+      parameters:
+        - name: period
+          in: query
+          description: Any date in the period; today when absent.
+          schema: {$ref: '#/components/schemas/Date'}
+        - name: memberId
+          in: query
+          description: The signed-in member when absent.
+          schema: {type: string, format: uuid}
+        - {$ref: '#/components/parameters/Cursor'}
+        - {$ref: '#/components/parameters/Limit'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/CorrectionList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createCorrection
+      tags: [corrections]
+      summary: Request a correction of own punches, or as an approver correct a member's at once
+      requestBody:
+        required: true
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/CorrectionInput'}}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Correction'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /corrections/{id}:
+    get:
+      operationId: getCorrection
+      tags: [corrections]
+      summary: Get a correction
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Correction'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /corrections/{id}/approve:
+    post:
+      operationId: approveCorrection
+      tags: [corrections]
+      summary: Apply a correction, or accept a reported time
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Correction'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /corrections/{id}/deny:
+    post:
+      operationId: denyCorrection
+      tags: [corrections]
+      summary: Deny a correction
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Correction'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /corrections/{id}/cancel:
+    post:
+      operationId: cancelCorrection
+      tags: [corrections]
+      summary: Cancel an own correction
+      parameters:
+        - {$ref: '#/components/parameters/ID'}
+      requestBody:
+        required: false
+        content:
+          application/json: {schema: {$ref: '#/components/schemas/Decision'}}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/Correction'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /staffing-requirements:
     get:
       operationId: listStaffingRequirements
@@ -982,6 +1082,28 @@ paths:
           description: OK
           content:
             application/json: {schema: {$ref: '#/components/schemas/Timecard'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /clock:
+    get:
+      operationId: getClockStatus
+      tags: [punches]
+      summary: Get what a phone needs to run the time clock offline for 14 days
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/ClockStatus'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /on-duty:
+    get:
+      operationId: getOnDuty
+      tags: [punches]
+      summary: Get the members of the approver's units who are clocked in or have a shift in progress
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/OnDuty'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /shifts:
     get:
@@ -1912,6 +2034,75 @@ components:
       required: [url]
       properties:
         url: {type: string, description: 'Returned once, because the server keeps only a hash of its secret.'}
+    CorrectionType:
+      type: string
+      enum: [add, change, void, reported_out]
+      description: reported_out is the review of a reported "out"; only POST /punches creates it.
+    CorrectionStatus:
+      type: string
+      enum: [pending, approved, denied, cancelled]
+    CorrectionAction:
+      type: string
+      enum: [approve, deny, cancel, correct]
+      description: A reported "out" cannot be denied. In its place, correct means that the actor can change the time of punchId.
+    Correction:
+      type: object
+      required:
+        - id
+        - memberId
+        - memberName
+        - type
+        - status
+        - date
+        - punchId
+        - originalInTime
+        - originalOutTime
+        - inTime
+        - outTime
+        - reason
+        - isDirect
+        - approver
+        - decisionReason
+        - createdAt
+        - updatedAt
+        - allowedActions
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid}
+        memberName: {type: string}
+        type: {$ref: '#/components/schemas/CorrectionType'}
+        status: {$ref: '#/components/schemas/CorrectionStatus'}
+        date: {$ref: '#/components/schemas/Date'}
+        punchId: {type: string, format: uuid, nullable: true}
+        originalInTime: {type: string, format: date-time, nullable: true}
+        originalOutTime: {type: string, format: date-time, nullable: true}
+        inTime: {type: string, format: date-time, nullable: true}
+        outTime: {type: string, format: date-time, nullable: true}
+        reason: {type: string}
+        isDirect: {type: boolean, description: An approver made it without a request.}
+        approver: {allOf: [{$ref: '#/components/schemas/MemberRef'}], nullable: true}
+        decisionReason: {type: string}
+        createdAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/CorrectionAction'}}
+    CorrectionList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Correction'}}
+        nextCursor: {type: string, nullable: true}
+    CorrectionInput:
+      type: object
+      description: add takes inTime, outTime or both; an outTime before the inTime is a break inside a pair. change takes punchId and the new times of its pair. void takes punchId and voids its pair.
+      required: [type, reason]
+      properties:
+        id: {type: string, format: uuid}
+        memberId: {type: string, format: uuid, description: The signed-in member when absent.}
+        type: {$ref: '#/components/schemas/CorrectionType'}
+        punchId: {type: string, format: uuid, description: Either punch of the pair.}
+        inTime: {type: string, format: date-time}
+        outTime: {type: string, format: date-time}
+        reason: {type: string, minLength: 1, maxLength: 500}
     StaffingRequirementInput:
       type: object
       description: Where requirements of one unit and position overlap, the highest minCount applies.
@@ -2456,7 +2647,11 @@ components:
         exception: {allOf: [{$ref: '#/components/schemas/PunchException'}], nullable: true}
         exceptions: {type: array, items: {$ref: '#/components/schemas/PunchException'}}
         clientId: {type: string, format: uuid}
-        hasClockMismatch: {type: boolean}
+        hasClockMismatch: {type: boolean, description: The device's clock was more than 5 minutes from the server's.}
+        distanceM: {type: number, format: double, description: Distance from the geofence's centre. Only for approvers.}
+        accuracyM: {type: number, format: double, description: Accuracy that the device reported. Only for approvers.}
+        pairMinutes: {type: integer, description: 'On an "out", the minutes since its "in".'}
+        correctionId: {type: string, format: uuid, description: The correction that created the punch.}
     TimecardDay:
       type: object
       required: [memberId, date, workedMinutes, timeOffMinutes, exceptions, punches]
@@ -2466,7 +2661,15 @@ components:
         workedMinutes: {type: integer}
         timeOffMinutes: {type: integer}
         exceptions: {type: array, items: {$ref: '#/components/schemas/PunchException'}}
-        punches: {type: array, items: {$ref: '#/components/schemas/Punch'}}
+        punches:
+          type: array
+          description: The pairs that start on this date. Each "in" is followed by its "out", if it has one.
+          items: {$ref: '#/components/schemas/Punch'}
+        replacedPunches:
+          type: array
+          description: The punches that a correction replaced or voided. Absent when there are none.
+          items: {$ref: '#/components/schemas/Punch'}
+          x-go-type-skip-optional-pointer: true
     Timecard:
       type: object
       required: [periodStart, periodEnd, totalMinutes, days]
@@ -2475,6 +2678,70 @@ components:
         periodEnd: {allOf: [{$ref: '#/components/schemas/Date'}], description: The last date of the period.}
         totalMinutes: {type: integer}
         days: {type: array, items: {$ref: '#/components/schemas/TimecardDay'}}
+    ClockShift:
+      type: object
+      required: [id, unitId, positionId, start, end]
+      properties:
+        id: {type: string, format: uuid}
+        unitId: {type: string, format: uuid}
+        positionId: {type: string, format: uuid}
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+    ShiftBlock:
+      type: object
+      description: One shift, or several back to back.
+      required: [start, end, matchFrom, onTimeFrom, missingOutAt, shifts]
+      properties:
+        start: {type: string, format: date-time}
+        end: {type: string, format: date-time}
+        matchFrom: {type: string, format: date-time, description: An "in" from this time on matches the block.}
+        onTimeFrom: {type: string, format: date-time, description: An "in" before this time is early.}
+        missingOutAt: {type: string, format: date-time, description: The earliest time of a "missing out" in this block.}
+        shifts: {type: array, items: {$ref: '#/components/schemas/ClockShift'}}
+    ClockStatus:
+      type: object
+      required: [latestPunch, lastServerTime, missingOutMinutes, blocks]
+      properties:
+        latestPunch: {allOf: [{$ref: '#/components/schemas/Punch'}], nullable: true}
+        lastServerTime:
+          type: string
+          format: date-time
+          nullable: true
+          description: A punch with a later serverTime was stored after this status was read.
+        missingOutMinutes: {type: integer, description: The least time from an "in" to its "missing out".}
+        blocks: {type: array, items: {$ref: '#/components/schemas/ShiftBlock'}}
+    DutyStatus:
+      type: string
+      enum: [missing_out, absent, late, due, clocked_out, clocked_in]
+      description: A member with no punch for a shift in progress is due within clockGraceMin, then late for an hour, then absent. clocked_out is a break or an early leave.
+    OnDutyMember:
+      type: object
+      required: [id, displayName, phone, status, punchTime, shift, exceptions]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        phone: {type: string, nullable: true}
+        status: {$ref: '#/components/schemas/DutyStatus'}
+        punchTime: {type: string, format: date-time, nullable: true, description: The punch that set the status.}
+        shift: {allOf: [{$ref: '#/components/schemas/ClockShift'}], nullable: true}
+        exceptions:
+          type: array
+          description: Those of the unmatched "in".
+          items: {$ref: '#/components/schemas/PunchException'}
+    OnDutyCounts:
+      type: object
+      required: [clockedIn, late, absent, missingOut]
+      properties:
+        clockedIn: {type: integer}
+        late: {type: integer}
+        absent: {type: integer}
+        missingOut: {type: integer}
+    OnDuty:
+      type: object
+      required: [counts, members]
+      properties:
+        counts: {$ref: '#/components/schemas/OnDutyCounts'}
+        members: {type: array, description: Sorted by name., items: {$ref: '#/components/schemas/OnDutyMember'}}
     ShiftStatus:
       type: string
       enum: [draft, published, open, cancelled]

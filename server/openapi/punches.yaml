@@ -34,6 +34,28 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/Timecard' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /clock:
+    get:
+      operationId: getClockStatus
+      tags: [ punches ]
+      summary: Get what a phone needs to run the time clock offline for 14 days
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ClockStatus' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /on-duty:
+    get:
+      operationId: getOnDuty
+      tags: [ punches ]
+      summary: Get the members of the approver's units who are clocked in or have a shift in progress
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/OnDuty' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   schemas:
     PunchKind:
@@ -81,7 +103,11 @@ components:
         exception: { allOf: [ { $ref: '#/components/schemas/PunchException' } ], nullable: true }
         exceptions: { type: array, items: { $ref: '#/components/schemas/PunchException' } }
         clientId: { type: string, format: uuid }
-        hasClockMismatch: { type: boolean }
+        hasClockMismatch: { type: boolean, description: The device's clock was more than 5 minutes from the server's. }
+        distanceM: { type: number, format: double, description: Distance from the geofence's centre. Only for approvers. }
+        accuracyM: { type: number, format: double, description: Accuracy that the device reported. Only for approvers. }
+        pairMinutes: { type: integer, description: 'On an "out", the minutes since its "in".' }
+        correctionId: { type: string, format: uuid, description: The correction that created the punch. }
     TimecardDay:
       type: object
       required: [ memberId, date, workedMinutes, timeOffMinutes, exceptions, punches ]
@@ -91,7 +117,15 @@ components:
         workedMinutes: { type: integer }
         timeOffMinutes: { type: integer }
         exceptions: { type: array, items: { $ref: '#/components/schemas/PunchException' } }
-        punches: { type: array, items: { $ref: '#/components/schemas/Punch' } }
+        punches:
+          type: array
+          description: The pairs that start on this date. Each "in" is followed by its "out", if it has one.
+          items: { $ref: '#/components/schemas/Punch' }
+        replacedPunches:
+          type: array
+          description: The punches that a correction replaced or voided. Absent when there are none.
+          items: { $ref: '#/components/schemas/Punch' }
+          x-go-type-skip-optional-pointer: true
     Timecard:
       type: object
       required: [ periodStart, periodEnd, totalMinutes, days ]
@@ -100,3 +134,67 @@ components:
         periodEnd: { allOf: [ { $ref: '#/components/schemas/Date' } ], description: The last date of the period. }
         totalMinutes: { type: integer }
         days: { type: array, items: { $ref: '#/components/schemas/TimecardDay' } }
+    ClockShift:
+      type: object
+      required: [ id, unitId, positionId, start, end ]
+      properties:
+        id: { type: string, format: uuid }
+        unitId: { type: string, format: uuid }
+        positionId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+    ShiftBlock:
+      type: object
+      description: One shift, or several back to back.
+      required: [ start, end, matchFrom, onTimeFrom, missingOutAt, shifts ]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        matchFrom: { type: string, format: date-time, description: An "in" from this time on matches the block. }
+        onTimeFrom: { type: string, format: date-time, description: An "in" before this time is early. }
+        missingOutAt: { type: string, format: date-time, description: The earliest time of a "missing out" in this block. }
+        shifts: { type: array, items: { $ref: '#/components/schemas/ClockShift' } }
+    ClockStatus:
+      type: object
+      required: [ latestPunch, lastServerTime, missingOutMinutes, blocks ]
+      properties:
+        latestPunch: { allOf: [ { $ref: '#/components/schemas/Punch' } ], nullable: true }
+        lastServerTime:
+          type: string
+          format: date-time
+          nullable: true
+          description: A punch with a later serverTime was stored after this status was read.
+        missingOutMinutes: { type: integer, description: The least time from an "in" to its "missing out". }
+        blocks: { type: array, items: { $ref: '#/components/schemas/ShiftBlock' } }
+    DutyStatus:
+      type: string
+      enum: [ missing_out, absent, late, due, clocked_out, clocked_in ]
+      description: A member with no punch for a shift in progress is due within clockGraceMin, then late for an hour, then absent. clocked_out is a break or an early leave.
+    OnDutyMember:
+      type: object
+      required: [ id, displayName, phone, status, punchTime, shift, exceptions ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        phone: { type: string, nullable: true }
+        status: { $ref: '#/components/schemas/DutyStatus' }
+        punchTime: { type: string, format: date-time, nullable: true, description: The punch that set the status. }
+        shift: { allOf: [ { $ref: '#/components/schemas/ClockShift' } ], nullable: true }
+        exceptions:
+          type: array
+          description: Those of the unmatched "in".
+          items: { $ref: '#/components/schemas/PunchException' }
+    OnDutyCounts:
+      type: object
+      required: [ clockedIn, late, absent, missingOut ]
+      properties:
+        clockedIn: { type: integer }
+        late: { type: integer }
+        absent: { type: integer }
+        missingOut: { type: integer }
+    OnDuty:
+      type: object
+      required: [ counts, members ]
+      properties:
+        counts: { $ref: '#/components/schemas/OnDutyCounts' }
+        members: { type: array, description: Sorted by name., items: { $ref: '#/components/schemas/OnDutyMember' } }

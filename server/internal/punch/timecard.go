@@ -1,0 +1,108 @@
+package punch
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/orgtime"
+	"turnout/server/internal/timecard"
+)
+
+// GetTimecard returns every day of a pay period of the actor, or of a member whom the actor approves for.
+func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, params api.GetTimecardParams) (api.Timecard, error) {
+	tx := s.store.Read(ctx, actor.Scope())
+	member, err := authorization.GetReadableMember(tx, actor, params.MemberID)
+	if err != nil {
+		return api.Timecard{}, err
+	}
+	period := tx.Organization.FindPayPeriod(lo.FromPtrOr(params.Period, tx.Today()))
+	punches, err := timecard.LoadPunches(tx, model.IDList{member.ID}, period.Interval(tx.Location()))
+	if err != nil {
+		return api.Timecard{}, err
+	}
+
+	builder := newTimecardBuilder(tx, newPunchMapper(actor, member), member.ID, period)
+	if err := builder.addPairs(punches); err != nil {
+		return api.Timecard{}, err
+	}
+	if err := builder.addReplacedPunches(punches); err != nil {
+		return api.Timecard{}, err
+	}
+	if err := builder.addTimeOff(); err != nil {
+		return api.Timecard{}, err
+	}
+	return builder.result, nil
+}
+
+type timecardBuilder struct {
+	tx       *database.Tx
+	mapper   punchMapper
+	memberID uuid.UUID
+	result   api.Timecard
+}
+
+func newTimecardBuilder(tx *database.Tx, mapper punchMapper, memberID uuid.UUID, period orgtime.Period) *timecardBuilder {
+	days := lo.Map(period.Dates(), func(date orgtime.Date, _ int) api.TimecardDay {
+		return api.TimecardDay{MemberID: memberID, Date: date, Exceptions: []api.PunchException{}, Punches: []api.Punch{}}
+	})
+	return &timecardBuilder{tx, mapper, memberID, api.Timecard{PeriodStart: period.StartDate, PeriodEnd: period.EndDate, Days: days}}
+}
+
+// findDay returns nil for a date outside the period.
+func (b *timecardBuilder) findDay(date orgtime.Date) *api.TimecardDay {
+	for index := range b.result.Days {
+		if b.result.Days[index].Date == date {
+			return &b.result.Days[index]
+		}
+	}
+	return nil
+}
+
+func (b *timecardBuilder) addPairs(punches []model.Punch) error {
+	pairsByMember, err := timecard.MatchPunches(b.tx, punches)
+	for _, pair := range pairsByMember[b.memberID] {
+		day := b.findDay(pair.GetDate(b.tx.Location()))
+		if day == nil {
+			continue
+		}
+		b.result.TotalMinutes += pair.Interval().Minutes()
+		day.WorkedMinutes += pair.Interval().Minutes()
+		day.Exceptions = lo.Union(day.Exceptions, pair.ListExceptions())
+		for _, punch := range pair.ListPunches() {
+			day.Punches = append(day.Punches, b.mapper.toAPIPunch(punch, pair))
+		}
+	}
+	return err
+}
+
+// addReplacedPunches lists each replaced punch on the date of its correction, beside the punches that replaced it.
+func (b *timecardBuilder) addReplacedPunches(punches []model.Punch) error {
+	replacedPunches := lo.Filter(punches, func(punch model.Punch, _ int) bool { return punch.IsReplaced() })
+	corrections, err := database.GetByIDs[model.Correction](b.tx,
+		lo.Map(replacedPunches, func(punch model.Punch, _ int) uuid.UUID { return *punch.ReplacedByCorrectionID }))
+	if err != nil {
+		return err
+	}
+	correctionsByID := lo.KeyBy(corrections, func(correction model.Correction) uuid.UUID { return correction.ID })
+	for _, punch := range replacedPunches {
+		if day := b.findDay(correctionsByID[*punch.ReplacedByCorrectionID].GetDate(b.tx.Location())); day != nil {
+			day.ReplacedPunches = append(day.ReplacedPunches, b.mapper.toAPIPunch(&timecard.Punch{Punch: punch}, timecard.Pair{}))
+		}
+	}
+	return nil
+}
+
+func (b *timecardBuilder) addTimeOff() error {
+	daysOff, err := database.FindAll[model.TimeOffDay](b.tx.Query().Select("date", "paid_minutes").
+		Where("member_id = ? AND is_approved AND date BETWEEN ? AND ?", b.memberID, b.result.PeriodStart, b.result.PeriodEnd))
+	for _, dayOff := range daysOff {
+		b.findDay(dayOff.Date).TimeOffMinutes += dayOff.PaidMinutes
+	}
+	return err
+}
