@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   android: {
     package: applicationId,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -37,7 +38,11 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: '#2563EB' },
+      {
+        icon: './assets/notification-icon.png',
+        color: '#2563EB',
+        defaultChannel: 'updates',
+      },
     ],
     [
       'expo-location',

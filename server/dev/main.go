@@ -79,7 +79,7 @@ func loadSettings() (config.Config, error) {
 		"REDIS_URL":                      localenv.GetRedisURL(),
 		"REDIS_NAMESPACE":                "turnout_dev",
 		"PUBLIC_URL":                     "http://localhost:8080",
-		"JWT_SECRET":                     "dev-only-secret-4f9c1b7e2a6d8035-never-in-production",
+		"JWT_SECRET":                     "dev-only-4f9c1b7e2a6d8035-c71e90b3-never-in-production",
 		"REDIRECT_URIS":                  "turnout://auth,http://localhost:8081/",
 		"ORGANIZATION_CREATOR_ALLOWLIST": "*",
 		"ATTACHMENT_DIRECTORY":           ".attachments",

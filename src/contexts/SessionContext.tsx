@@ -47,6 +47,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       setSession(null);
       await removeSession(services);
       await removePersistedQueries(services.storage);
+      await services.reminders.cancelAll();
     }
 
     return {

@@ -14,6 +14,7 @@ import type { TokenStore } from './device/tokenStore';
 /** Everything that touches the device or the network. An entry point hands it to `App`. */
 export interface Services {
   apiUrl: string;
+  appVersion: string;
   fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
   createId: () => string;
   createSocket: SocketFactory;

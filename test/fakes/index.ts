@@ -14,6 +14,7 @@ export function createFakeServices(server: FakeServer) {
   const network = new FakeNetwork();
   return {
     apiUrl: 'https://turnout.test',
+    appVersion: '1.0.0',
     fetch: (request: Request) =>
       network.isOnline
         ? server.handleRequest(request)

@@ -23,6 +23,7 @@ export function createDeviceServices(): Services {
   }
   return {
     apiUrl,
+    appVersion: Constants.expoConfig?.version ?? '',
     fetch: (request, init) => fetch(request, init),
     createId: randomUUID,
     createSocket: createDeviceSocket,
