@@ -10,4 +10,3 @@ CREATE TABLE staffing_requirements (
     min_count integer NOT NULL CHECK (min_count > 0)
 );
 CREATE INDEX staffing_requirements_by_unit ON staffing_requirements (organization_id, unit_id);
-CREATE INDEX shifts_by_unit ON shifts (unit_id, start_at);
