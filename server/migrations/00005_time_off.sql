@@ -23,6 +23,7 @@ CREATE INDEX time_off_requests_by_status ON time_off_requests (organization_id, 
 CREATE TABLE time_off_days (
     request_id uuid NOT NULL REFERENCES time_off_requests,
     date date NOT NULL,
+    part_index integer NOT NULL,
     organization_id uuid NOT NULL REFERENCES organizations,
     member_id uuid NOT NULL REFERENCES members,
     pto_type_id uuid NOT NULL REFERENCES pto_types,
@@ -31,7 +32,43 @@ CREATE TABLE time_off_days (
     paid_minutes integer NOT NULL CHECK (paid_minutes >= 0),
     is_excluded boolean NOT NULL,
     is_approved boolean NOT NULL,
-    PRIMARY KEY (request_id, date)
+    PRIMARY KEY (request_id, date, part_index)
 );
 CREATE INDEX time_off_days_by_member ON time_off_days (member_id, date);
 CREATE INDEX time_off_days_by_date ON time_off_days (organization_id, date) WHERE is_approved;
+
+CREATE TABLE pto_balances (
+    member_id uuid NOT NULL REFERENCES members,
+    pto_type_id uuid NOT NULL REFERENCES pto_types,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    -- Negative when comp time that was already taken is recomputed.
+    available numeric(15, 3) NOT NULL,
+    pending numeric(15, 3) NOT NULL CHECK (pending >= 0),
+    used numeric(15, 3) NOT NULL CHECK (used >= 0),
+    PRIMARY KEY (member_id, pto_type_id)
+);
+
+CREATE TABLE pto_ledger_entries (
+    id uuid PRIMARY KEY,
+    sequence bigint GENERATED ALWAYS AS IDENTITY,
+    organization_id uuid NOT NULL REFERENCES organizations,
+    member_id uuid NOT NULL,
+    pto_type_id uuid NOT NULL,
+    cause text NOT NULL CHECK (cause IN
+        ('adjustment', 'import', 'accrual', 'comp_time', 'request', 'approval', 'denial', 'cancellation', 'refund', 'absence')),
+    available_change numeric(15, 3) NOT NULL,
+    pending_change numeric(15, 3) NOT NULL,
+    used_change numeric(15, 3) NOT NULL,
+    available_after numeric(15, 3) NOT NULL,
+    pending_after numeric(15, 3) NOT NULL,
+    start_date date,
+    end_date date,
+    request_id uuid REFERENCES time_off_requests,
+    reason text NOT NULL,
+    actor_id uuid REFERENCES members,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (member_id, pto_type_id) REFERENCES pto_balances
+);
+CREATE INDEX pto_ledger_entries_by_balance ON pto_ledger_entries (member_id, pto_type_id, sequence);
+CREATE UNIQUE INDEX pto_ledger_entries_by_request ON pto_ledger_entries (request_id, cause) WHERE request_id IS NOT NULL;
+CREATE UNIQUE INDEX pto_ledger_entries_by_accrual ON pto_ledger_entries (member_id, pto_type_id, start_date) WHERE cause = 'accrual';

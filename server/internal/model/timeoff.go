@@ -30,10 +30,17 @@ type TimeOffRequest struct {
 	UpdatedAt      time.Time
 }
 
+// Period returns the dates of the request.
+func (r TimeOffRequest) Period() orgtime.Period {
+	return orgtime.Period{StartDate: r.StartDate, EndDate: r.EndDate}
+}
+
 // TimeOffDay is one date of a TimeOffRequest, in the form that schedules and timecards read.
 type TimeOffDay struct {
-	RequestID      uuid.UUID    `gorm:"primaryKey"`
-	Date           orgtime.Date `gorm:"primaryKey"`
+	RequestID uuid.UUID    `gorm:"primaryKey"`
+	Date      orgtime.Date `gorm:"primaryKey"`
+	// PartIndex is above 0 only when time already worked cuts an absence into several parts on one date.
+	PartIndex      int `gorm:"primaryKey;autoIncrement:false"`
 	OrganizationID uuid.UUID
 	MemberID       uuid.UUID
 	PtoTypeID      uuid.UUID

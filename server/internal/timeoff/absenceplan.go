@@ -1,0 +1,67 @@
+package timeoff
+
+import (
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/apperror"
+	"turnout/server/internal/model"
+	"turnout/server/internal/orgtime"
+)
+
+// absenceTerms describe the time that a member misses of one shift.
+type absenceTerms struct {
+	shift           model.Shift
+	interval        orgtime.Interval
+	workedIntervals []orgtime.Interval
+	// gracePeriod is the longest remainder beside worked time that is not an absence, such as a clock-in at 07:03.
+	gracePeriod time.Duration
+	unit        api.PtoUnit
+}
+
+// planAbsence calculates the days and the amount of an absence, or fails with 409 when all of its time was worked.
+func (s memberSchedule) planAbsence(terms absenceTerms) (requestPlan, error) {
+	missedParts := lo.Filter(terms.interval.Subtract(terms.workedIntervals...), func(part orgtime.Interval, _ int) bool {
+		return part.Equal(terms.interval) || part.Duration() > terms.gracePeriod
+	})
+	var days []model.TimeOffDay
+	for _, shiftDay := range terms.shift.SplitIntoDays(s.location) {
+		days = append(days, s.planAbsenceDay(shiftDay, missedParts)...)
+	}
+	if len(days) == 0 {
+		return requestPlan{}, apperror.Conflict("absence_already_worked", "the assignee worked from start=%s to end=%s", terms.interval.Start, terms.interval.End)
+	}
+
+	dateCount := decimal.NewFromInt(int64(len(lo.UniqBy(days, func(day model.TimeOffDay) orgtime.Date { return day.Date }))))
+	hours := convertToHours(time.Duration(lo.SumBy(days, func(day model.TimeOffDay) int { return day.PaidMinutes })) * time.Minute)
+	return requestPlan{
+		hoursPerDay: hours.DivRound(dateCount, model.PtoDecimalPlaces),
+		totalAmount: lo.Ternary(terms.unit == api.PtoUnitDays, dateCount, hours),
+		days:        days,
+	}, nil
+}
+
+// planAbsenceDay returns a full day when missedParts hold all of the member's work on the date and
+// they have no other time off on it. Otherwise it returns a partial day for each part.
+func (s memberSchedule) planAbsenceDay(shiftDay model.ShiftDay, missedParts []orgtime.Interval) []model.TimeOffDay {
+	length := shiftDay.Interval.WallClockDuration(s.location)
+	isOnlyShift := length > 0 && s.groupWorkdays()[shiftDay.Date].shiftCount == 1
+	hasTimeOff := lo.SomeBy(s.daysOff, func(day model.TimeOffDay) bool { return day.IsApproved && day.Date == shiftDay.Date })
+
+	var days []model.TimeOffDay
+	for _, missedPart := range missedParts {
+		part := missedPart.Intersect(shiftDay.Interval)
+		if part.Equal(shiftDay.Interval) && isOnlyShift && !hasTimeOff {
+			return []model.TimeOffDay{newFullDay(shiftDay.Date, length)}
+		}
+		if !part.IsEmpty() {
+			day := newPartialDay(shiftDay.Date, part)
+			day.PartIndex = len(days)
+			days = append(days, day)
+		}
+	}
+	return days
+}
