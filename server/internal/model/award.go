@@ -23,3 +23,6 @@ type Award struct {
 	Reason         string
 	CreatedAt      time.Time
 }
+
+// IsSelfDecision reports whether the approver gave the shift to themselves.
+func (a Award) IsSelfDecision() bool { return a.ApproverID == a.MemberID }

@@ -102,7 +102,7 @@ func compareBidTimes(a, b *Candidate) int {
 }
 
 func compareNames(a, b *Candidate) int {
-	return cmp.Or(cmp.Compare(a.Member.DisplayName, b.Member.DisplayName), slices.Compare(a.Member.ID[:], b.Member.ID[:]))
+	return cmp.Or(cmp.Compare(a.Member.DisplayName, b.Member.DisplayName), model.CompareIDs(a.Member.ID, b.Member.ID))
 }
 
 func compareNilFirst(a, b *time.Time) int { return lo.FromPtr(a).Compare(lo.FromPtr(b)) }

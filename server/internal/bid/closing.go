@@ -1,0 +1,63 @@
+package bid
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/schedule"
+)
+
+// NotifyClosedBidding tells approvers, once, of each open shift whose bidCloseAt has passed.
+// Several servers can run it at the same time.
+func (s *Service) NotifyClosedBidding(ctx context.Context) error {
+	db := s.store.DB.WithContext(ctx)
+	organizations, err := database.FindAll[model.Organization](
+		db.Where("id IN (?)", filterNewlyClosedShifts(db, s.store.Now()).Select("organization_id")))
+	if err != nil {
+		return err
+	}
+	return errors.Join(lo.Map(organizations, func(organization model.Organization, _ int) error {
+		_, err := database.WriteLocked(ctx, s.store, database.Scope{Organization: organization}, func(tx *database.Tx) (struct{}, error) {
+			return struct{}{}, notifyApprovers(tx)
+		})
+		return err
+	})...)
+}
+
+func filterNewlyClosedShifts(query *gorm.DB, now time.Time) *gorm.DB {
+	return query.Model(&model.Shift{}).Where("status = 'open' AND bid_close_at <= ? AND end_at > ?", now, now).
+		Where("NOT EXISTS (SELECT FROM bid_closings WHERE shift_id = shifts.id AND closed_at = shifts.bid_close_at)")
+}
+
+func notifyApprovers(tx *database.Tx) error {
+	shifts, err := database.FindAll[model.Shift](filterNewlyClosedShifts(tx.Query(), tx.Now))
+	if err != nil || len(shifts) == 0 {
+		return err
+	}
+	approvers, err := authorization.LoadApprovers(tx)
+	if err != nil {
+		return err
+	}
+
+	digest := schedule.ShiftDigest{}
+	closings := make([]model.BidClosing, len(shifts))
+	for index, shift := range shifts {
+		closings[index] = model.BidClosing{ShiftID: shift.ID, ClosedAt: *shift.BidCloseAt}
+		for _, approverID := range approvers.ListIDs(shift.UnitID) {
+			digest.Add(approverID, "bidding_closed", shift)
+		}
+	}
+	if err := database.Insert(tx, closings...); err != nil {
+		return err
+	}
+	tx.PublishToOrganization(api.LiveTopicOpenShifts)
+	return digest.Store(tx, api.NotificationCategoryBid, "bidding_closed_summary")
+}

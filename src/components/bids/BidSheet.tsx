@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, Divider, TextField } from '@/components/common';
+import { ShiftCard } from '@/components/shifts/ShiftCard';
+import { useCreateBid } from '@/hooks/useBids';
+import { useNewRecordId } from '@/hooks/useNewRecordId';
+import type { Shift } from '@/services/api/schema';
+import { BiddingSummary } from './BiddingSummary';
+import { NoteInset } from './NoteInset';
+import { RankCriterionRow } from './RankCriterionRow';
+
+interface BidSheetProps {
+  shift: Shift;
+  onClose: () => void;
+}
+
+export function BidSheet({ shift, onClose }: BidSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const id = useNewRecordId();
+  const mutation = useCreateBid();
+  const [note, setNote] = useState('');
+  return (
+    <ConfirmSheet
+      title={t('bids.sheet.title')}
+      confirmLabel={t('bids.sheet.submit')}
+      mutation={mutation}
+      onConfirm={() =>
+        mutation.mutate({ id, shiftId: shift.id, note }, { onSuccess: onClose })
+      }
+      onClose={onClose}
+    >
+      <ShiftCard shift={shift} accent="violet">
+        <Divider />
+        <BiddingSummary shift={shift} />
+        <RankCriterionRow />
+        <NoteInset text={shift.notes} />
+      </ShiftCard>
+      <TextField
+        isOptional
+        multiline
+        label={t('bids.sheet.note')}
+        placeholder={t('bids.sheet.notePlaceholder')}
+        hint={t('bids.sheet.noteHint')}
+        maxLength={500}
+        value={note}
+        onChange={setNote}
+      />
+    </ConfirmSheet>
+  );
+}

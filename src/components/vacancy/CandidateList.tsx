@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RankCriterionRow } from '@/components/bids/RankCriterionRow';
+import {
+  type EmptyStateProps,
+  QueryList,
+  SearchField,
+  SegmentedControl,
+  TimeZoneNote,
+  useNoResultsState,
+} from '@/components/common';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useVacancyCandidates } from '@/hooks/useVacancy';
+import type { Shift, VacancyAssignmentKind } from '@/services/api/schema';
+import { AssignmentSheet } from './AssignmentSheet';
+import { CandidateCard } from './CandidateCard';
+import { VacancySummary } from './VacancySummary';
+
+const kinds: VacancyAssignmentKind[] = ['volunteer', 'mandatory'];
+
+/** The members who can work an open shift, ranked as volunteers or for mandatory assignment. */
+export function CandidateList({ shift }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<VacancyAssignmentKind>('volunteer');
+  const [searchText, setSearchText] = useState('');
+  const [selectedMemberId, setSelectedMemberId] = useState<string>();
+  const search = useDebouncedValue(searchText.trim());
+  const query = useVacancyCandidates(shift.id, kind, search);
+  const selectedCandidate = query.data?.find(
+    ({ memberId }) => memberId === selectedMemberId,
+  );
+  const noResultsState = useNoResultsState();
+  const noCandidatesState: EmptyStateProps = {
+    icon: 'users',
+    tone: 'amber',
+    title: t('vacancy.emptyTitle'),
+    message: t('vacancy.emptyMessage'),
+  };
+
+  const header = (
+    <>
+      <TimeZoneNote />
+      <VacancySummary shift={shift} />
+      <SegmentedControl
+        options={kinds.map((value) => ({
+          value,
+          label: t(`vacancy.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <SearchField
+        label={t('vacancy.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <RankCriterionRow
+        criterion={kind === 'mandatory' ? 'longest_since_mandatory' : undefined}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={query.data}
+        getKey={(candidate) => candidate.memberId}
+        renderItem={(candidate) => (
+          <CandidateCard
+            candidate={candidate}
+            kind={kind}
+            onAssign={() => setSelectedMemberId(candidate.memberId)}
+          />
+        )}
+        header={header}
+        empty={search ? noResultsState : noCandidatesState}
+      />
+      {selectedCandidate && (
+        <AssignmentSheet
+          shift={shift}
+          candidate={selectedCandidate}
+          kind={kind}
+          onClose={() => setSelectedMemberId(undefined)}
+        />
+      )}
+    </>
+  );
+}

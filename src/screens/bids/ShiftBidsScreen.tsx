@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RankedBidList } from '@/components/bids/RankedBidList';
+import { Button, QueryContent, Screen } from '@/components/common';
+import { VacancyOutcome } from '@/components/vacancy/VacancyOutcome';
+import { useShift } from '@/hooks/useShifts';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ShiftBidsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ShiftBids'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useShift(route.params.shiftId);
+  const title = t('bids.review.title');
+
+  if (query.data?.allowedActions.includes('assign'))
+    return (
+      <Screen title={title}>
+        <RankedBidList shift={query.data} />
+      </Screen>
+    );
+  return (
+    <Screen
+      title={title}
+      footer={
+        query.data && (
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {(shift) => <VacancyOutcome shift={shift} />}
+      </QueryContent>
+    </Screen>
+  );
+}
