@@ -1,5 +1,49 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '@/components/common';
 import { unwrapResponse } from '@/services/api/client';
-import { useApiQuery } from './useApiQuery';
+import type {
+  Audience,
+  Message,
+  MessageCount,
+  MessageInput,
+  MessageRecipient,
+} from '@/services/api/schema';
+import { type MutationResult, useApiMutation } from './useApiMutation';
+import {
+  type PagedApiQuery,
+  type PagedQueryResult,
+  type QueryResult,
+  useApiQuery,
+  usePagedApiQuery,
+} from './useApiQuery';
+import { useIsOnline } from './useIsOnline';
+
+/** The list holds each message in full, so its stored copy also serves the messages that were never opened. */
+export function buildReceivedMessagesQuery(): PagedApiQuery<Message> {
+  return {
+    queryKey: ['messages', 'received'],
+    topics: ['messages'],
+    isPersisted: true,
+    loadPage: (api, cursor) =>
+      unwrapResponse(api.GET('/messages', { params: { query: { cursor } } })),
+  };
+}
+
+export function useReceivedMessages(): PagedQueryResult<Message> {
+  return usePagedApiQuery(buildReceivedMessagesQuery());
+}
+
+export function useSentMessages(): PagedQueryResult<Message> {
+  return usePagedApiQuery({
+    queryKey: ['messages', 'sent'],
+    topics: ['messages'],
+    loadPage: (api, cursor) =>
+      unwrapResponse(
+        api.GET('/messages/sent', { params: { query: { cursor } } }),
+      ),
+  });
+}
 
 export function useUnreadMessageCount(): number {
   const query = useApiQuery({
@@ -9,4 +53,89 @@ export function useUnreadMessageCount(): number {
     load: (api) => unwrapResponse(api.GET('/messages/unread-count')),
   });
   return query.data?.count ?? 0;
+}
+
+export function useMessage(id: string): QueryResult<Message> {
+  return useApiQuery({
+    queryKey: ['message', id],
+    topics: ['messages'],
+    load: (api) =>
+      unwrapResponse(api.GET('/messages/{id}', { params: { path: { id } } })),
+  });
+}
+
+/** `useMessage` for reading: it falls back on the list's copy, and marks the message read once the server is reachable. */
+export function useOpenedMessage(id: string): QueryState<Message> {
+  const { data, error, dataUpdatedAt, refetch } = useMessage(id);
+  const received = useReceivedMessages();
+  const { mutate: markRead } = useApiMutation({
+    send: (api) =>
+      unwrapResponse(
+        api.POST('/messages/{id}/read', { params: { path: { id } } }),
+      ),
+    invalidatedTopics: ['messages'],
+  });
+
+  const shouldMarkRead =
+    useIsOnline() && data?.allowedActions.includes('mark_read');
+  useEffect(() => {
+    if (shouldMarkRead) markRead();
+  }, [id, shouldMarkRead, markRead]);
+
+  return {
+    data: data ?? received.data?.find((message) => message.id === id),
+    dataUpdatedAt: data ? dataUpdatedAt : received.dataUpdatedAt,
+    error,
+    refetch,
+  };
+}
+
+export function useMessageRecipients(
+  id: string,
+  hasRead: boolean,
+): PagedQueryResult<MessageRecipient> {
+  return usePagedApiQuery({
+    queryKey: ['message', id, 'recipients', hasRead],
+    topics: ['messages'],
+    loadPage: (api, cursor) =>
+      unwrapResponse(
+        api.GET('/messages/{id}/recipients', {
+          params: { path: { id }, query: { hasRead, cursor } },
+        }),
+      ),
+  });
+}
+
+export function useRecipientCount(
+  audience: Audience,
+): QueryResult<MessageCount> {
+  return useApiQuery({
+    queryKey: ['messages', 'recipientCount', audience],
+    topics: ['members'],
+    load: (api) =>
+      unwrapResponse(api.POST('/messages/recipient-count', { body: audience })),
+  });
+}
+
+export function useSendMessage(): MutationResult<Message, MessageInput> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    send: (api, body: MessageInput) =>
+      unwrapResponse(api.POST('/messages', { body })),
+    getSuccessMessage: (message) =>
+      t('messages.compose.sent', { count: message.recipientCount }),
+    invalidatedTopics: ['messages', 'notifications'],
+  });
+}
+
+export function useDeleteMessage(id: string): MutationResult<unknown> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    send: (api) =>
+      unwrapResponse(
+        api.DELETE('/messages/{id}', { params: { path: { id } } }),
+      ),
+    getSuccessMessage: () => t('messages.deletion.done'),
+    invalidatedTopics: ['messages', 'notifications'],
+  });
 }

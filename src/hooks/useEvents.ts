@@ -1,0 +1,87 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '@/components/common';
+import { unwrapResponse } from '@/services/api/client';
+import type { Event, EventInput } from '@/services/api/schema';
+import { type MutationResult, useApiMutation } from './useApiMutation';
+import {
+  type PagedQueryResult,
+  type QueryResult,
+  useApiQuery,
+  usePagedApiQuery,
+} from './useApiQuery';
+import { useNewRecordId } from './useNewRecordId';
+import type { Schedule } from './useSchedule';
+
+export function useAllEvents(hasEnded: boolean): PagedQueryResult<Event> {
+  return usePagedApiQuery({
+    queryKey: ['events', { hasEnded }],
+    topics: ['events'],
+    loadPage: (api, cursor) =>
+      unwrapResponse(
+        api.GET('/events/all', { params: { query: { hasEnded, cursor } } }),
+      ),
+  });
+}
+
+export function useEvent(id: string): QueryResult<Event> {
+  return useApiQuery({
+    queryKey: ['event', id],
+    topics: ['events'],
+    load: (api) =>
+      unwrapResponse(api.GET('/events/{id}', { params: { path: { id } } })),
+  });
+}
+
+/** `useEvent` that falls back on a schedule's copy of the event while its own request is pending or has failed. */
+export function useEventWithFallback(id: string): QueryState<Event> {
+  const { data, error, dataUpdatedAt, refetch } = useEvent(id);
+  const queryClient = useQueryClient();
+  const fallback = data ? undefined : findCachedEvent(queryClient, id);
+  return { data, error, dataUpdatedAt, refetch, ...fallback };
+}
+
+function findCachedEvent(
+  queryClient: QueryClient,
+  id: string,
+): { data: Event; dataUpdatedAt: number } | undefined {
+  for (const [queryKey, schedule] of queryClient.getQueriesData<Schedule>({
+    queryKey: ['schedule'],
+  })) {
+    const data = schedule?.events.find((event) => event.id === id);
+    const state = queryClient.getQueryState(queryKey);
+    if (data && state) return { data, dataUpdatedAt: state.dataUpdatedAt };
+  }
+  return undefined;
+}
+
+/** Edits the event with the given id, or creates one when there is none. */
+export function useSaveEvent(
+  id: string | undefined,
+): MutationResult<Event, EventInput> {
+  const { t } = useTranslation();
+  const newId = useNewRecordId();
+  return useApiMutation({
+    send: (api, body: EventInput) =>
+      unwrapResponse(
+        id
+          ? api.PATCH('/events/{id}', { params: { path: { id } }, body })
+          : api.POST('/events', { body: { ...body, id: newId } }),
+      ),
+    getSuccessMessage: () =>
+      t(id ? 'events.form.updated' : 'events.form.created'),
+    invalidatedTopics: ['events', 'notifications'],
+  });
+}
+
+export function useCancelEvent(id: string): MutationResult<Event> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    send: (api) =>
+      unwrapResponse(
+        api.POST('/events/{id}/cancel', { params: { path: { id } } }),
+      ),
+    getSuccessMessage: () => t('events.cancellation.done'),
+    invalidatedTopics: ['events', 'notifications'],
+  });
+}
