@@ -1,1 +1,24 @@
-export function useDeviceNotifications(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { buildTapAction } from '@/navigation/notificationLinks';
+import { useLanguageSync } from './usePreferences';
+import { usePushRegistration } from './usePushRegistration';
+import { useReminderScheduling } from './useReminders';
+
+/** Keeps the phone's pushes and reminders current for the signed-in member, and opens the ones they tap. */
+export function useDeviceNotifications(): void {
+  const { reminders } = useServices();
+  const navigation = useNavigation();
+  useLanguageSync();
+  usePushRegistration();
+  useReminderScheduling();
+
+  useEffect(
+    () =>
+      reminders.subscribeToTaps((data) =>
+        navigation.dispatch(buildTapAction(data)),
+      ),
+    [reminders, navigation],
+  );
+}

@@ -1,5 +1,48 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
+  title: 'Ajustes',
+  shifts: 'Turnos',
+  alerts: 'Notificaciones',
+  allCategoriesOff:
+    'Tu organización desactivó los avisos en los teléfonos. Sigues viendo todo en Notificaciones.',
+  someCategoriesOff: 'Tu organización desactivó los demás tipos de aviso.',
+  calendar: 'Agregar a mi calendario',
+  calendarHint: 'Turnos, tiempo libre y eventos',
+  display: 'Pantalla',
+  language: 'Idioma',
+  appearance: 'Apariencia',
+  system: 'Igual que el teléfono',
+  light: 'Clara',
+  dark: 'Oscura',
+  version: 'Turnout {{version}}',
+  reminder: {
+    default: 'Recordatorio habitual',
+    offsets: {
+      0: 'Desactivado',
+      15: '15 minutos antes',
+      30: '30 minutos antes',
+      60: '1 hora antes',
+      120: '2 horas antes',
+    },
+    needsCategory: 'Activa «Mis turnos» abajo',
+    exactAlarms: 'Recordatorios puntuales',
+    exactAlarmsHint: 'Requiere «Alarmas y recordatorios»',
+    set: 'Poner recordatorio',
+    sheetTitle: 'Recordarme',
+    useDefault: 'Usar el habitual',
+    atTime: 'A las {{time}}',
+    passed: 'Esa hora ya pasó',
+    summary: '{{offset}}, a las {{time}}',
+    pastSummary: 'Era a las {{time}}',
+    none: 'Sin recordatorio para este turno',
+    needsPermission: 'Primero permite las notificaciones',
+    offForMember: 'Desactivado en Ajustes',
+    offForOrganization: 'Desactivado por tu organización',
+    saved: 'Recordatorio guardado',
+    failed:
+      'Este teléfono no pudo guardar tus recordatorios. Vuelve a abrir Turnout para reintentarlo.',
+    notificationTitle: 'Tu turno empieza a las {{time}}',
+  },
   errors: {},
 };

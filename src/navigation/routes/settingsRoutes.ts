@@ -1,3 +1,4 @@
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import type { RouteTable } from '../types';
 
 export type SettingsParamList = {
@@ -6,4 +7,6 @@ export type SettingsParamList = {
   NotificationConfig: undefined;
 };
 
-export const settingsRoutes: Partial<RouteTable<SettingsParamList>> = {};
+export const settingsRoutes: Partial<RouteTable<SettingsParamList>> = {
+  Notifications: { component: NotificationsScreen },
+};
