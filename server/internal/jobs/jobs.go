@@ -23,6 +23,11 @@ type job struct {
 func listRecurringJobs(services httpapi.Services) []job {
 	return []job{
 		newOutboxJob(services.Notification),
+		{"send_invitations", "@every 10s", services.Member.SendInvitations},
+		{"expire_swap_requests", "* * * * *", services.Swap.ExpireRequests},
+		{"post_accruals", "*/15 * * * *", services.Accrual.PostAccruals},
+		{"delete_expired_sign_in_records", "@hourly", services.Auth.DeleteExpiredRecords},
+		{"delete_unused_attachments", "@hourly", services.Message.DeleteUnusedAttachments},
 		{"delete_expired_notifications", "@daily", services.Notification.DeleteExpiredNotifications},
 	}
 }

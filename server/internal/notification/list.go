@@ -59,11 +59,8 @@ func toAPINotification(row model.Notification, language api.Language, location *
 
 // CountUnreadNotifications returns how many of the actor's notifications are unread.
 func (s *Service) CountUnreadNotifications(ctx context.Context, actor authorization.Actor) (api.UnreadNotificationCount, error) {
-	var unreadCount int64
-	if err := queryUnread(s.store.Read(ctx, actor.Scope()), actor.ID).Count(&unreadCount).Error; err != nil {
-		return api.UnreadNotificationCount{}, fmt.Errorf("count unread notifications of member id=%s: %w", actor.ID, err)
-	}
-	return api.UnreadNotificationCount{Count: int(unreadCount)}, nil
+	unreadCount, err := database.Count(queryUnread(s.store.Read(ctx, actor.Scope()), actor.ID))
+	return api.UnreadNotificationCount{Count: unreadCount}, err
 }
 
 // MarkNotificationRead marks one of the actor's notifications read. A repeat keeps the first time.

@@ -4,9 +4,11 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
+	"net/url"
 	"time"
 
 	"github.com/samber/lo"
@@ -50,10 +52,14 @@ type relayResponse struct {
 }
 
 // NewRelaySender returns a sender for the push endpoint at relayURL. iosTopic is the app's bundle id.
-func NewRelaySender(relayURL, iosTopic string) *RelaySender {
+func NewRelaySender(relayURL, iosTopic string) (*RelaySender, error) {
+	address, err := url.Parse(relayURL)
+	if err != nil || (address.Scheme != "http" && address.Scheme != "https") || address.Host == "" {
+		return nil, errors.New("PUSH_RELAY_URL is not an http:// or https:// URL")
+	}
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = maxIdleConnections
-	return &RelaySender{relayURL: relayURL, iosTopic: iosTopic, client: &http.Client{Transport: transport, Timeout: relayTimeout}}
+	return &RelaySender{relayURL: relayURL, iosTopic: iosTopic, client: &http.Client{Transport: transport, Timeout: relayTimeout}}, nil
 }
 
 // Send implements Sender. It makes no request for a message without devices.

@@ -40,7 +40,7 @@ export function ReminderRow({ shift }: { shift: Shift }): ReactNode {
         ? 'settings.reminder.summary'
         : 'settings.reminder.pastSummary',
       {
-        offset: t(`settings.reminder.offsets.${offsetMin}`),
+        offset: t(`settings.reminder.offsets.minutes${offsetMin}`),
         time: formatter.formatTime(fireAt),
       },
     );

@@ -50,7 +50,7 @@ export function ReminderSheet({
     return (
       <ListRow
         key={offsetMin}
-        title={t(`settings.reminder.offsets.${offsetMin}`)}
+        title={t(`settings.reminder.offsets.minutes${offsetMin}`)}
         subtitle={offsetMin === 0 ? t('settings.reminder.none') : subtitle}
         isDisabled={hasPassed}
         selection={{
@@ -70,7 +70,9 @@ export function ReminderSheet({
           title={t('settings.reminder.useDefault')}
           subtitle={
             preferences &&
-            t(`settings.reminder.offsets.${preferences.reminderOffsetMin}`)
+            t(
+              `settings.reminder.offsets.minutes${preferences.reminderOffsetMin}`,
+            )
           }
           selection={{ role: 'radio', isSelected: selectedOffsetMin === null }}
           onPress={() => selectOffset(null)}

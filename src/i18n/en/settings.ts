@@ -18,11 +18,11 @@ export const settings = {
   reminder: {
     default: 'Default reminder',
     offsets: {
-      0: 'Off',
-      15: '15 minutes before',
-      30: '30 minutes before',
-      60: '1 hour before',
-      120: '2 hours before',
+      minutes0: 'Off',
+      minutes15: '15 minutes before',
+      minutes30: '30 minutes before',
+      minutes60: '1 hour before',
+      minutes120: '2 hours before',
     },
     needsCategory: 'Turn on “My shifts” below',
     exactAlarms: 'On-time reminders',

@@ -19,11 +19,11 @@ export const settings: typeof english = {
   reminder: {
     default: 'Recordatorio habitual',
     offsets: {
-      0: 'Desactivado',
-      15: '15 minutos antes',
-      30: '30 minutos antes',
-      60: '1 hora antes',
-      120: '2 horas antes',
+      minutes0: 'Desactivado',
+      minutes15: '15 minutos antes',
+      minutes30: '30 minutos antes',
+      minutes60: '1 hora antes',
+      minutes120: '2 horas antes',
     },
     needsCategory: 'Activa «Mis turnos» abajo',
     exactAlarms: 'Recordatorios puntuales',
