@@ -68,6 +68,17 @@ export class Phone {
     return this.getControl('textbox', label).fill(text);
   }
 
+  async openAdminHome() {
+    await this.tapTab(this.t('common.tabs.more'));
+    await this.tapButton(this.t('admin.title'));
+  }
+
+  /** `tileName` is a key of `admin.tiles`. */
+  async openAdminTile(tileName: string) {
+    await this.openAdminHome();
+    await this.tapButton(this.t(`admin.tiles.${tileName}`));
+  }
+
   async pickOption(fieldLabel: string, optionName: string | RegExp) {
     await this.tapButton(`${fieldLabel}:`);
     await this.tapOption(optionName);

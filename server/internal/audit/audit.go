@@ -47,9 +47,9 @@ func Record(tx *database.Tx, entries ...Entry) error {
 }
 
 // ListHistory returns the entries of one record, oldest first, without their values. The caller authorizes.
-func ListHistory(tx *database.Tx, recordID uuid.UUID) ([]api.HistoryEntry, error) {
+func ListHistory(tx *database.Tx, recordType api.RecordType, recordID uuid.UUID) ([]api.HistoryEntry, error) {
 	entries, err := database.FindAll[model.AuditEntry](
-		tx.Query().Omit("old_values", "new_values").Where("record_id = ?", recordID).Order("created_at, id"))
+		tx.Query().Omit("old_values", "new_values").Where("record_type = ? AND record_id = ?", recordType, recordID).Order("created_at, id"))
 	if err != nil {
 		return nil, err
 	}
