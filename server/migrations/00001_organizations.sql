@@ -45,11 +45,16 @@ CREATE TABLE pto_types (
 );
 CREATE UNIQUE INDEX pto_type_name_taken ON pto_types (organization_id, lower(name));
 
+-- Removes case and accents, so that names sort and match alike under every database locale.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'));
+
 CREATE TABLE members (
     id uuid PRIMARY KEY,
     organization_id uuid NOT NULL REFERENCES organizations,
     email text NOT NULL,
     display_name text NOT NULL,
+    sort_name text NOT NULL GENERATED ALWAYS AS (fold_name(display_name)) STORED,
     role text NOT NULL CHECK (role IN ('worker', 'supervisor', 'admin')),
     unit_ids uuid[] NOT NULL,
     position_ids uuid[] NOT NULL,
@@ -61,11 +66,7 @@ CREATE TABLE members (
     CONSTRAINT email_taken UNIQUE (organization_id, email),
     CONSTRAINT employee_number_taken UNIQUE (organization_id, employee_number)
 );
-
--- Removes case and accents, so that names sort and match alike under every database locale.
-CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'));
-CREATE INDEX members_by_name ON members (organization_id, fold_name(display_name), id);
+CREATE INDEX members_by_name ON members (organization_id, sort_name, id);
 
 CREATE TABLE invitations (
     member_id uuid PRIMARY KEY REFERENCES members,

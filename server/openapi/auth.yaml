@@ -16,11 +16,42 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/OrganizationLookup' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/sign-in:
+    get:
+      operationId: getSignInPage
+      tags: [ auth, raw ]
+      summary: The page that the app opens in the system browser
+      security: []
+      parameters:
+        - name: organizationCode
+          in: query
+          description: Without it, the page creates an organization.
+          schema: { type: string, minLength: 1, maxLength: 64 }
+        - { name: codeChallenge, in: query, required: true, schema: { type: string, minLength: 43, maxLength: 43 } }
+        - { name: state, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 200 } }
+        - { name: redirectUri, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 500 } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+        - name: appearance
+          in: query
+          description: Without it, the page follows the browser.
+          schema: { type: string, enum: [ light, dark ] }
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html: { schema: { type: string } }
+        '4XX':
+          description: An unknown organizationCode or redirectUri gives a page; a malformed parameter gives JSON.
+          content:
+            text/html: { schema: { type: string } }
+            application/json: { schema: { $ref: '#/components/schemas/Error' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /auth/code:
     post:
       operationId: requestSignInCode
       tags: [ auth ]
       summary: Mail a sign-in code
+      description: An address gets 5 codes an hour, and a client network 200 an hour that are not verified.
       security: []
       requestBody:
         required: true

@@ -112,7 +112,11 @@ func deleteSessions(query *gorm.DB) error {
 	return nil
 }
 
-// DeleteExpiredRecords deletes expired sessions.
+// DeleteExpiredRecords deletes expired sessions, and the challenges that no rate limit counts any longer.
 func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
-	return deleteSessions(s.store.DB.WithContext(ctx).Where("expires_at <= ?", s.store.Now()))
+	db, now := s.store.DB.WithContext(ctx), s.store.Now()
+	if err := db.Where("created_at <= ?", now.Add(-rateLimitWindow)).Delete(&model.SignInChallenge{}).Error; err != nil {
+		return fmt.Errorf("delete sign-in challenges: %w", err)
+	}
+	return deleteSessions(db.Where("expires_at <= ?", now))
 }

@@ -30,6 +30,7 @@ func TestLoad_RefusesWeakSecret(t *testing.T) {
 		"repeated word":  "pine-harbor-pine-harbor-pine-harbor-pine-harbor",
 		"alphabet":       "abcdefghijklmnopqrstuvwxyz0123456789",
 		"repeated range": "0123456789abcdef0123456789abcdef",
+		"sample phrase":  "a-string-secret-at-least-256-bits-long",
 		"placeholder":    "please-CHANGE-ME-before-going-live-2027",
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -14,7 +14,7 @@ const (
 	minDistinctStepPairs = 20
 )
 
-var placeholderPattern = regexp.MustCompile(`(?i)change.?(me|this)|replace|password|example|default`)
+var placeholderPattern = regexp.MustCompile(`(?i)change.?(me|this)|replace|password|secret|example|default`)
 
 func validateSecret(secret string) error {
 	const remedy = "generate one with: openssl rand -base64 48"

@@ -65,9 +65,6 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Text)
 	email.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
-
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
-	defer cancel()
 	return redactError(m.client.DialAndSendWithContext(ctx, email))
 }
 

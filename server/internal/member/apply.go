@@ -9,6 +9,7 @@ import (
 	"turnout/server/internal/api"
 	"turnout/server/internal/audit"
 	"turnout/server/internal/auth"
+	"turnout/server/internal/calendar"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 )
@@ -66,13 +67,23 @@ func writeMembers(tx *database.Tx, changes []Change) error {
 	return nil
 }
 
-// revokeAccess deletes the sessions and the invitations of the stored addresses of members.
+// revokeAccess deletes the tokens and the invitations of the stored addresses of members.
 func revokeAccess(tx *database.Tx, members []model.Member) error {
 	if len(members) == 0 {
 		return nil
 	}
 	if err := tx.Query().Where("member_id = ANY(?)", model.ListMemberIDs(members)).Delete(&model.Invitation{}).Error; err != nil {
 		return fmt.Errorf("delete invitations of %d members: %w", len(members), err)
+	}
+	return revokeTokens(tx, members...)
+}
+
+// revokeTokens deletes the credentials that a member's phone holds: sessions and the calendar feed address.
+func revokeTokens(tx *database.Tx, members ...model.Member) error {
+	for _, member := range members {
+		if err := calendar.RevokeSubscription(tx, member.ID); err != nil {
+			return err
+		}
 	}
 	return auth.RevokeSessions(tx, members...)
 }

@@ -10,27 +10,45 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
+	"turnout/server/internal/bid"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/schedule"
+	"turnout/server/internal/swap"
+	"turnout/server/internal/timeoff"
 )
 
 // releaseCommitments ends the pending requests of deactivated members and takes them off the schedule from now on.
 func releaseCommitments(tx *database.Tx, members []model.Member) error {
-	var changes []schedule.Change
 	if len(members) == 0 {
 		return nil
 	}
 	memberIDs := model.ListMemberIDs(members)
+	if err := cancelPendingRequests(tx, memberIDs); err != nil {
+		return err
+	}
 	shifts, err := loadUnfinishedShifts(tx, memberIDs)
 	if err != nil {
 		return err
 	}
+	var changes []schedule.Change
 	for _, shift := range shifts {
 		changes = append(changes, buildReleaseChanges(shift, memberIDs, getReleaseTime(tx))...)
 	}
 	return schedule.ApplyShiftChanges(tx, changes, schedule.Options{})
+}
+
+// cancelPendingRequests leaves corrections pending, because they concern time that was worked and must be paid.
+func cancelPendingRequests(tx *database.Tx, memberIDs model.IDList) error {
+	for _, memberID := range memberIDs {
+		for _, cancelRequests := range []func(*database.Tx, uuid.UUID) error{bid.WithdrawMemberBids, swap.CancelMemberRequests, timeoff.CancelMemberRequests} {
+			if err := cancelRequests(tx, memberID); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
 }
 
 // getReleaseTime returns the instant from which a deactivated member is off the schedule.
@@ -99,11 +117,8 @@ func (s *Service) PreviewDeactivation(ctx context.Context, actor authorization.A
 }
 
 func countPendingRequests(tx *database.Tx, memberID uuid.UUID) (api.DeactivationPreview, error) {
-	var bidCount, swapCount, timeOffCount int64
-	err := errors.Join(
-		tx.Query().Model(&model.Bid{}).Where("member_id = ? AND status = ?", memberID, api.BidStatusPending).Count(&bidCount).Error,
-		schedule.QueryPendingSwaps(tx).Model(&model.SwapRequest{}).Where("? IN (requester_id, counterpart_id)", memberID).Count(&swapCount).Error,
-		tx.Query().Model(&model.TimeOffRequest{}).Where("member_id = ? AND status = ?", memberID, api.TimeOffStatusPending).Count(&timeOffCount).Error,
-	)
-	return api.DeactivationPreview{BidCount: int(bidCount), SwapCount: int(swapCount), TimeOffCount: int(timeOffCount)}, err
+	bidCount, bidErr := database.Count(tx.Query().Model(&model.Bid{}).Where("member_id = ? AND status = ?", memberID, api.BidStatusPending))
+	swapCount, swapErr := database.Count(schedule.QueryPendingSwaps(tx).Model(&model.SwapRequest{}).Where("? IN (requester_id, counterpart_id)", memberID))
+	timeOffCount, timeOffErr := database.Count(tx.Query().Model(&model.TimeOffRequest{}).Where("member_id = ? AND status = ?", memberID, api.TimeOffStatusPending))
+	return api.DeactivationPreview{BidCount: bidCount, SwapCount: swapCount, TimeOffCount: timeOffCount}, errors.Join(bidErr, swapErr, timeOffErr)
 }

@@ -16,6 +16,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/mail"
 	"turnout/server/internal/model"
+	"turnout/server/internal/notification"
 	"turnout/server/internal/schedule"
 )
 
@@ -45,7 +46,12 @@ func QueueInvitations(tx *database.Tx, memberIDs []uuid.UUID) error {
 	if len(memberIDs) == 0 {
 		return nil
 	}
-	language := api.LanguageEn
+	// A new member has not chosen a language yet, so the mail is in the inviter's.
+	languages, err := notification.LoadLanguages(tx, model.CollectIDs(tx.ActorID))
+	if err != nil {
+		return err
+	}
+	language := lo.ValueOr(languages, lo.FromPtr(tx.ActorID), api.LanguageEn)
 	invitations := lo.Map(lo.Uniq(memberIDs), func(memberID uuid.UUID, _ int) model.Invitation {
 		return model.Invitation{MemberID: memberID, OrganizationID: tx.Organization.ID, Language: language, QueuedAt: tx.Now, NextAttemptAt: &tx.Now}
 	})

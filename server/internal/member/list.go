@@ -2,10 +2,10 @@ package member
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
@@ -13,24 +13,9 @@ import (
 	"turnout/server/internal/model"
 )
 
-const sortNameExpression = "fold_name(display_name)"
-
-type listRow struct {
-	model.Member
-	SortName string
-}
-
-var nameOrder = database.PageOrder[listRow, string]{
-	Column: sortNameExpression,
-	GetKey: func(row listRow) (string, uuid.UUID) { return row.SortName, row.ID },
-}
-
 // ListMembers returns one page of members by name.
 func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, params api.ListMembersParams) (api.MemberList, error) {
-	query := s.store.Read(ctx, actor.Scope()).Query().Table("members").Select("*, " + sortNameExpression + " AS sort_name")
-	for term := range strings.FieldsSeq(lo.FromPtr(params.Search)) {
-		query = query.Where("strpos("+getSearchExpression(actor)+", fold_name(?)) > 0", term)
-	}
+	query := searchMembers(s.store.Read(ctx, actor.Scope()), actor, params.Search)
 	if params.Role != nil {
 		query = query.Where("role = ?", *params.Role)
 	}
@@ -43,17 +28,17 @@ func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, pa
 	if params.Active != nil {
 		query = query.Where("active = ?", *params.Active)
 	}
-	rows, nextCursor, err := nameOrder.FindPage(query, params.Cursor, params.Limit)
-	items := lo.Map(rows, func(row listRow, _ int) api.Member { return toAPIMember(actor, row.Member) })
+	members, nextCursor, err := database.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
+	items := lo.Map(members, func(member model.Member, _ int) api.Member { return toAPIMember(actor, member) })
 	return api.MemberList{Items: items, NextCursor: nextCursor}, err
 }
 
-// getSearchExpression includes private fields only for an admin, because a match reveals their content.
-func getSearchExpression(actor authorization.Actor) string {
+// searchMembers matches private fields only for an admin, because a match reveals their content.
+func searchMembers(tx *database.Tx, actor authorization.Actor, search *string) *gorm.DB {
 	if actor.IsAdmin() {
-		return "fold_name(concat_ws(' ', display_name, email, employee_number))"
+		return database.FilterByWords(tx.Query(), "concat_ws(' ', sort_name, email, lower(employee_number))", search)
 	}
-	return sortNameExpression
+	return database.SearchMembers(tx, search)
 }
 
 // GetMember returns one member.

@@ -8,7 +8,6 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/audit"
-	"turnout/server/internal/auth"
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
@@ -42,10 +41,10 @@ func (s *Service) UpdateMember(ctx context.Context, actor authorization.Actor, i
 	return toAPIMember(actor, change.After), err
 }
 
-// SignOutMember revokes every session of a member, who can then sign in again.
+// SignOutMember revokes every token of a member, who can then sign in again.
 func (s *Service) SignOutMember(ctx context.Context, actor authorization.Actor, id uuid.UUID) error {
 	return s.writeMember(ctx, actor, id, func(tx *database.Tx, member model.Member) error {
-		if err := auth.RevokeSessions(tx, member); err != nil {
+		if err := revokeTokens(tx, member); err != nil {
 			return err
 		}
 		return audit.Record(tx, buildAuditEntry(member, "signed_out"))

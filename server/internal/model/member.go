@@ -15,8 +15,10 @@ type Member struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID
 	// Email is trimmed and lower case. It is the authSubject.
-	Email          string
-	DisplayName    string
+	Email       string
+	DisplayName string
+	// SortName is DisplayName without case or accents. PostgreSQL generates it.
+	SortName       string `gorm:"->"`
 	Role           api.Role
 	UnitIDs        IDList
 	PositionIDs    IDList

@@ -86,7 +86,7 @@ func (c catalog[Row]) insertRows(tx *database.Tx, rows []Row) error {
 		}
 		auditEntries = append(auditEntries, audit.Entry{RecordType: c.recordType, RecordID: entry.id, Verb: "created", NewValues: entry.toAuditValues()})
 	}
-	storedCount, err := countRows[Row](tx)
+	storedCount, err := database.Count(tx.Query().Model(new(Row)))
 	if err != nil {
 		return err
 	}
@@ -140,12 +140,4 @@ func (c catalog[Row]) deleteRow(tx *database.Tx, id uuid.UUID) (Row, error) {
 	}
 	tx.PublishToOrganization(api.LiveTopicOrganization)
 	return row, audit.Record(tx, audit.Entry{RecordType: c.recordType, RecordID: id, Verb: "deleted", OldValues: entry.toAuditValues()})
-}
-
-func countRows[Row any](tx *database.Tx) (int, error) {
-	var rowCount int64
-	if err := tx.Query().Model(new(Row)).Count(&rowCount).Error; err != nil {
-		return 0, fmt.Errorf("count %T rows: %w", lo.Empty[Row](), err)
-	}
-	return int(rowCount), nil
 }

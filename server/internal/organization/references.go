@@ -43,9 +43,9 @@ type arrayReference struct{ table, column string }
 func (c catalog[Row]) requireUnreferenced(tx *database.Tx, entry catalogEntry, errorCode string) error {
 	refusal := apperror.Conflict(errorCode, "records refer to %s id=%s", c.recordType, entry.id).WithParams(apperror.Params{"name": entry.name})
 	for _, reference := range c.arrayReferences {
-		var rowCount int64
-		if err := tx.Query().Table(reference.table).Where("? = ANY("+reference.column+")", entry.id).Count(&rowCount).Error; err != nil {
-			return fmt.Errorf("count references in %s.%s: %w", reference.table, reference.column, err)
+		rowCount, err := database.Count(tx.Query().Table(reference.table).Where("? = ANY("+reference.column+")", entry.id))
+		if err != nil {
+			return err
 		}
 		if rowCount > 0 {
 			return refusal

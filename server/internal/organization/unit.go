@@ -19,7 +19,7 @@ var unitCatalog = catalog[model.Unit]{
 	toEntry: func(unit model.Unit) catalogEntry {
 		return catalogEntry{id: unit.ID, name: unit.Name, archived: unit.Archived, details: audit.Values{"geofence": unit.Geofence}}
 	},
-	arrayReferences: []arrayReference{{"members", "unit_ids"}},
+	arrayReferences: []arrayReference{{"members", "unit_ids"}, {"events", "unit_ids"}, {"messages", "audience_unit_ids"}},
 }
 
 func buildUnit(tx *database.Tx, input api.UnitInput) model.Unit {
@@ -64,7 +64,7 @@ func (s *Service) DeleteUnit(ctx context.Context, actor authorization.Actor, id 
 		if err != nil {
 			return unit, err
 		}
-		if remainingCount, err := countRows[model.Unit](tx); err != nil || remainingCount > 0 {
+		if remainingCount, err := database.Count(tx.Query().Model(&model.Unit{})); err != nil || remainingCount > 0 {
 			return unit, err
 		}
 		return unit, apperror.Conflict("last_unit", "unit id=%s is the only unit", id)
