@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, useQueries } from '@tanstack/react-query';
+import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { loadAllPages } from '@/services/api/pages';
-import type { Event, Shift, TimeOffDay } from '@/services/api/schema';
-import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
+import type { Shift } from '@/services/api/schema';
 import {
   addDays,
   addMonths,
@@ -12,6 +12,7 @@ import {
   getDateRange,
   toQueryRange,
 } from '@/utils/dates';
+import type { Schedule } from '@/utils/scheduleEntries';
 import { useApi } from './useApi';
 import {
   type ApiQuery,
@@ -20,13 +21,6 @@ import {
   useApiQuery,
 } from './useApiQuery';
 import { useToday } from './useNow';
-
-/** The published shifts, approved time off and events that intersect a date range. */
-export interface Schedule {
-  shifts: Shift[];
-  timeOffDays: TimeOffDay[];
-  events: Event[];
-}
 
 export interface ScheduleScope {
   memberId: string;
@@ -64,13 +58,16 @@ async function loadSchedule(
     unwrapResponse(
       api.GET('/timeoff/days', { params: { query: { ...range, memberId } } }),
     ),
-    unwrapResponse(api.GET('/events', { params: { query: range } })),
+    unwrapResponse(
+      api.GET('/events', {
+        params: { query: { ...range, allUnits: !memberId } },
+      }),
+    ),
   ]);
   return { shifts, timeOffDays: timeOff.items, events: events.items };
 }
 
-/** A member's schedule beyond the months that the device keeps. */
-export function buildLaterScheduleQuery(
+export function buildMemberScheduleQuery(
   { memberId, timeZone }: ScheduleScope,
   dates: DateRange,
 ): ApiQuery<Schedule> {
@@ -89,7 +86,7 @@ function buildMonthQuery(
 ): ApiQuery<Schedule> {
   const { memberId, timeZone } = scope;
   return {
-    ...buildLaterScheduleQuery(scope, month),
+    ...buildMemberScheduleQuery(scope, month),
     isPersisted: true,
     load: (api) =>
       loadSchedule(api, toQueryRange(month, timeZone), {

@@ -103,5 +103,5 @@ func selectOptionPage(options []sortableOption, cursor *string, pageSize int) (a
 }
 
 func compareCursors(a, b database.Cursor[string]) int {
-	return cmp.Or(cmp.Compare(a.Key, b.Key), slices.Compare(a.ID[:], b.ID[:]))
+	return cmp.Or(cmp.Compare(a.Key, b.Key), model.CompareIDs(a.ID, b.ID))
 }

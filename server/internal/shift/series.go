@@ -37,8 +37,8 @@ func (s *Service) CreateShiftSeries(ctx context.Context, actor authorization.Act
 		}
 		shiftIDs := deriveShiftIDs(template.After.ID, len(changes))
 		if isRepeatedRequest := template.Before != nil; isRepeatedRequest {
-			stored, err := database.FindAll[model.Shift](tx.Query().Select("id").Where("id = ANY(?)", shiftIDs))
-			return api.ShiftCount{ShiftCount: len(stored)}, err
+			storedCount, err := database.Count(tx.Query().Model(&model.Shift{}).Where("id = ANY(?)", shiftIDs))
+			return api.ShiftCount{ShiftCount: storedCount}, err
 		}
 
 		changes, conflicts, err := removeConflicts(tx, changes)

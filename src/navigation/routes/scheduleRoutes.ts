@@ -1,3 +1,7 @@
+import { CopyWeekScreen } from '@/screens/schedule/CopyWeekScreen';
+import { DraftsScreen } from '@/screens/schedule/DraftsScreen';
+import { ShiftDetailScreen } from '@/screens/schedule/ShiftDetailScreen';
+import { ShiftFormScreen } from '@/screens/schedule/ShiftFormScreen';
 import type { RouteTable } from '../types';
 
 export type ScheduleParamList = {
@@ -7,4 +11,9 @@ export type ScheduleParamList = {
   CopyWeek: undefined;
 };
 
-export const scheduleRoutes: Partial<RouteTable<ScheduleParamList>> = {};
+export const scheduleRoutes: RouteTable<ScheduleParamList> = {
+  ShiftDetail: { component: ShiftDetailScreen },
+  ShiftForm: { component: ShiftFormScreen, isModal: true },
+  Drafts: { component: DraftsScreen },
+  CopyWeek: { component: CopyWeekScreen, isModal: true },
+};

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { Chip, OptionSheet, toRecordOptions } from '@/components/common';
+import type { Position, Unit } from '@/services/api/schema';
+
+interface FilterChipProps {
+  label: string;
+  /** Names the choice that removes the filter. */
+  allLabel: string;
+  records: (Unit | Position)[];
+  value: string | null;
+  onChange: (id: string | null) => void;
+}
+
+export function FilterChip({
+  label,
+  allLabel,
+  records,
+  value,
+  onChange,
+}: FilterChipProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        role="button"
+        label={records.find(({ id }) => id === value)?.name ?? label}
+        isSelected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={[
+            { value: null, label: allLabel },
+            ...toRecordOptions(records),
+          ]}
+          selectedValues={[value]}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Column,
+  DateBlock,
+  type DayMark,
+  ListGroup,
+  ListRow,
+  MonthCalendar,
+  QueryContent,
+  Row,
+  TimeZoneNote,
+} from '@/components/common';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { useMonthSchedule } from '@/hooks/useSchedule';
+import { type CalendarDate, getDateRange } from '@/utils/dates';
+import {
+  listEntries,
+  listShifts,
+  type ScheduleEntry,
+  sumMinutes,
+} from '@/utils/scheduleEntries';
+import { EntryCard } from './EntryCard';
+import { assignmentTones } from './shiftBadge';
+import { ShiftTotals } from './ShiftTotals';
+
+export function MonthView({
+  viewSwitch,
+}: {
+  viewSwitch: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const [selectedDate = today, setSelectedDate] = useState<CalendarDate>();
+  const month = getDateRange(selectedDate, 'month');
+  const schedule = useMonthSchedule(month);
+  const entries = listEntries(
+    schedule.data ? [schedule.data] : [],
+    formatter.options.timeZone,
+  );
+
+  const listEntriesOn = (date: CalendarDate): ScheduleEntry[] =>
+    entries.filter(
+      ({ startDate, endDate }) => startDate <= date && date <= endDate,
+    );
+  const selectedEntries = listEntriesOn(selectedDate);
+
+  function getMark(date: CalendarDate): DayMark | undefined {
+    const dayEntries = listEntriesOn(date);
+    const [shift] = listShifts(dayEntries);
+    if (shift) {
+      const minutes = sumMinutes(
+        listShifts(dayEntries.filter(({ startDate }) => startDate === date)),
+      );
+      const hours = formatter.formatNumber(minutes / 60, 1);
+      return {
+        label:
+          minutes > 0
+            ? t('common.time.hours', { hours })
+            : t('schedule.month.continued'),
+        tone: assignmentTones[shift.assignmentKind],
+      };
+    }
+    if (dayEntries.some(({ kind }) => kind === 'timeOff'))
+      return { label: t('schedule.off'), tone: 'green' };
+    return dayEntries.length > 0
+      ? { label: t('schedule.month.event'), tone: 'amber' }
+      : undefined;
+  }
+
+  const header = (
+    <>
+      <Row gap={8}>
+        <Column isFlexible>
+          {schedule.data && (
+            <ShiftTotals
+              shifts={listShifts(
+                entries.filter(({ startDate }) => startDate >= month.startDate),
+              )}
+            />
+          )}
+        </Column>
+        {viewSwitch}
+      </Row>
+      <Card>
+        <MonthCalendar
+          month={selectedDate}
+          onMonthChange={(firstDate) =>
+            setSelectedDate(
+              firstDate === getDateRange(today, 'month').startDate
+                ? undefined
+                : firstDate,
+            )
+          }
+          selection={{ startDate: selectedDate, endDate: selectedDate }}
+          onDatePress={setSelectedDate}
+          getMark={getMark}
+        />
+      </Card>
+    </>
+  );
+
+  return (
+    <QueryContent query={schedule} header={header} skeleton={{ rowCount: 1 }}>
+      {() => (
+        <>
+          {selectedEntries.map((entry) => (
+            <EntryCard key={entry.key} entry={entry} />
+          ))}
+          {selectedEntries.length === 0 && (
+            <ListGroup>
+              <ListRow
+                leading={<DateBlock date={selectedDate} />}
+                title={t('schedule.empty.title')}
+                subtitle={t('schedule.month.nothingStarts')}
+              />
+            </ListGroup>
+          )}
+          <TimeZoneNote />
+          {selectedDate >= today && listShifts(selectedEntries).length > 0 && (
+            <Button
+              variant="link"
+              icon="sun"
+              label={t('schedule.month.requestTimeOff')}
+              onPress={() =>
+                navigation.navigate('TimeOffForm', { date: selectedDate })
+              }
+            />
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}
