@@ -57,9 +57,9 @@ func (s *Service) StoreAttachment(ctx context.Context, actor authorization.Actor
 }
 
 func insertAttachment(tx *database.Tx, attachment model.Attachment) error {
-	var unusedCount int64
-	if err := queryUnusedAttachments(tx, attachment.UploaderID).Count(&unusedCount).Error; err != nil {
-		return fmt.Errorf("count unused attachments of member id=%s: %w", attachment.UploaderID, err)
+	unusedCount, err := database.Count(queryUnusedAttachments(tx, attachment.UploaderID))
+	if err != nil {
+		return err
 	}
 	if unusedCount >= maxUnusedAttachmentCount {
 		return apperror.New(http.StatusTooManyRequests, "too_many_uploads", "member has %d unused attachments, maximum is %d", unusedCount, maxUnusedAttachmentCount)

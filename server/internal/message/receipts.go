@@ -40,11 +40,8 @@ func (s *Service) MarkMessageRead(ctx context.Context, actor authorization.Actor
 
 // CountUnreadMessages returns the number of received messages that the actor has not opened.
 func (s *Service) CountUnreadMessages(ctx context.Context, actor authorization.Actor) (api.MessageCount, error) {
-	var unreadCount int64
-	if err := queryOwnRecipientRows(s.store.Read(ctx, actor.Scope()), actor).Where("read_at IS NULL").Count(&unreadCount).Error; err != nil {
-		return api.MessageCount{}, fmt.Errorf("count unread messages of member id=%s: %w", actor.ID, err)
-	}
-	return api.MessageCount{Count: int(unreadCount)}, nil
+	unreadCount, err := database.Count(queryOwnRecipientRows(s.store.Read(ctx, actor.Scope()), actor).Where("read_at IS NULL"))
+	return api.MessageCount{Count: unreadCount}, err
 }
 
 // ListRecipients returns one page of a message's recipients, with their read times, to its sender.

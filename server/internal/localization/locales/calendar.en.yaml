@@ -1,0 +1,3 @@
+calendar:
+  shift: '{{.PositionName}} shift, {{.UnitName}}'
+  time_off: Time off

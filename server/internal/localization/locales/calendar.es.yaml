@@ -1,0 +1,3 @@
+calendar:
+  shift: 'Turno de {{.PositionName}}, {{.UnitName}}'
+  time_off: Tiempo libre
