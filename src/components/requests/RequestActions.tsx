@@ -65,12 +65,16 @@ export function RequestActions<Action extends RequestAction>({
     (Action & ConfirmedAction) | null
   >(null);
   const [reason, setReason] = useState('');
-  const closeSheet = (): void => setActionToConfirm(null);
   const getLabel = (action: RequestAction): string =>
     t(`common.requestActions.${action}`);
   const getQuestion = (action: ConfirmedAction): string =>
     t(`common.requestConfirmations.${action}`);
   if (actions.length === 0) return null;
+
+  function closeSheet(): void {
+    setActionToConfirm(null);
+    setReason('');
+  }
 
   return (
     <>
@@ -103,7 +107,7 @@ export function RequestActions<Action extends RequestAction>({
             />
           ))}
       </ButtonRow>
-      {actionToConfirm && (
+      {actionToConfirm && actions.includes(actionToConfirm) && (
         <ConfirmSheet
           isDestructive
           title={getQuestion(actionToConfirm)}

@@ -1,5 +1,166 @@
 import type { requests as english } from '../en/requests';
 
 export const requests: typeof english = {
-  errors: {},
+  anyoneEligible: 'Quien pueda',
+  inbox: {
+    waiting_one: '{{count}} espera tu respuesta',
+    waiting_other: '{{count}} esperan tu respuesta',
+    nothingWaiting: 'Ninguna espera tu respuesta',
+    tabs: { mine: 'Mías', to_me: 'Para mí', to_approve: 'Por aprobar' },
+    earlier: 'Anteriores',
+    bidsToReview_one: '{{count}} postulación por revisar',
+    bidsToReview_other: '{{count}} postulaciones por revisar',
+    noneWaiting: {
+      mine: 'No tienes solicitudes pendientes.',
+      to_me: 'No tienes ofertas por responder.',
+      to_approve: 'Estás al día.',
+    },
+    emptyTitles: {
+      mine: 'Aún no tienes solicitudes',
+      to_me: 'No hay ofertas para ti',
+      to_approve: 'Nada por aprobar',
+    },
+    emptyMessages: {
+      mine: 'Aquí verás tus intercambios, reemplazos, postulaciones, tiempo libre y correcciones.',
+      to_me:
+        'Cuando alguien te ofrezca un intercambio o necesite un reemplazo que puedas cubrir, lo verás aquí.',
+      to_approve:
+        'Las solicitudes de tus unidades aparecen aquí cuando están listas para decidir.',
+    },
+  },
+  newRequest: {
+    title: 'Nueva solicitud',
+    swapHint: 'Cambia tu turno por el de un colega',
+    coverHint: 'Pide que alguien tome tu turno',
+    timeOff: 'Solicitar tiempo libre',
+    timeOffHint: 'Días completos o parte de un turno',
+  },
+  swap: {
+    titles: { swap: 'Intercambio', cover: 'Reemplazo' },
+    lastChanges: {
+      pending_counterpart: 'Enviado {{elapsed}}',
+      pending_approval: 'Aceptado {{elapsed}}',
+      approved: 'Decidido {{elapsed}}',
+      denied: 'Decidido {{elapsed}}',
+      declined: 'Respondido {{elapsed}}',
+      cancelled: 'Cerrado {{elapsed}}',
+      expired: 'Cerrado {{elapsed}}',
+    },
+    eligible: {
+      swap: 'Ambos tienen el puesto. Sin conflictos.',
+      cover: 'Tiene el puesto. Sin conflictos.',
+    },
+    offeredShift:
+      'Trabajarías el {{when}} en {{unitName}} como {{positionName}}.',
+    waitingForMember: 'Falta la respuesta de {{name}}.',
+    waitingForAnyone: 'Falta que alguien acepte.',
+    waitingForApprover: 'Nada cambia hasta que se apruebe.',
+    expiresIn: 'Vence en {{duration}}, al empezar el turno.',
+    consequences: {
+      cancel: 'Conservas tu turno y la solicitud se cierra.',
+      decline: '{{name}} recibe un aviso y conserva el turno.',
+      deny: 'Ambos reciben un aviso y el horario no cambia.',
+    },
+    results: {
+      accept: 'Aceptada. Ahora falta la aprobación.',
+      decline: 'Solicitud rechazada',
+      hide: 'Se ocultó de tus solicitudes',
+      approve: 'Aprobada. El horario ya está actualizado.',
+      deny: 'Solicitud denegada',
+      cancel: 'Solicitud cancelada',
+    },
+  },
+  credits: {
+    sentence: 'Horas acreditadas: {{credits}}.',
+    toYou: 'el {{date}} a ti',
+    toMember: 'el {{date}} a {{name}}',
+    toAnyone: 'el {{date}} a quien lo cubra',
+  },
+  form: {
+    titles: { swap: 'Ofrecer intercambio', cover: 'Pedir reemplazo' },
+    types: { swap: 'Intercambio', cover: 'Reemplazo' },
+    youGive: 'Das',
+    colleague: 'Colega',
+    youTake: 'Recibes',
+    chooseShift: 'Elige un turno',
+    chooseShiftHint: 'Uno de tus próximos turnos',
+    chooseShiftFirst: 'Elige primero tu turno para ver quién puede cubrirlo.',
+    chooseColleague: 'Elige a un colega',
+    chooseColleagueHint: 'Mira quién puede cubrirte',
+    chooseCounterpartShift: 'Elige el turno que recibirías.',
+    anyoneEligibleHint: 'Lo toma quien acepte primero',
+    moreColleagues: 'Busca por nombre para encontrar a otra persona.',
+    yourShifts: 'Tus turnos',
+    colleagueShifts: 'Turnos de {{name}}',
+    seeAllShifts: 'Ver los {{shiftCount}} turnos',
+    noShiftsTitle: 'No hay próximos turnos',
+    noShiftsMessage:
+      'Un turno se puede intercambiar o ceder hasta que empieza.',
+    colleagueHasNoShifts:
+      '{{name}} no tiene próximos turnos. Elige a otra persona o pide un reemplazo.',
+    sendTo: 'Enviar a {{name}}',
+    submitLabels: { swap: 'Enviar', cover: 'Enviar a quien pueda' },
+    sentTo: 'Solicitud enviada a {{name}}',
+    sentToAnyone: 'Solicitud enviada a quienes pueden cubrirlo',
+  },
+  detail: {
+    titles: {
+      swap: 'Solicitud',
+      bid: 'Postulación',
+      time_off: 'Tiempo libre',
+      correction: 'Corrección',
+    },
+    fromYou: 'De tu horario',
+    fromMember: 'Del horario de {{name}}',
+    history: 'Historial',
+  },
+  history: {
+    updated: 'Actualizada',
+    selfDecision:
+      'La decidió una persona involucrada, porque nadie más podía hacerlo.',
+    swap: {
+      created: 'Solicitud enviada',
+      accepted: 'Aceptada',
+      declined: 'Rechazada',
+      approved: 'Aprobada',
+      denied: 'Denegada',
+      cancelled: 'Cancelada',
+      invalidated: 'Cancelada porque un turno cambió',
+      expired: 'Venció al empezar el turno',
+    },
+    bid: {
+      created: 'Postulación enviada',
+      withdrawn: 'Postulación retirada',
+      awarded: 'Turno adjudicado',
+      rejected: 'No elegida',
+      invalidated: 'Cerrada porque el turno cambió',
+      expired: 'Venció al terminar el turno',
+    },
+    time_off: {
+      requested: 'Tiempo libre solicitado',
+      recorded: 'Ausencia registrada',
+      approved: 'Aprobada',
+      denied: 'Denegada',
+      cancelled: 'Cancelada',
+    },
+    correction: {
+      requested: 'Enviada a revisión',
+      applied: 'Corrección directa',
+      approved: 'Aprobada',
+      denied: 'Denegada',
+      cancelled: 'Cancelada',
+      superseded: 'Sustituida por otra corrección',
+    },
+  },
+  errors: {
+    shift_in_pending_swap:
+      'Este turno ya está en un intercambio o reemplazo pendiente.',
+    swap_shift_started:
+      'Un turno que ya empezó no se puede intercambiar ni ceder.',
+    not_requester_shift: 'Ese turno ya no es tuyo. Elige otro.',
+    not_counterpart_shift: 'Tu colega ya no trabaja ese turno. Elige otro.',
+    swap_expired: 'Esta solicitud venció al empezar el turno.',
+    swap_status_changed: 'Alguien ya respondió a esta solicitud.',
+    cover_taken: 'Otra persona aceptó este reemplazo primero.',
+  },
 };

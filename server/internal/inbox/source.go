@@ -1,0 +1,111 @@
+package inbox
+
+import (
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"turnout/server/internal/api"
+	"turnout/server/internal/authorization"
+	"turnout/server/internal/bid"
+	"turnout/server/internal/database"
+	"turnout/server/internal/model"
+	"turnout/server/internal/schedule"
+)
+
+// entry identifies an inbox item and holds its sort key, before its record is loaded.
+type entry struct {
+	Kind      api.InboxItemKind
+	ID        uuid.UUID
+	UpdatedAt time.Time
+	// UnitIDs and PartyIDs are selected only for the requests that await approval.
+	UnitIDs  model.IDList
+	PartyIDs model.IDList
+
+	isWaiting bool
+	bidCount  int
+}
+
+// source describes one table of requests. Its strings are SQL.
+type source struct {
+	kind        api.InboxItemKind
+	table       string
+	ownerColumn string
+	// queryPending starts a query for the requests that are neither decided nor expired.
+	queryPending func(tx *database.Tx) *gorm.DB
+	// submittedCondition matches the requests that are, or were, for an approver to decide.
+	submittedCondition string
+	// unitCondition matches the requests that the supervisors of @unitIDs decide.
+	unitCondition string
+	// approvalColumns selects the entry of a request that awaits approval.
+	approvalColumns string
+}
+
+var (
+	swapSource = source{
+		kind:               api.InboxItemKindSwap,
+		table:              "swap_requests",
+		ownerColumn:        "requester_id",
+		queryPending:       schedule.QueryPendingSwaps,
+		submittedCondition: "accepted_at IS NOT NULL",
+		unitCondition:      "unit_ids && @unitIDs",
+		approvalColumns:    "'swap' AS kind, id, updated_at, unit_ids, ARRAY[requester_id, counterpart_id] AS party_ids",
+	}
+	bidSource = source{
+		kind:               api.InboxItemKindBid,
+		table:              "bids",
+		ownerColumn:        "member_id",
+		queryPending:       bid.QueryActionableBids,
+		submittedCondition: "status <> 'withdrawn'",
+		unitCondition:      "shift_id IN (SELECT id FROM shifts WHERE unit_id = ANY(@unitIDs))",
+		approvalColumns: `'bid_group' AS kind, shift_id AS id, updated_at,
+			ARRAY(SELECT unit_id FROM shifts WHERE shifts.id = shift_id) AS unit_ids, ARRAY[member_id] AS party_ids`,
+	}
+	sources = []source{
+		swapSource,
+		bidSource,
+		newMemberSource(api.InboxItemKindTimeOff, "time_off_requests"),
+		newMemberSource(api.InboxItemKindCorrection, "corrections"),
+	}
+)
+
+// newMemberSource describes a table whose requests the approvers of the member's units decide.
+func newMemberSource(kind api.InboxItemKind, table string) source {
+	return source{
+		kind:               kind,
+		table:              table,
+		ownerColumn:        "member_id",
+		queryPending:       func(tx *database.Tx) *gorm.DB { return tx.Query().Where("status = 'pending'") },
+		submittedCondition: "true",
+		unitCondition:      "member_id IN (SELECT id FROM members WHERE organization_id = @organizationID AND unit_ids && @unitIDs)",
+		approvalColumns: `'` + string(kind) + `' AS kind, id, updated_at,
+			(SELECT unit_ids FROM members WHERE members.id = member_id) AS unit_ids, ARRAY[member_id] AS party_ids`,
+	}
+}
+
+func (s source) selectEntries(query *gorm.DB) *gorm.DB {
+	return query.Table(s.table).Select("?::text AS kind, id, updated_at", s.kind)
+}
+
+// filterByOwner keeps the requests that the actor made.
+func (s source) filterByOwner(query *gorm.DB, actor authorization.Actor) *gorm.DB {
+	return query.Where(s.ownerColumn+" = ?", actor.ID)
+}
+
+// filterByApprover keeps the submitted requests of the units that the actor approves for.
+func (s source) filterByApprover(query *gorm.DB, actor authorization.Actor) *gorm.DB {
+	query = query.Where(gorm.Expr(s.submittedCondition))
+	if actor.IsAdmin() {
+		return query
+	}
+	return query.Where(s.unitCondition, map[string]any{"organizationID": actor.OrganizationID, "unitIDs": actor.UnitIDs})
+}
+
+// findEntries runs queries as one statement and returns their rows in no particular order.
+func findEntries(tx *database.Tx, queries []*gorm.DB) ([]entry, error) {
+	statement := "(?)" + strings.Repeat(" UNION ALL (?)", len(queries)-1)
+	return database.FindAll[entry](tx.DB.Raw(statement, lo.ToAnySlice(queries)...))
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  QueryContent,
+  Screen,
+  SectionHeader,
+  TimeZoneNote,
+} from '@/components/common';
+import { InboxItemCard } from '@/components/requests/InboxItemCard';
+import { RequestTimeline } from '@/components/requests/RequestTimeline';
+import { SwapShifts } from '@/components/swaps/SwapShifts';
+import { useRequestDetail } from '@/hooks/useInbox';
+import type { ScreenProps } from '@/navigation/types';
+
+export function RequestDetailScreen({
+  route: {
+    params: { kind, id },
+  },
+}: ScreenProps<'RequestDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const detail = useRequestDetail(kind, id);
+  return (
+    <Screen title={t(`requests.detail.titles.${kind}`)}>
+      <QueryContent
+        query={detail}
+        skeleton={{ blockHeights: [220], rowCount: 2 }}
+      >
+        {({ item, history }) => (
+          <>
+            <InboxItemCard item={item} />
+            {item.swap && <SwapShifts request={item.swap} />}
+            {!!history?.length && (
+              <>
+                <SectionHeader title={t('requests.detail.history')} />
+                <RequestTimeline history={history} />
+              </>
+            )}
+            <TimeZoneNote />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
