@@ -20,6 +20,7 @@ CREATE TABLE corrections (
 );
 CREATE INDEX corrections_by_member ON corrections (member_id, created_at, id);
 CREATE INDEX corrections_by_status ON corrections (organization_id, status, updated_at);
+CREATE INDEX corrections_by_update ON corrections (organization_id, updated_at, id);
 
 CREATE TABLE punches (
     id uuid PRIMARY KEY,

@@ -106,7 +106,6 @@ components:
         hasClockMismatch: { type: boolean, description: The device's clock was more than 5 minutes from the server's. }
         distanceM: { type: number, format: double, description: Distance from the geofence's centre. Only for approvers. }
         accuracyM: { type: number, format: double, description: Accuracy that the device reported. Only for approvers. }
-        pairMinutes: { type: integer, description: 'On an "out", the minutes since its "in".' }
         correctionId: { type: string, format: uuid, description: The correction that created the punch. }
     TimecardDay:
       type: object
@@ -128,8 +127,9 @@ components:
           x-go-type-skip-optional-pointer: true
     Timecard:
       type: object
-      required: [ periodStart, periodEnd, totalMinutes, days ]
+      required: [ member, periodStart, periodEnd, totalMinutes, days ]
       properties:
+        member: { $ref: '#/components/schemas/MemberRef' }
         periodStart: { $ref: '#/components/schemas/Date' }
         periodEnd: { allOf: [ { $ref: '#/components/schemas/Date' } ], description: The last date of the period. }
         totalMinutes: { type: integer }

@@ -1,5 +1,82 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { useApi } from '@/hooks/useApi';
+import {
+  EntryStore,
+  type QueueContents,
+} from '@/services/punchQueue/entryStore';
+import { PunchQueue } from '@/services/punchQueue/punchQueue';
+import { invalidateTopics } from '@/services/queryCache';
+import { useCurrentMember } from './MemberContext';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
+const emptyContents: QueueContents = { entries: [], unreadableClientIds: [] };
+
+const PunchQueueContext = createContext<PunchQueue | null>(null);
+const QueueContentsContext = createContext(emptyContents);
+
+/** Sends the signed-in member's queued punches, whichever screen is open. */
 export function PunchQueueProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const { storage } = useServices();
+  const memberId = useCurrentMember().id;
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  const queue = useMemo(() => {
+    async function refreshTimecards(): Promise<void> {
+      // An invalidation does not restart a first load, whose response may predate the punch.
+      await queryClient.cancelQueries({
+        queryKey: ['timecard'],
+        type: 'active',
+      });
+      await invalidateTopics(queryClient, ['timecard']);
+    }
+    return new PunchQueue(
+      new EntryStore(storage, memberId),
+      api,
+      refreshTimecards,
+    );
+  }, [storage, memberId, api, queryClient]);
+  const contents = useSyncExternalStore(queue.subscribe, queue.getContents);
+
+  useEffect(() => {
+    queue.startSending();
+    const unsubscribeFunctions = [onlineManager, focusManager].map((manager) =>
+      manager.subscribe((isAvailable) => isAvailable && queue.retryNow()),
+    );
+    return () => {
+      queue.stopSending();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    };
+  }, [queue]);
+
+  return (
+    <PunchQueueContext value={queue}>
+      <QueueContentsContext value={contents ?? emptyContents}>
+        {children}
+      </QueueContentsContext>
+    </PunchQueueContext>
+  );
+}
+
+export function usePunchQueue(): PunchQueue {
+  return useRequiredContext(PunchQueueContext, 'PunchQueueContext');
+}
+
+/** Is empty while nobody is signed in. */
+export function useQueueContents(): QueueContents {
+  return use(QueueContentsContext);
 }

@@ -37,9 +37,6 @@ func (m punchMapper) toAPIPunch(punch *timecard.Punch, pair timecard.Pair) api.P
 	if len(pair.Block) > 0 {
 		result.ShiftID = &pair.GetShift().ID
 	}
-	if punch == pair.Out {
-		result.PairMinutes = new(pair.Interval().Minutes())
-	}
 	if m.isApprover {
 		result.DistanceM, result.AccuracyM = punch.DistanceM, punch.AccuracyM
 	}

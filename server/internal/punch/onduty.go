@@ -36,7 +36,7 @@ func (s *Service) GetOnDuty(ctx context.Context, actor authorization.Actor) (api
 	}
 	shiftsByMember := lo.KeyBy(shifts, func(shift *timecard.Shift) uuid.UUID { return shift.AssigneeID })
 
-	query := tx.Query().Select("id", "display_name", "phone").Order("display_name, id").
+	query := tx.Query().Select("id", "display_name", "phone").Order("sort_name, id").
 		Where("id IN (SELECT unnest(?::uuid[])) OR "+isClockedInSQL, model.IDList(lo.Keys(shiftsByMember)))
 	if !actor.IsAdmin() {
 		query = query.Where("unit_ids && ?", actor.UnitIDs)

@@ -27,7 +27,7 @@ func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, pa
 		return api.Timecard{}, err
 	}
 
-	builder := newTimecardBuilder(tx, newPunchMapper(actor, member), member.ID, period)
+	builder := newTimecardBuilder(tx, actor, member, period)
 	if err := builder.addPairs(punches); err != nil {
 		return api.Timecard{}, err
 	}
@@ -41,17 +41,21 @@ func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, pa
 }
 
 type timecardBuilder struct {
-	tx       *database.Tx
-	mapper   punchMapper
-	memberID uuid.UUID
-	result   api.Timecard
+	tx     *database.Tx
+	mapper punchMapper
+	result api.Timecard
 }
 
-func newTimecardBuilder(tx *database.Tx, mapper punchMapper, memberID uuid.UUID, period orgtime.Period) *timecardBuilder {
+func newTimecardBuilder(tx *database.Tx, actor authorization.Actor, member model.Member, period orgtime.Period) *timecardBuilder {
 	days := lo.Map(period.Dates(), func(date orgtime.Date, _ int) api.TimecardDay {
-		return api.TimecardDay{MemberID: memberID, Date: date, Exceptions: []api.PunchException{}, Punches: []api.Punch{}}
+		return api.TimecardDay{MemberID: member.ID, Date: date, Exceptions: []api.PunchException{}, Punches: []api.Punch{}}
 	})
-	return &timecardBuilder{tx, mapper, memberID, api.Timecard{PeriodStart: period.StartDate, PeriodEnd: period.EndDate, Days: days}}
+	return &timecardBuilder{tx, newPunchMapper(actor, member), api.Timecard{
+		Member:      api.MemberRef{ID: member.ID, DisplayName: member.DisplayName},
+		PeriodStart: period.StartDate,
+		PeriodEnd:   period.EndDate,
+		Days:        days,
+	}}
 }
 
 // findDay returns nil for a date outside the period.
@@ -66,7 +70,7 @@ func (b *timecardBuilder) findDay(date orgtime.Date) *api.TimecardDay {
 
 func (b *timecardBuilder) addPairs(punches []model.Punch) error {
 	pairsByMember, err := timecard.MatchPunches(b.tx, punches)
-	for _, pair := range pairsByMember[b.memberID] {
+	for _, pair := range pairsByMember[b.result.Member.ID] {
 		day := b.findDay(pair.GetDate(b.tx.Location()))
 		if day == nil {
 			continue
@@ -100,7 +104,7 @@ func (b *timecardBuilder) addReplacedPunches(punches []model.Punch) error {
 
 func (b *timecardBuilder) addTimeOff() error {
 	daysOff, err := database.FindAll[model.TimeOffDay](b.tx.Query().Select("date", "paid_minutes").
-		Where("member_id = ? AND is_approved AND date BETWEEN ? AND ?", b.memberID, b.result.PeriodStart, b.result.PeriodEnd))
+		Where("member_id = ? AND is_approved AND date BETWEEN ? AND ?", b.result.Member.ID, b.result.PeriodStart, b.result.PeriodEnd))
 	for _, dayOff := range daysOff {
 		b.findDay(dayOff.Date).TimeOffMinutes += dayOff.PaidMinutes
 	}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useNow';
+import { useUnsentPunchCount } from '@/hooks/useUnsentPunchCount';
 import { getDate } from '@/utils/dates';
 import { Notice } from './Notice';
 import type { QueryState } from './queryState';
@@ -22,6 +23,7 @@ export function StaleNotice({
   const formatter = useFormatter();
   const today = useToday();
   const isOnline = useIsOnline();
+  const unsentPunchCount = useUnsentPunchCount();
   if (!useIsStale(query)) return null;
 
   const isFromToday =
@@ -29,11 +31,10 @@ export function StaleNotice({
   const time = isFromToday
     ? formatter.formatTime(query.dataUpdatedAt)
     : formatter.formatDateTime(query.dataUpdatedAt);
-  return (
-    <Notice
-      tone="gray"
-      icon="wifi-off"
-      text={t(isOnline ? 'common.staleSince' : 'common.offlineSince', { time })}
-    />
-  );
+  const sentences = [
+    t(isOnline ? 'common.staleSince' : 'common.offlineSince', { time }),
+  ];
+  if (unsentPunchCount > 0)
+    sentences.push(t('clock.queue.willSync', { count: unsentPunchCount }));
+  return <Notice tone="gray" icon="wifi-off" text={sentences.join(' ')} />;
 }

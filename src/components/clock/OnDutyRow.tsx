@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  MetaRow,
+  Row,
+} from '@/components/common';
+import { getExceptionBadge } from '@/components/timecard/exceptionBadges';
+import { useServices } from '@/contexts/ServicesContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecordName } from '@/hooks/useRecordName';
+import type { DutyStatus, OnDutyMember } from '@/services/api/schema';
+import type { ToneName } from '@/theme';
+import { getDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+const statusTones: Record<DutyStatus, ToneName> = {
+  missing_out: 'red',
+  absent: 'red',
+  late: 'amber',
+  due: 'blue',
+  clocked_out: 'gray',
+  clocked_in: 'green',
+};
+
+export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const getRecordName = useRecordName();
+  const showToast = useShowToast();
+  const { links } = useServices();
+  const { id, displayName, phone, status, punchTime, shift } = member;
+  const period = punchTime
+    ? getDate(punchTime, formatter.options.timeZone)
+    : undefined;
+
+  function describeStatus(): string {
+    if (!punchTime)
+      return shift
+        ? t('clock.onDuty.noPunch', {
+            times: formatter.formatTimeRange(shift.start, shift.end),
+          })
+        : '';
+    return t(
+      status === 'clocked_out'
+        ? 'clock.onDuty.outSince'
+        : 'clock.onDuty.inSince',
+      { time: formatter.formatDateTime(punchTime, 'monthDay') },
+    );
+  }
+
+  return (
+    <Card accent={statusTones[status]}>
+      <Row>
+        <Column isFlexible>
+          <ListRow
+            isCompact
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            subtitle={
+              shift
+                ? joinDetails(
+                    getRecordName(shift.unitId),
+                    getRecordName(shift.positionId),
+                  )
+                : ''
+            }
+            onPress={() =>
+              navigation.navigate('Timecard', { memberId: id, period })
+            }
+          />
+        </Column>
+        {!!phone && status !== 'clocked_in' && (
+          <IconButton
+            icon="phone"
+            label={t('clock.onDuty.call', { name: displayName })}
+            onPress={() =>
+              links
+                .openUrl(`tel:${encodeURIComponent(phone)}`)
+                .catch(() =>
+                  showToast('failure', t('clock.onDuty.cannotCall', { phone })),
+                )
+            }
+          />
+        )}
+      </Row>
+      <Row isWrapping gap={6} justify="space-between">
+        <MetaRow icon="clock" text={describeStatus()} />
+        {member.exceptions
+          .filter((exception) => exception !== 'missing out')
+          .map((exception) => (
+            <Badge key={exception} {...getExceptionBadge(t, exception, 'in')} />
+          ))}
+      </Row>
+    </Card>
+  );
+}
