@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import type { Services } from '@/services/types';
 import { DisplaySettingsProvider } from './DisplaySettingsContext';
 import { QueryProvider } from './QueryProvider';
@@ -37,7 +38,9 @@ export function AppProviders({
           <ThemeProvider>
             <ToastProvider>
               <SessionProvider>
-                <QueryProvider>{children}</QueryProvider>
+                <ErrorBoundary>
+                  <QueryProvider>{children}</QueryProvider>
+                </ErrorBoundary>
               </SessionProvider>
             </ToastProvider>
           </ThemeProvider>

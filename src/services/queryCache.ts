@@ -1,6 +1,7 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import type { LiveTopic } from './api/schema';
+import { createBoundedStorage } from './boundedStorage';
 import type { KeyValueStorage } from './device/storage';
 
 export interface QueryMeta extends Record<string, unknown> {
@@ -25,7 +26,7 @@ export function createQueryClient(
   memberId: string,
 ): QueryClient {
   const persister = createQueryPersister({
-    storage,
+    storage: createBoundedStorage(storage, `${storageKeyPrefix}index`),
     prefix: storageKeyPrefix + memberId,
     maxAge: maxAgeMs,
     refetchOnRestore: 'always',

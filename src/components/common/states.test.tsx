@@ -27,7 +27,7 @@ function NotesScreen() {
   return (
     <Screen title="Notes">
       <QueryContent query={query}>
-        {(shift) => <AppText>{shift.notes}</AppText>}
+        {(shift) => <AppText>{shift.notes.trim()}</AppText>}
       </QueryContent>
     </Screen>
   );
@@ -152,5 +152,37 @@ describe('FormScreen', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+describe('a corrupt cache entry', () => {
+  async function renderAfterCorruption(corruptValue) {
+    const context = await renderCachedNotes();
+    const { storage } = context.services;
+    const key = (await storage.getAllKeys()).find((storedKey) =>
+      storedKey.includes('notes'),
+    );
+    await storage.setItem(key, corruptValue(await storage.getItem(key)));
+    await storage.setItem('unrelatedKey', 'kept');
+    await renderScreen(context, NotesScreen);
+    return context;
+  }
+
+  it('is replaced when it cannot be parsed', async () => {
+    await renderAfterCorruption((value) => value.slice(0, 20));
+
+    expect(await screen.findByText('Rig check')).toBeVisible();
+  });
+
+  it('is cleared by Reload, alone, when it breaks rendering', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    const { services } = await renderAfterCorruption((value) =>
+      value.replace('"Rig check"', 'null'),
+    );
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Reload' }));
+
+    expect(await screen.findByText('Rig check')).toBeVisible();
+    expect(await services.storage.getItem('unrelatedKey')).toBe('kept');
   });
 });

@@ -24,6 +24,11 @@ export const common = {
   offlineSince: 'Offline. Last updated {{time}}.',
   staleSince: "Couldn't refresh. Last updated {{time}}.",
   timeZoneNote: 'Times are in {{zone}}.',
+  crash: {
+    title: 'This screen ran into a problem',
+    message: 'Your punches are safe on this phone. Reload to continue.',
+    reload: 'Reload',
+  },
   tabs: {
     schedule: 'Schedule',
     openShifts: 'Open Shifts',

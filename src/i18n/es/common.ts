@@ -26,6 +26,12 @@ export const common: typeof english = {
   offlineSince: 'Sin conexión. Última actualización: {{time}}.',
   staleSince: 'No se pudo actualizar. Última actualización: {{time}}.',
   timeZoneNote: 'Horas en {{zone}}.',
+  crash: {
+    title: 'Esta pantalla tuvo un problema',
+    message:
+      'Tus marcaciones están a salvo en este teléfono. Recarga para continuar.',
+    reload: 'Recargar',
+  },
   tabs: {
     schedule: 'Horario',
     openShifts: 'Vacantes',

@@ -1,7 +1,10 @@
+import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import type { RouteTable } from '../types';
 
 export type AdminParamList = {
   AdminHome: undefined;
 };
 
-export const adminRoutes: Partial<RouteTable<AdminParamList>> = {};
+export const adminRoutes: RouteTable<AdminParamList> = {
+  AdminHome: { component: AdminHomeScreen },
+};
