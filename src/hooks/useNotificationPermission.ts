@@ -6,6 +6,7 @@ import type { NotificationPermission } from '@/services/device/notificationCente
 interface NotificationPermissionState {
   /** Undefined until the phone's notification channels exist and it has answered. */
   permission: NotificationPermission | undefined;
+  /** Shows the phone's prompt if it can still be shown. */
   requestPermission: () => Promise<void>;
 }
 
@@ -28,6 +29,7 @@ export function useNotificationPermission(): NotificationPermissionState {
   });
 
   async function requestPermission(): Promise<void> {
+    if (permission !== 'requestable') return;
     queryClient.setQueryData(queryKey, await reminders.requestPermission());
   }
   return { permission, requestPermission };

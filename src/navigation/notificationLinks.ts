@@ -17,7 +17,7 @@ const categoryActionBuilders: Record<
   () => NavigationAction
 > = {
   open_shift: () => buildAction('Tabs', { screen: 'OpenShifts' }),
-  bid: () => buildAction('Tabs', { screen: 'Requests' }),
+  bid: () => buildAction('Tabs', { screen: 'OpenShifts' }),
   swap: () => buildAction('Tabs', { screen: 'Requests' }),
   pto: () => buildAction('Tabs', { screen: 'Requests' }),
   event: () =>

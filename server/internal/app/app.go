@@ -2,9 +2,11 @@
 package app
 
 import (
+	"cmp"
 	"errors"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/redis/go-redis/v9"
 
@@ -17,6 +19,9 @@ import (
 	"turnout/server/internal/mail"
 	"turnout/server/internal/push"
 )
+
+// redisReadTimeout lets the asynq worker stop within shutdownTimeout when Redis does not answer.
+const redisReadTimeout = 2 * time.Second
 
 // Dependencies are the parts of the outside world that an entry point hands in.
 type Dependencies struct {
@@ -47,6 +52,7 @@ func New(config config.Config, dependencies Dependencies) (*App, error) {
 		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL") // err would quote the password.
 	}
 	redisOptions.ContextTimeoutEnabled = true
+	redisOptions.ReadTimeout = cmp.Or(redisOptions.ReadTimeout, redisReadTimeout)
 	store, err := database.Open(config.DatabaseURL, config.DatabaseMaxConnections, dependencies.Clock)
 	if err != nil {
 		return nil, err

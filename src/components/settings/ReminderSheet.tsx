@@ -24,7 +24,7 @@ export function ReminderSheet({
   const formatter = useFormatter();
   const showToast = useShowToast();
   const now = useNow();
-  const { permission, requestPermission } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission();
   const { data: preferences } = usePreferences();
   const { overrides, saveOverride } = useReminderOverrides();
   const selectedOffsetMin = overrides?.[shift.id] ?? null;
@@ -32,8 +32,7 @@ export function ReminderSheet({
   async function selectOffset(offsetMin: ReminderOffset | null): Promise<void> {
     try {
       await saveOverride(shift.id, offsetMin);
-      if (offsetMin !== 0 && permission === 'requestable')
-        await requestPermission();
+      if (offsetMin !== 0) await requestPermission();
       onClose();
       showToast('success', t('settings.reminder.saved'));
     } catch {

@@ -1,4 +1,6 @@
+import { NotificationConfigScreen } from '@/screens/notifications/NotificationConfigScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { RouteTable } from '../types';
 
 export type SettingsParamList = {
@@ -7,6 +9,8 @@ export type SettingsParamList = {
   NotificationConfig: undefined;
 };
 
-export const settingsRoutes: Partial<RouteTable<SettingsParamList>> = {
+export const settingsRoutes: RouteTable<SettingsParamList> = {
+  Settings: { component: SettingsScreen },
   Notifications: { component: NotificationsScreen },
+  NotificationConfig: { component: NotificationConfigScreen, isModal: true },
 };
