@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { QueryState } from '@/components/common';
 import { unwrapResponse } from '@/services/api/client';
 import type { Event, EventInput } from '@/services/api/schema';
+import type { Schedule } from '@/utils/scheduleEntries';
 import { type MutationResult, useApiMutation } from './useApiMutation';
 import {
   type PagedQueryResult,
@@ -11,7 +12,6 @@ import {
   usePagedApiQuery,
 } from './useApiQuery';
 import { useNewRecordId } from './useNewRecordId';
-import type { Schedule } from './useSchedule';
 
 export function useAllEvents(hasEnded: boolean): PagedQueryResult<Event> {
   return usePagedApiQuery({

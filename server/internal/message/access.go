@@ -23,6 +23,10 @@ func requireSender(actor authorization.Actor, message model.Message) error {
 	return nil
 }
 
+func queryRecipientRows(tx *database.Tx, messageID uuid.UUID) *gorm.DB {
+	return tx.DB.Model(&model.MessageRecipient{}).Where("message_id = ?", messageID)
+}
+
 func queryOwnRecipientRows(tx *database.Tx, actor authorization.Actor) *gorm.DB {
 	return tx.DB.Model(&model.MessageRecipient{}).Where("member_id = ?", actor.ID)
 }

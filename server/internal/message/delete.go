@@ -15,8 +15,8 @@ import (
 
 // DeleteMessage removes a message that the actor sent, for everyone. DeleteUnusedAttachments removes its files later.
 func (s *Service) DeleteMessage(ctx context.Context, actor authorization.Actor, id uuid.UUID) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
-		return struct{}{}, deleteMessage(tx, actor, id)
+	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (any, error) {
+		return nil, deleteMessage(tx, actor, id)
 	})
 	return err
 }
@@ -30,7 +30,7 @@ func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) err
 		return err
 	}
 	var recipientIDs []uuid.UUID
-	if err := tx.DB.Model(&model.MessageRecipient{}).Where("message_id = ?", id).Pluck("member_id", &recipientIDs).Error; err != nil {
+	if err := queryRecipientRows(tx, id).Pluck("member_id", &recipientIDs).Error; err != nil {
 		return fmt.Errorf("load recipients of message id=%s: %w", id, err)
 	}
 	// The notifications repeat the subject. member_id and created_at select them through their index.

@@ -5,16 +5,13 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
+	"turnout/server/internal/model"
 )
-
-var recipientOrder = database.PageOrder[api.MessageRecipient, string]{
-	Column: "display_name",
-	GetKey: func(recipient api.MessageRecipient) (string, uuid.UUID) { return recipient.DisplayName, recipient.ID },
-}
 
 // MarkMessageRead records the first time that the actor opened a message.
 func (s *Service) MarkMessageRead(ctx context.Context, actor authorization.Actor, id uuid.UUID) (api.Message, error) {
@@ -54,11 +51,23 @@ func (s *Service) ListRecipients(ctx context.Context, actor authorization.Actor,
 	if err := requireSender(actor, message); err != nil {
 		return api.MessageRecipientList{}, err
 	}
-	query := tx.Query().Table("members").Select("id, display_name, read_at").
-		Joins("JOIN message_recipients ON member_id = id").Where("message_id = ?", id)
+	recipientIDs := queryRecipientRows(tx, id).Select("member_id")
 	if params.HasRead != nil {
-		query = query.Where("(read_at IS NOT NULL) = ?", *params.HasRead)
+		recipientIDs = recipientIDs.Where("(read_at IS NOT NULL) = ?", *params.HasRead)
 	}
-	items, nextCursor, err := recipientOrder.FindPage(query, params.Cursor, params.Limit)
+	query := tx.Query().Select("id", "display_name", "sort_name").Where("id IN (?)", recipientIDs)
+	members, nextCursor, err := database.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
+	if err != nil {
+		return api.MessageRecipientList{}, err
+	}
+	items, err := loadAPIRecipients(tx, id, members)
 	return api.MessageRecipientList{Items: items, NextCursor: nextCursor}, err
+}
+
+func loadAPIRecipients(tx *database.Tx, messageID uuid.UUID, members []model.Member) ([]api.MessageRecipient, error) {
+	rows, err := database.FindAll[model.MessageRecipient](queryRecipientRows(tx, messageID).Where("member_id = ANY(?)", model.ListMemberIDs(members)))
+	rowsByMember := lo.KeyBy(rows, func(row model.MessageRecipient) uuid.UUID { return row.MemberID })
+	return lo.Map(members, func(member model.Member, _ int) api.MessageRecipient {
+		return api.MessageRecipient{ID: member.ID, DisplayName: member.DisplayName, ReadAt: rowsByMember[member.ID].ReadAt}
+	}), err
 }
