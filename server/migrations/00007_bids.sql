@@ -13,6 +13,7 @@ CREATE UNIQUE INDEX already_bid ON bids (shift_id, member_id) WHERE status = 'pe
 CREATE INDEX bids_by_shift ON bids (shift_id);
 CREATE INDEX bids_by_member ON bids (member_id, updated_at);
 CREATE INDEX bids_by_status ON bids (organization_id, status, updated_at);
+CREATE INDEX bids_by_update ON bids (organization_id, updated_at, id);
 
 -- One row for each closing that approvers have been told about. A moved bid_close_at is a new closing.
 CREATE TABLE bid_closings (

@@ -82,7 +82,7 @@ func (r review) addWarnings(tx *database.Tx, items []api.Bid) error {
 		return err
 	}
 	for index, item := range awardable {
-		item.Warnings = new(lo.CoalesceSliceOrEmpty(warnings[index]))
+		item.Warnings = &warnings[index]
 	}
 	return nil
 }

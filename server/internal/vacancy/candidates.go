@@ -127,7 +127,7 @@ func (v vacancy) loadAPICandidates(tx *database.Tx, actor authorization.Actor, r
 			RankReason:   candidate.Reason,
 			HasBid:       candidate.Bid != nil,
 			IsOutOfOrder: ranking.IsOutOfOrder(candidate),
-			Warnings:     lo.CoalesceSliceOrEmpty(warnings[index]),
+			Warnings:     warnings[index],
 		}
 		if v.authorizeAssignment(approvers, actor, candidate.Member.ID) != nil {
 			item.BlockedReason = &api.BlockedReason{Code: "self_decision"}

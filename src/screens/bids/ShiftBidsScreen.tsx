@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RankedBidList } from '@/components/bids/RankedBidList';
-import { Button, QueryContent, Screen } from '@/components/common';
+import { Button, IconButton, QueryContent, Screen } from '@/components/common';
 import { VacancyOutcome } from '@/components/vacancy/VacancyOutcome';
+import { useCurrentMember } from '@/contexts/MemberContext';
 import { useShift } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -13,10 +14,17 @@ export function ShiftBidsScreen({
   const { t } = useTranslation();
   const query = useShift(route.params.shiftId);
   const title = t('bids.review.title');
+  const policyButton = useCurrentMember().role === 'admin' && (
+    <IconButton
+      icon="sliders"
+      label={t('bids.policy.title')}
+      onPress={() => navigation.navigate('RankingPolicy')}
+    />
+  );
 
   if (query.data?.allowedActions.includes('assign'))
     return (
-      <Screen title={title}>
+      <Screen title={title} actions={policyButton}>
         <RankedBidList shift={query.data} />
       </Screen>
     );
