@@ -21,6 +21,8 @@ type SignOutListener = () => Promise<unknown>;
 
 interface SessionState {
   session: Session | null;
+  /** True when the server, not the member, ended the last session. */
+  wasSessionRefused: boolean;
   /** Stores a session token. Rejects with ApiError `not_enrolled` when its address is not a member's. */
   signIn: (token: string) => Promise<void>;
   /** Returns to Sign-in at once, then revokes the token if the server can be reached. */
@@ -36,6 +38,7 @@ const SessionContext = createContext<SessionState | null>(null);
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [session, setSession] = useState<Session | null>();
+  const [wasSessionRefused, setWasSessionRefused] = useState(false);
   const [signOutListeners] = useState(() => new Set<SignOutListener>());
 
   useEffect(() => {
@@ -43,7 +46,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   }, [services]);
 
   const state = useMemo((): SessionState => {
-    async function discardSession(): Promise<void> {
+    async function clearSession(): Promise<void> {
       setSession(null);
       await removeSession(services);
       await removePersistedQueries(services.storage);
@@ -52,20 +55,25 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
     return {
       session: session ?? null,
-      discardSession,
+      wasSessionRefused,
+      discardSession() {
+        setWasSessionRefused(true);
+        return clearSession();
+      },
       async signIn(token) {
         const member = await unwrapResponse(
           createApiClient(services, { token }).GET('/me'),
         );
         const newSession = { token, memberId: member.id };
         await saveSession(services, newSession);
+        setWasSessionRefused(false);
         setSession(newSession);
       },
       async signOut() {
         const listenerResults = [...signOutListeners].map((listener) =>
           listener(),
         );
-        await Promise.allSettled([discardSession(), ...listenerResults]);
+        await Promise.allSettled([clearSession(), ...listenerResults]);
         await Promise.allSettled([
           createApiClient(services, { token: session?.token }).POST(
             '/auth/sign-out',
@@ -77,7 +85,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         return () => signOutListeners.delete(listener);
       },
     };
-  }, [services, session, signOutListeners]);
+  }, [services, session, wasSessionRefused, signOutListeners]);
 
   if (session === undefined) return null;
   return <SessionContext value={state}>{children}</SessionContext>;

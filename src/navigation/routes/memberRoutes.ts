@@ -1,3 +1,6 @@
+import { MemberDetailScreen } from '@/screens/members/MemberDetailScreen';
+import { MemberFormScreen } from '@/screens/members/MemberFormScreen';
+import { MembersScreen } from '@/screens/members/MembersScreen';
 import type { RouteTable } from '../types';
 
 export type MemberParamList = {
@@ -6,4 +9,8 @@ export type MemberParamList = {
   MemberForm: { memberId?: string } | undefined;
 };
 
-export const memberRoutes: Partial<RouteTable<MemberParamList>> = {};
+export const memberRoutes: RouteTable<MemberParamList> = {
+  Members: { component: MembersScreen },
+  MemberDetail: { component: MemberDetailScreen },
+  MemberForm: { component: MemberFormScreen, isModal: true },
+};

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '@/components/common';
+import { FilterChip } from '@/components/schedule/FilterChip';
+import { useOrganization } from '@/contexts/MemberContext';
+import type { MemberFilter } from '@/hooks/useMemberList';
+
+interface MemberFiltersProps {
+  filter: MemberFilter;
+  onChange: (filter: MemberFilter) => void;
+}
+
+export function MemberFilters({
+  filter,
+  onChange,
+}: MemberFiltersProps): ReactNode {
+  const { t } = useTranslation();
+  const { units, positions } = useOrganization();
+  return (
+    <ChipRow>
+      <FilterChip
+        label={t('members.filters.unit')}
+        allLabel={t('members.filters.allUnits')}
+        records={units}
+        value={filter.unitId ?? null}
+        onChange={(id) => onChange({ ...filter, unitId: id ?? undefined })}
+      />
+      <FilterChip
+        label={t('members.filters.position')}
+        allLabel={t('members.filters.allPositions')}
+        records={positions}
+        value={filter.positionId ?? null}
+        onChange={(id) => onChange({ ...filter, positionId: id ?? undefined })}
+      />
+      <Chip
+        role="checkbox"
+        label={t('members.filters.inactive')}
+        isSelected={!filter.active}
+        onPress={() => onChange({ ...filter, active: !filter.active })}
+      />
+      {(['supervisor', 'admin'] as const).map((role) => (
+        <Chip
+          key={role}
+          role="checkbox"
+          label={t(`members.filters.${role}`)}
+          isSelected={filter.role === role}
+          onPress={() =>
+            onChange({
+              ...filter,
+              role: filter.role === role ? undefined : role,
+            })
+          }
+        />
+      ))}
+    </ChipRow>
+  );
+}
