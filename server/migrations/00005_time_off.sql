@@ -18,6 +18,7 @@ CREATE TABLE time_off_requests (
     updated_at timestamptz NOT NULL
 );
 CREATE INDEX time_off_requests_by_member ON time_off_requests (member_id, created_at, id);
+CREATE INDEX time_off_requests_by_update ON time_off_requests (organization_id, updated_at, id);
 CREATE INDEX time_off_requests_by_status ON time_off_requests (organization_id, status, updated_at);
 
 CREATE TABLE time_off_days (

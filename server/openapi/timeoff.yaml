@@ -443,10 +443,12 @@ components:
     TimeOffDay:
       type: object
       description: The optional fields go only to the member and their approvers.
-      required: [ memberId, memberName, date, partialStart, partialEnd ]
+      required: [ memberId, memberName, unitIds, positionIds, date, partialStart, partialEnd ]
       properties:
         memberId: { type: string, format: uuid }
         memberName: { type: string }
+        unitIds: { type: array, items: { type: string, format: uuid } }
+        positionIds: { type: array, items: { type: string, format: uuid } }
         date: { $ref: '#/components/schemas/Date' }
         partialStart: { type: string, format: date-time, nullable: true }
         partialEnd: { type: string, format: date-time, nullable: true }

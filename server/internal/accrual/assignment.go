@@ -14,7 +14,6 @@ import (
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
-	"turnout/server/internal/timeoff"
 )
 
 // ListMembers returns one page of a policy's active members by name.
@@ -28,7 +27,7 @@ func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, po
 		return api.AccrualMemberList{}, err
 	}
 	query := tx.Query().Where("active AND id IN (SELECT member_id FROM accrual_assignments WHERE policy_id = ?)", policy.ID)
-	members, nextCursor, err := timeoff.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
+	members, nextCursor, err := database.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
 	items := lo.Map(members, func(member model.Member, _ int) api.AccrualMember {
 		serviceYears := model.CountServiceYears(member.HireDate, getCurrentPeriod(tx).EndDate)
 		item := api.AccrualMember{ID: member.ID, DisplayName: member.DisplayName, Amount: policy.FindTierAmount(serviceYears).InexactFloat64()}

@@ -2,6 +2,7 @@ package timeoff
 
 import (
 	"cmp"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +16,7 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/shift"
+	"turnout/server/internal/timecard"
 )
 
 // absenceDraft is an authorized and planned absence that is not stored yet.
@@ -86,8 +88,20 @@ func (d *absenceDraft) loadPlan(tx *database.Tx, missedShift model.Shift, input 
 	return err
 }
 
-func loadWorkedIntervals(_ *database.Tx, _ uuid.UUID, _ orgtime.Interval) ([]orgtime.Interval, error) {
-	return nil, nil
+// loadWorkedIntervals returns the member's punched time around interval. A member who is on the clock has worked until now.
+func loadWorkedIntervals(tx *database.Tx, memberID uuid.UUID, interval orgtime.Interval) ([]orgtime.Interval, error) {
+	punches, err := timecard.LoadPunches(tx, []uuid.UUID{memberID}, interval)
+	if err != nil {
+		return nil, err
+	}
+	pairsByMember, err := timecard.MatchPunches(tx, punches)
+	return lo.Map(pairsByMember[memberID], func(pair timecard.Pair, _ int) orgtime.Interval {
+		worked := pair.Interval()
+		if pair.Out == nil && !slices.Contains(pair.In.Exceptions, api.PunchExceptionMissingOut) {
+			worked.End = tx.Now.Truncate(time.Minute)
+		}
+		return worked
+	}), err
 }
 
 func (d *absenceDraft) loadSpendableAmount(tx *database.Tx, ptoTypeID uuid.UUID) error {

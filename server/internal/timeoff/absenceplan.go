@@ -48,7 +48,7 @@ func (s memberSchedule) planAbsence(terms absenceTerms) (requestPlan, error) {
 // they have no other time off on it. Otherwise it returns a partial day for each part.
 func (s memberSchedule) planAbsenceDay(shiftDay model.ShiftDay, missedParts []orgtime.Interval) []model.TimeOffDay {
 	length := shiftDay.Interval.WallClockDuration(s.location)
-	isOnlyShift := length > 0 && s.groupWorkdays()[shiftDay.Date].shiftCount == 1
+	isOnlyShift := s.groupWorkdays()[shiftDay.Date].shiftCount == 1
 	hasTimeOff := lo.SomeBy(s.daysOff, func(day model.TimeOffDay) bool { return day.IsApproved && day.Date == shiftDay.Date })
 
 	var days []model.TimeOffDay

@@ -102,7 +102,7 @@ func TestApprove_MarksSelfDecisionOfOnlyApprover(t *testing.T) {
 
 	f.Admin.PostAction("/timeoff/%s/approve", request.ID).RequireSuccess()
 
-	history, err := audit.ListHistory(f.App.Store.Read(t.Context(), f.Admin.GetActor().Scope()), request.ID)
+	history, err := audit.ListHistory(f.App.Store.Read(t.Context(), f.Admin.GetActor().Scope()), api.RecordTypeTimeOff, request.ID)
 	require.NoError(t, err)
 	assert.Equal(t, "time_off.approved", history[1].Action)
 	assert.True(t, history[1].IsSelfDecision)

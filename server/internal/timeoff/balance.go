@@ -93,7 +93,7 @@ func (s *Service) ListMemberBalances(ctx context.Context, actor authorization.Ac
 		return api.MemberBalancesList{}, err
 	}
 	tx := s.store.Read(ctx, actor.Scope())
-	members, nextCursor, err := MemberNameOrder.FindPage(searchMembers(tx, params.Search).Where("active"), params.Cursor, params.Limit)
+	members, nextCursor, err := database.MemberNameOrder.FindPage(database.SearchMembers(tx, params.Search).Where("active"), params.Cursor, params.Limit)
 	if err != nil {
 		return api.MemberBalancesList{}, err
 	}

@@ -91,6 +91,8 @@ func toAPIDay(actor authorization.Actor, day model.TimeOffDay, member model.Memb
 	result := api.TimeOffDay{
 		MemberID:     member.ID,
 		MemberName:   member.DisplayName,
+		UnitIDs:      member.UnitIDs,
+		PositionIDs:  member.PositionIDs,
 		Date:         day.Date,
 		PartialStart: day.PartialStartAt,
 		PartialEnd:   day.PartialEndAt,

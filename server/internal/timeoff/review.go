@@ -66,7 +66,7 @@ func loadUnitDaysOff(tx *database.Tx, records []requestRecord) ([]memberDayOff, 
 		Select("member_id, display_name, unit_ids, date").
 		Joins("JOIN members ON members.id = member_id AND unit_ids && ?", model.IDList(unitIDs)).
 		Where("is_approved AND NOT is_excluded AND active AND date BETWEEN ? AND ?", period.StartDate, period.EndDate).
-		Order("display_name"))
+		Order("sort_name"))
 }
 
 func listOthersOff(record requestRecord, daysOff []memberDayOff) []api.MemberRef {

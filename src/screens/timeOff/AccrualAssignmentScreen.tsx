@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Field,
+  FormField,
+  FormScreen,
+  MultiSelectField,
+  Notice,
+  SegmentedControl,
+  toRecordOptions,
+} from '@/components/common';
+import { MemberPickerField } from '@/components/members/MemberPicker';
+import { useOrganization } from '@/contexts/MemberContext';
+import { useAssignAccrualMembers } from '@/hooks/useAccrualPolicies';
+import { usePtoType } from '@/hooks/usePtoTypes';
+import type { ScreenProps } from '@/navigation/types';
+import type { AccrualAssignmentInput, Member } from '@/services/api/schema';
+
+const scopes = ['all', 'units', 'people'] as const;
+
+interface AssignmentValues {
+  scope: (typeof scopes)[number];
+  unitIds: string[];
+  members: Member[];
+}
+
+function toAssignmentInput({
+  scope,
+  unitIds,
+  members,
+}: AssignmentValues): AccrualAssignmentInput {
+  if (scope === 'all') return { all: true };
+  return scope === 'units'
+    ? { unitIds }
+    : { memberIds: members.map(({ id }) => id) };
+}
+
+export function AccrualAssignmentScreen({
+  route,
+}: ScreenProps<'AccrualAssignment'>): ReactNode {
+  const { t } = useTranslation();
+  const { policy } = route.params;
+  const { units } = useOrganization();
+  const assignment = useAssignAccrualMembers(policy.id);
+  const { control, handleSubmit, formState } = useForm<AssignmentValues>({
+    defaultValues: { scope: 'all', unitIds: [], members: [] },
+  });
+  const scope = useWatch({ control, name: 'scope' });
+
+  return (
+    <FormScreen
+      title={t('timeOff.accrual.assign')}
+      subtitle={policy.name}
+      submitLabel={t('timeOff.accrual.submitAssignment')}
+      mutation={assignment}
+      isDirty={formState.isDirty}
+      onSubmit={handleSubmit((values) =>
+        assignment.mutate(toAssignmentInput(values)),
+      )}
+    >
+      <Card>
+        <FormField control={control} name="scope">
+          {({ value, onChange }) => (
+            <Field
+              label={t('timeOff.accrual.scope')}
+              hint={value === 'all' ? t('timeOff.accrual.allHint') : undefined}
+            >
+              <SegmentedControl
+                options={scopes.map((option) => ({
+                  value: option,
+                  label: t(`timeOff.accrual.scopes.${option}`),
+                }))}
+                value={value}
+                onChange={onChange}
+              />
+            </Field>
+          )}
+        </FormField>
+        {scope === 'units' && (
+          <FormField control={control} name="unitIds" isRequired>
+            {(field) => (
+              <MultiSelectField
+                label={t('timeOff.accrual.scopes.units')}
+                icon="map-pin"
+                options={toRecordOptions(units)}
+                {...field}
+              />
+            )}
+          </FormField>
+        )}
+        {scope === 'people' && (
+          <FormField control={control} name="members" isRequired>
+            {(field) => (
+              <MemberPickerField
+                isMultiple
+                label={t('timeOff.accrual.scopes.people')}
+                {...field}
+              />
+            )}
+          </FormField>
+        )}
+      </Card>
+      <Notice
+        text={t('timeOff.accrual.assignNotice', {
+          type: usePtoType(policy.ptoTypeId).name,
+        })}
+      />
+    </FormScreen>
+  );
+}

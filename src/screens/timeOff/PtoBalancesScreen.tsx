@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  QueryList,
+  Screen,
+  SearchField,
+  useNoResultsState,
+} from '@/components/common';
+import { MemberBalancesCard } from '@/components/timeOff/MemberBalancesCard';
+import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
+import { useOrganization } from '@/contexts/MemberContext';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useMemberBalances } from '@/hooks/usePto';
+import type { ScreenProps } from '@/navigation/types';
+
+export function PtoBalancesScreen({
+  navigation,
+}: ScreenProps<'PtoBalances'>): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const members = useMemberBalances(useDebouncedValue(search));
+  const noResultsState = useNoResultsState();
+  const hasPtoTypes = useOrganization().ptoTypes.length > 0;
+
+  return (
+    <Screen title={t('timeOff.balances')}>
+      {hasPtoTypes ? (
+        <QueryList
+          query={members}
+          items={members.data}
+          getKey={({ memberId }) => memberId}
+          header={
+            <>
+              <ListGroup>
+                <ListRow
+                  leading={<IconTile icon="trending-up" tone="green" />}
+                  title={t('timeOff.accrual.title')}
+                  subtitle={t('timeOff.accrual.subtitle')}
+                  onPress={() => navigation.navigate('AccrualPolicies')}
+                />
+              </ListGroup>
+              <SearchField
+                label={t('common.search')}
+                value={search}
+                onChange={setSearch}
+              />
+            </>
+          }
+          renderItem={(member) => (
+            <MemberBalancesCard
+              member={member}
+              onPress={() =>
+                navigation.navigate('TimeOff', { memberId: member.memberId })
+              }
+            />
+          )}
+          empty={noResultsState}
+        />
+      ) : (
+        <NoPtoTypesState />
+      )}
+    </Screen>
+  );
+}
