@@ -29,7 +29,7 @@ test('acceptance check 10: a disallowed event category has no toggle and sends n
   await phone.openAdminTile('notifications');
   await phone.getControl('switch', 'Events').click();
   await phone.tapButton('Save');
-  await expect(phone.getText('Notification config saved')).toBeVisible();
+  await expect(phone.getText('Settings saved')).toBeVisible();
 
   await phone.launchAs(dana);
   await openSettings(phone);

@@ -110,6 +110,7 @@ describe('reminders', () => {
       }),
     );
     await renderWithReminder(context);
+    await act(() => jest.advanceTimersByTimeAsync(10));
     await screen.unmountAsync();
     context.services.network.setOnline(false);
     jest.setSystemTime(new Date(parseTime('01-15 12:00')));

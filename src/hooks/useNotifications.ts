@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { unwrapResponse } from '@/services/api/client';
-import type { Notification, NotificationCategory } from '@/services/api/schema';
+import type { Notification } from '@/services/api/schema';
 import { type MutationResult, useApiMutation } from './useApiMutation';
 import {
   type PagedQueryResult,
@@ -47,19 +47,5 @@ export function useMarkAllNotificationsRead(): MutationResult<void> {
     getSuccessMessage: () => t('notifications.markedAllRead'),
     invalidatedTopics: ['notifications'],
     showsRefusalAsToast: true,
-  });
-}
-
-export function useUpdateAllowedCategories(): MutationResult<
-  unknown,
-  NotificationCategory[]
-> {
-  const { t } = useTranslation();
-  return useApiMutation({
-    send: (api, allowedNotifyCategories: NotificationCategory[]) =>
-      unwrapResponse(
-        api.PATCH('/organization', { body: { allowedNotifyCategories } }),
-      ),
-    getSuccessMessage: () => t('notifications.config.saved'),
   });
 }

@@ -46,7 +46,6 @@ export const notifications = {
       'Choose which alerts can reach phones. Each member can turn off more. Everything still appears in the app’s notification list.',
     remindersOff:
       'With “My shifts” off, nobody gets a reminder before a shift.',
-    saved: 'Notification config saved',
   },
   errors: {},
 };

@@ -51,7 +51,6 @@ export const notifications: typeof english = {
       'Elige qué avisos pueden llegar a los teléfonos. Cada miembro puede desactivar más. Todo sigue apareciendo en la lista de notificaciones de la app.',
     remindersOff:
       'Con «Mis turnos» desactivado, nadie recibe un recordatorio antes de su turno.',
-    saved: 'Configuración de avisos guardada',
   },
   errors: {},
 };

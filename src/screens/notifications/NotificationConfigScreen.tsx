@@ -6,13 +6,13 @@ import { AppText, FormScreen, ListGroup, Notice } from '@/components/common';
 import { notificationCategories } from '@/components/notifications/categories';
 import { CategorySwitch } from '@/components/notifications/CategorySwitch';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdateAllowedCategories } from '@/hooks/useNotifications';
+import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
 import { spacing } from '@/theme';
 
 export function NotificationConfigScreen(): ReactNode {
   const { t } = useTranslation();
   const { allowedNotifyCategories } = useOrganization();
-  const mutation = useUpdateAllowedCategories();
+  const mutation = useUpdateOrganization();
   const { control, handleSubmit, formState } = useForm<Record<string, boolean>>(
     {
       defaultValues: Object.fromEntries(
@@ -31,9 +31,11 @@ export function NotificationConfigScreen(): ReactNode {
       mutation={mutation}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
-        mutation.mutate(
-          notificationCategories.filter((category) => values[category]),
-        ),
+        mutation.mutate({
+          allowedNotifyCategories: notificationCategories.filter(
+            (category) => values[category],
+          ),
+        }),
       )}
     >
       <AppText variant="small" color="secondaryText">

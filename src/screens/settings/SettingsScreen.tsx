@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import {
   AppText,
   QueryFallback,
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
         )}
         <SectionHeader title={t('settings.display')} />
         <DisplaySettings />
+        <SignOutButton />
         <AppText variant="caption" color="secondaryText" align="center">
           {t('settings.version', { version: appVersion })}
         </AppText>

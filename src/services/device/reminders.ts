@@ -23,8 +23,7 @@ export interface ReminderScheduler extends NotificationCenter {
   openExactAlarmSettings?: () => Promise<void>;
 }
 
-const deniesExactAlarmsByDefault =
-  Platform.OS === 'android' && Platform.Version >= 34;
+const exactAlarmIntent = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
 /** Replaces by identifier instead of cancelling all, so an app that is killed midway keeps its reminders. */
 async function writeReminders(reminders: Reminder[]): Promise<void> {
@@ -61,7 +60,11 @@ export const deviceReminders: ReminderScheduler = {
     await replaceAll([]);
     await Notifications.dismissAllNotificationsAsync();
   },
-  openExactAlarmSettings: deniesExactAlarmsByDefault
-    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-    : undefined,
+  get openExactAlarmSettings() {
+    const deniesExactAlarmsByDefault =
+      Platform.OS === 'android' && Platform.Version >= 34;
+    return deniesExactAlarmsByDefault
+      ? () => Linking.sendIntent(exactAlarmIntent)
+      : undefined;
+  },
 };
