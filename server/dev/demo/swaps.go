@@ -26,7 +26,7 @@ func (l *loader) loadClosedSwaps() {
 	l.applySwapAction("Beth Calloway", deniedID, api.SwapActionAccept, "")
 
 	l.clock.RunFrom(l.getInstant(-5, "06:40"))
-	l.applySwapAction(supervisorName, deniedID, api.SwapActionDeny, "Beth would work 48 hours out of 72. Try someone from A crew.")
+	l.applySwapAction(supervisorName, deniedID, api.SwapActionDeny, "Rosa is needed for the ladder drill that day.")
 	l.applySwapAction(supervisorName, approvedID, api.SwapActionApprove, "")
 }
 

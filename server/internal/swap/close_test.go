@@ -75,3 +75,14 @@ func TestGetSwap_KeepsShiftAsOfferedAfterItChanges(t *testing.T) {
 
 	assert.Equal(t, request.RequesterShift, getRequest(f.requester, request).RequesterShift)
 }
+
+func TestDeactivateMember_CancelsCoverThatTheyAccepted(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	request := applyAction(f.counterpart, f.createOfferToAnyone(), api.SwapActionAccept)
+
+	f.Admin.Patch("/members/"+f.counterpart.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+
+	assert.Equal(t, api.SwapStatusCancelled, getRequest(f.requester, request).Status)
+	assert.Contains(t, f.ListNotificationKinds(f.requester), "cover_cancelled")
+}

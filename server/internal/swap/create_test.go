@@ -123,3 +123,16 @@ func TestCreateSwap_RefusesIDOfAnotherMembersRequest(t *testing.T) {
 
 	f.counterpart.Post("/swaps", input).RequireError(http.StatusConflict, "id_taken")
 }
+
+func TestCreateCover_RefusesCounterpartWithApprovedTimeOff(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	vacation := f.CreatePtoType("Vacation", api.PtoUnitHours)
+	adjustment := api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 8, Reason: "Opening balance"}
+	f.Admin.Post("/members/"+f.counterpart.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	timeOff := testserver.Decode[api.TimeOffRequest](
+		f.counterpart.Post("/timeoff", api.TimeOffInput{PtoTypeID: vacation.ID, StartDate: "2027-01-11", EndDate: "2027-01-11"}))
+	f.supervisor.PostAction("/timeoff/%s/approve", timeOff.ID).RequireSuccess()
+
+	f.requester.Post("/swaps", buildCoverInput(f.requesterShift, f.counterpart)).RequireError(http.StatusConflict, "time_off_overlap")
+}

@@ -133,3 +133,18 @@ func TestDecideSwap_AllowsOneOfConcurrentDecisions(t *testing.T) {
 	expectedShift := lo.Ternary(responses[0].Status == http.StatusOK, f.counterpartShift, f.requesterShift)
 	assert.Equal(t, []uuid.UUID{expectedShift.ID}, listOwnShiftIDs(f.requester))
 }
+
+func TestGetSwap_ShowsWarningsOnlyToApprovers(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.Admin.Patch("/positions/"+f.Position.ID.String(), testserver.JSON{"minRestHours": 8}).RequireSuccess()
+	f.CreateShift(f.counterpart, "01-11 19:00", "01-12 03:00")
+
+	request := f.createAcceptedSwap()
+
+	assert.Nil(t, request.Warnings)
+	approverView := getRequest(f.supervisor, request)
+	require.Len(t, lo.FromPtr(approverView.Warnings), 1)
+	assert.Equal(t, api.WarningCodeShortRest, (*approverView.Warnings)[0].Code)
+	assert.Contains(t, approverView.AllowedActions, api.SwapActionApprove)
+}

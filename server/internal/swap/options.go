@@ -3,7 +3,6 @@ package swap
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -30,10 +29,10 @@ func (s *Service) ListColleagueOptions(ctx context.Context, actor authorization.
 		return api.SwapColleagueOptionList{}, err
 	}
 	// Holders of the position and members of the unit sort first, so the limit drops the least likely choices.
-	order := gorm.Expr("? = ANY(position_ids) DESC, ? = ANY(unit_ids) DESC, display_name, id", ownShift.PositionID, ownShift.UnitID)
-	matches, err := database.FindAll[model.Member](tx.Query().
+	order := gorm.Expr("? = ANY(position_ids) DESC, ? = ANY(unit_ids) DESC, sort_name, id", ownShift.PositionID, ownShift.UnitID)
+	matches, err := database.FindAll[model.Member](database.SearchMembers(tx, params.Search).
 		Select("id", "display_name", "unit_ids", "position_ids", "active").
-		Where("active AND id <> ? AND strpos(lower(display_name), lower(?)) > 0", actor.ID, strings.TrimSpace(lo.FromPtr(params.Search))).
+		Where("active AND id <> ?", actor.ID).
 		Order(clause.OrderBy{Expression: order}).Limit(maxColleagueOptionCount + 1))
 	if err != nil {
 		return api.SwapColleagueOptionList{}, err

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BidCard } from '@/components/bids/BidCard';
+import { CorrectionCard } from '@/components/clock/CorrectionCard';
 import { IconTile, ListGroup, ListRow } from '@/components/common';
 import { SwapCard } from '@/components/swaps/SwapCard';
+import { TimeOffCard } from '@/components/timeOff/TimeOffCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { BidGroup, InboxItem } from '@/services/api/schema';
@@ -10,7 +12,7 @@ import { joinDetails } from '@/utils/text';
 
 /** Shows an item with the card of its kind. */
 export function InboxItemCard({
-  item: { swap, bid, bidGroup },
+  item: { swap, bid, bidGroup, timeOff, correction },
   onPress,
 }: {
   item: InboxItem;
@@ -21,6 +23,10 @@ export function InboxItemCard({
       {swap && <SwapCard request={swap} onPress={onPress} />}
       {bid && <BidCard bid={bid} onPress={onPress} />}
       {bidGroup && <BidGroupCard group={bidGroup} onPress={onPress} />}
+      {timeOff && <TimeOffCard request={timeOff} onPress={onPress} />}
+      {correction && (
+        <CorrectionCard correction={correction} onPress={onPress} />
+      )}
     </>
   );
 }

@@ -125,6 +125,7 @@ export function RequestActions<Action extends RequestAction>({
         >
           <TextField
             isOptional
+            multiline
             label={t('common.requestConfirmations.reason')}
             value={reason}
             onChange={setReason}

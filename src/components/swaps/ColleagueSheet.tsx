@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
   Notice,
   QueryList,
   SearchField,
+  SectionHeader,
   Sheet,
   useNoResultsState,
 } from '@/components/common';
@@ -38,17 +38,14 @@ export function ColleagueSheet({
     requesterShiftId,
     search: useDebouncedValue(search) || undefined,
   });
+  const firstWithConflict = options.data?.items.find(
+    ({ conflict }) => conflict,
+  );
 
   const renderOption = (colleague: SwapColleagueOption | null): ReactNode => (
     <ColleagueRow
       colleague={colleague}
-      subtitle={
-        colleague?.conflict && (
-          <AppText variant="small" color="red">
-            {describeConflict(colleague.conflict)}
-          </AppText>
-        )
-      }
+      subtitle={colleague?.conflict && describeConflict(colleague.conflict)}
       selection={{ role: 'radio', isSelected: colleague?.id === value?.id }}
       onPress={() => {
         onChange(colleague);
@@ -78,7 +75,16 @@ export function ColleagueSheet({
           )
         }
         empty={useNoResultsState()}
-        renderItem={renderOption}
+        renderItem={(colleague) => (
+          <>
+            {colleague === firstWithConflict && (
+              <SectionHeader
+                title={t('requests.form.colleaguesWithConflict')}
+              />
+            )}
+            {renderOption(colleague)}
+          </>
+        )}
       />
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { SwapSummary } from './SwapSummary';
 
 interface SwapCardProps {
   request: SwapRequest;
+  /** Opens the detail. With it, a closed request shows only its summary. */
   onPress?: () => void;
 }
 
@@ -44,7 +45,7 @@ export function SwapCard({ request, onPress }: SwapCardProps): ReactNode {
     >
       <SwapSummary request={request} />
       {isPending && !blockedReason && <NextStep request={request} />}
-      <SwapCredits credits={request.credits} />
+      {(isPending || !onPress) && <SwapCredits credits={request.credits} />}
       {isPending &&
         minutesToExpiry > 0 &&
         minutesToExpiry < expiryNoticeMinutes && (

@@ -21,11 +21,6 @@ export function SwapCredits({ credits }: { credits: SwapCredit[] }): ReactNode {
   }
 
   return (
-    <MetaRow
-      icon="file-text"
-      text={t('requests.credits.sentence', {
-        credits: credits.map(describeCredit).join(', '),
-      })}
-    />
+    <MetaRow icon="file-text" text={credits.map(describeCredit).join('\n')} />
   );
 }

@@ -69,10 +69,9 @@ export const requests = {
     },
   },
   credits: {
-    sentence: 'Hours credited: {{credits}}.',
-    toYou: '{{date}} to you',
-    toMember: '{{date}} to {{name}}',
-    toAnyone: '{{date}} to whoever covers it',
+    toYou: '{{date}} is credited to you.',
+    toMember: '{{date}} is credited to {{name}}.',
+    toAnyone: '{{date}} is credited to whoever covers it.',
   },
   form: {
     titles: { swap: 'Offer swap', cover: 'Request cover' },
@@ -87,6 +86,7 @@ export const requests = {
     chooseColleagueHint: 'See who can work your shift',
     chooseCounterpartShift: 'Choose the shift that you would take.',
     anyoneEligibleHint: 'The first to accept takes it',
+    colleaguesWithConflict: 'With a conflict',
     moreColleagues: 'Search by name to find someone else.',
     yourShifts: 'Your shifts',
     colleagueShifts: "{{name}}'s shifts",
@@ -109,6 +109,7 @@ export const requests = {
     },
     fromYou: 'From your schedule',
     fromMember: "From {{name}}'s schedule",
+    viewShift: 'View shift',
     history: 'History',
   },
   history: {

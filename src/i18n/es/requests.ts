@@ -71,10 +71,9 @@ export const requests: typeof english = {
     },
   },
   credits: {
-    sentence: 'Horas acreditadas: {{credits}}.',
-    toYou: 'el {{date}} a ti',
-    toMember: 'el {{date}} a {{name}}',
-    toAnyone: 'el {{date}} a quien lo cubra',
+    toYou: 'El {{date}} se te acredita a ti.',
+    toMember: 'El {{date}} se acredita a {{name}}.',
+    toAnyone: 'El {{date}} se acredita a quien lo cubra.',
   },
   form: {
     titles: { swap: 'Ofrecer intercambio', cover: 'Pedir reemplazo' },
@@ -89,6 +88,7 @@ export const requests: typeof english = {
     chooseColleagueHint: 'Mira quién puede cubrirte',
     chooseCounterpartShift: 'Elige el turno que recibirías.',
     anyoneEligibleHint: 'Lo toma quien acepte primero',
+    colleaguesWithConflict: 'Con un conflicto',
     moreColleagues: 'Busca por nombre para encontrar a otra persona.',
     yourShifts: 'Tus turnos',
     colleagueShifts: 'Turnos de {{name}}',
@@ -112,6 +112,7 @@ export const requests: typeof english = {
     },
     fromYou: 'De tu horario',
     fromMember: 'Del horario de {{name}}',
+    viewShift: 'Ver el turno',
     history: 'Historial',
   },
   history: {

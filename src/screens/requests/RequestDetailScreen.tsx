@@ -1,6 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  IconTile,
+  ListGroup,
+  ListRow,
   QueryContent,
   Screen,
   SectionHeader,
@@ -29,6 +33,7 @@ export function RequestDetailScreen({
           <>
             <InboxItemCard item={item} />
             {item.swap && <SwapShifts request={item.swap} />}
+            {item.bid && <ShiftLink shiftId={item.bid.shiftId} />}
             {!!history?.length && (
               <>
                 <SectionHeader title={t('requests.detail.history')} />
@@ -40,5 +45,19 @@ export function RequestDetailScreen({
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function ShiftLink({ shiftId }: { shiftId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="calendar" />}
+        title={t('requests.detail.viewShift')}
+        onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
+      />
+    </ListGroup>
   );
 }

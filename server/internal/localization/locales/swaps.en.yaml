@@ -37,7 +37,7 @@ notification:
     body: '{{.MemberName}} still works {{.Start}} at {{.UnitName}}.'
   cover_cancelled:
     title: Cover request cancelled
-    body: '{{.MemberName}} no longer needs cover on {{.Start}} at {{.UnitName}}.'
+    body: 'The cover for {{.MemberName}} on {{.Start}} at {{.UnitName}} will not go ahead.'
   cover_expired:
     title: Cover request expired
     body: 'It was not decided in time, so {{.Start}} at {{.UnitName}} stays with {{.MemberName}}.'

@@ -37,7 +37,7 @@ notification:
     body: '{{.MemberName}} conserva el turno del {{.Start}} en {{.UnitName}}.'
   cover_cancelled:
     title: Solicitud de reemplazo cancelada
-    body: '{{.MemberName}} ya no necesita un reemplazo el {{.Start}} en {{.UnitName}}.'
+    body: 'Ya no habrá reemplazo de {{.MemberName}} el {{.Start}} en {{.UnitName}}.'
   cover_expired:
     title: Solicitud de reemplazo vencida
     body: 'No se decidió a tiempo, así que {{.MemberName}} conserva el turno del {{.Start}} en {{.UnitName}}.'

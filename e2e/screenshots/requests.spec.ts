@@ -1,0 +1,119 @@
+import { expect, test } from '../support/fixtures';
+
+test('inbox of a worker', async ({ backend, phone, capture, t }) => {
+  await phone.launchAs(await backend.signInToDemo('Worker'));
+  await phone.tapTab(t('common.tabs.requests'));
+  await expect(phone.getText('Isaac Weller')).toBeVisible();
+  await capture('requests-to-me');
+
+  await phone.tapTab(t('requests.inbox.tabs.mine'));
+  await capture('requests-mine');
+
+  await phone.tapButton(t('requests.newRequest.title'));
+  await capture('requests-new');
+});
+
+test('inbox of a supervisor', async ({ backend, phone, capture, t }) => {
+  await phone.launchAs(await backend.signInToDemo('Supervisor'));
+  await phone.tapTab(t('common.tabs.requests'));
+  await expect(
+    phone.getControl('button', t('common.requestActions.approve')),
+  ).toBeVisible();
+  await capture('requests-to-approve');
+});
+
+test('swap form', async ({ backend, phone, capture, page, t }) => {
+  await phone.launchAs(await backend.signInToDemo('Worker'));
+  await phone.tapTab(t('common.tabs.requests'));
+  await phone.tapButton(t('requests.newRequest.title'));
+  await phone.tapButton(t('requests.form.titles.swap'));
+  await capture('requests-form-empty');
+
+  await phone.tapButton(t('requests.form.chooseShift'));
+  await capture('requests-form-own-shifts');
+  await phone.tapOption(/Station 1/);
+
+  await phone.tapOption(t('requests.form.types.cover'));
+  await capture('requests-form-cover');
+
+  await phone.tapButton(t('requests.anyoneEligible'));
+  await capture('requests-form-colleagues');
+  await phone.fillField(t('common.search'), 'Marsh');
+  await phone.tapOption('Theo Marsh');
+
+  await phone.tapOption(t('requests.form.types.swap'));
+  await page
+    .getByRole('radio', { name: /Station 2/ })
+    .first()
+    .click();
+  await capture('requests-form-swap');
+});
+
+test('blocked, denied and empty states', async ({
+  backend,
+  phone,
+  capture,
+  page,
+  t,
+}) => {
+  await phone.setClock('01-10 21:00');
+  const organization = await backend.createOrganization();
+  const dana = await organization.createMember('Dana Whitlock');
+  const colleagueName = 'Maximiliana Fernández de la Cruz-Whitaker';
+  const colleague = await organization.createMember(colleagueName);
+  const ownShift = await organization.createShift(
+    dana,
+    '01-11 07:00',
+    '01-12 07:00',
+  );
+  const colleagueShift = await organization.createShift(
+    colleague,
+    '01-16 07:00',
+    '01-17 07:00',
+  );
+  const swap = await dana.post('/swaps', {
+    type: 'swap',
+    requesterShiftId: ownShift.id,
+    counterpartId: colleague.member.id,
+    counterpartShiftId: colleagueShift.id,
+  });
+  await colleague.post(`/swaps/${swap.id}/accept`);
+  await organization.createShift(colleague, '01-11 19:00', '01-12 07:00');
+
+  await phone.launchAs(organization.admin);
+  await phone.tapTab(t('common.tabs.requests'));
+  await phone.tapTab(t('requests.inbox.tabs.mine'));
+  await capture('requests-empty');
+
+  await phone.tapTab(t('requests.inbox.tabs.to_approve'));
+  await phone.tapButton(t('requests.swap.titles.swap'));
+  await expect(phone.getText(t('requests.detail.history'))).toBeVisible();
+  await capture('requests-detail-blocked');
+
+  await phone.tapButton(t('common.requestActions.deny'));
+  await phone.fillField(
+    t('common.requestConfirmations.reason'),
+    'Already on the night shift that Monday. Try another date.',
+  );
+  await capture('requests-deny');
+
+  await phone.tapButton(t('common.requestActions.deny'));
+  await expect(phone.getText(t('requests.swap.results.deny'))).toBeVisible();
+  await phone.launchAs(dana);
+  await phone.tapTab(t('common.tabs.requests'));
+  await phone.tapButton(t('requests.swap.titles.swap'));
+  await expect(phone.getText(t('requests.detail.history'))).toBeVisible();
+  await capture('requests-detail-denied');
+
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(t('requests.newRequest.title'));
+  await phone.tapButton(t('requests.form.titles.swap'));
+  await phone.tapButton(t('requests.form.chooseShift'));
+  await phone.tapOption(/ 11 /);
+  await phone.tapButton(t('requests.form.chooseColleague'));
+  await phone.tapOption(colleagueName);
+  await phone.tapOption(/ 16 /);
+  await phone.tapButton(t('requests.form.sendTo', { name: 'Maximiliana' }));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('requests-form-blocked');
+});
