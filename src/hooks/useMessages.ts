@@ -73,7 +73,7 @@ export function useOpenedMessage(id: string): QueryState<Message> {
       unwrapResponse(
         api.POST('/messages/{id}/read', { params: { path: { id } } }),
       ),
-    invalidatedTopics: ['messages'],
+    invalidatedTopics: ['messages', 'notifications'],
   });
 
   const shouldMarkRead =

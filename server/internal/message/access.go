@@ -31,6 +31,13 @@ func queryOwnRecipientRows(tx *database.Tx, actor authorization.Actor) *gorm.DB 
 	return tx.DB.Model(&model.MessageRecipient{}).Where("member_id = ?", actor.ID)
 }
 
+// queryNotifications starts a statement on the notifications that memberIDs got about message.
+func queryNotifications(tx *database.Tx, message model.Message, memberIDs ...uuid.UUID) *gorm.DB {
+	// record_id has no index; member_id and created_at select the rows through theirs.
+	return tx.Query().Model(&model.Notification{}).
+		Where("member_id = ANY(?) AND created_at = ? AND record_id = ?", model.IDList(memberIDs), message.SentAt, message.ID)
+}
+
 // getVisibleMessage fails with 404 unless the actor sent or received the message. The role grants nothing.
 func getVisibleMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID, clauses ...clause.Expression) (model.Message, error) {
 	ownRecipientRow := queryOwnRecipientRows(tx, actor).Where("message_id = ?", id)

@@ -33,9 +33,8 @@ func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) err
 	if err := queryRecipientRows(tx, id).Pluck("member_id", &recipientIDs).Error; err != nil {
 		return fmt.Errorf("load recipients of message id=%s: %w", id, err)
 	}
-	// The notifications repeat the subject. member_id and created_at select them through their index.
-	notifications := tx.Query().Where("member_id = ANY(?) AND created_at = ? AND record_id = ?", model.IDList(recipientIDs), message.SentAt, id)
-	if err := notifications.Delete(&model.Notification{}).Error; err != nil {
+	// The notifications go too, because they repeat the subject.
+	if err := queryNotifications(tx, message, recipientIDs...).Delete(&model.Notification{}).Error; err != nil {
 		return fmt.Errorf("delete notifications of message id=%s: %w", id, err)
 	}
 	if err := tx.DB.Delete(&message).Error; err != nil {

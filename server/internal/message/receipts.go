@@ -26,13 +26,25 @@ func (s *Service) MarkMessageRead(ctx context.Context, actor authorization.Actor
 		}
 		if result.RowsAffected > 0 {
 			message.ReadCount++
-			if err := tx.DB.Model(&message).Update("read_count", message.ReadCount).Error; err != nil {
-				return api.Message{}, fmt.Errorf("update read_count of message id=%s: %w", id, err)
+			if err := recordFirstRead(tx, message, actor.ID); err != nil {
+				return api.Message{}, err
 			}
-			tx.PublishToMembers(api.LiveTopicMessages, actor.ID, message.SenderID)
 		}
 		return loadAPIMessage(tx, actor, message)
 	})
+}
+
+// recordFirstRead stores the raised ReadCount, and marks the reader's notification read so that both badges clear.
+func recordFirstRead(tx *database.Tx, message model.Message, readerID uuid.UUID) error {
+	if err := tx.DB.Model(&message).Update("read_count", message.ReadCount).Error; err != nil {
+		return fmt.Errorf("update read_count of message id=%s: %w", message.ID, err)
+	}
+	if err := queryNotifications(tx, message, readerID).Where("read_at IS NULL").Update("read_at", tx.Now).Error; err != nil {
+		return fmt.Errorf("mark notification of message id=%s read: %w", message.ID, err)
+	}
+	tx.PublishToMembers(api.LiveTopicNotifications, readerID)
+	tx.PublishToMembers(api.LiveTopicMessages, readerID, message.SenderID)
+	return nil
 }
 
 // CountUnreadMessages returns the number of received messages that the actor has not opened.

@@ -22,6 +22,17 @@ func TestMarkMessageRead_LowersOnlyOwnUnreadCount(t *testing.T) {
 	assert.Equal(t, 2, countUnread(server.Admin))
 }
 
+func TestMarkMessageRead_MarksOnlyOwnNotificationRead(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	dana := server.CreateMember("Dana Whitlock")
+
+	markRead(dana, sendMessage(server, everyone))
+
+	assert.NotNil(t, testserver.Decode[api.NotificationList](dana.Get("/notifications")).Items[0].ReadAt)
+	assert.Nil(t, testserver.Decode[api.NotificationList](server.Admin.Get("/notifications")).Items[0].ReadAt)
+}
+
 func TestMarkMessageRead_KeepsFirstReadTime(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -26,7 +26,7 @@ interface MessageCardProps {
   isSent?: boolean;
 }
 
-/** More than two lines show. It keeps a screen reader from reading a whole message in the list. */
+/** Fills the two visible lines, and keeps a screen reader from reading a whole message in the list. */
 const previewLength = 160;
 
 function formatSentAt(
