@@ -19,18 +19,15 @@ import {
 const laterMonthCount = 11;
 
 function combineMonths(results: QueryResult<Schedule>[]) {
-  // A month that follows a pending one is held back, or its first shift would pass for the next shift.
-  const pendingIndex = results.findIndex(
-    (result) => result.isPending && !result.isFetched,
-  );
-  const settled = pendingIndex < 0 ? results : results.slice(0, pendingIndex);
+  // A month after a missing one is left out, or its first shift would be shown as the next shift.
+  const missing = results.find((result) => !result.data);
+  const loaded = missing ? results.slice(0, results.indexOf(missing)) : results;
   return {
-    schedules: settled.flatMap((result) => result.data ?? []),
-    isPending: pendingIndex >= 0,
+    schedules: loaded.flatMap((result) => result.data ?? []),
+    isPending: !!missing && !missing.isFetched,
+    isComplete: !missing,
     error: results.find((result) => result.error)?.error ?? null,
-    dataUpdatedAt: Math.min(
-      ...settled.flatMap((result) => result.dataUpdatedAt || []),
-    ),
+    dataUpdatedAt: Math.min(...loaded.map((result) => result.dataUpdatedAt)),
     refetch: () => Promise.all(results.map((result) => result.refetch())),
   };
 }
@@ -54,7 +51,7 @@ export function useAgenda(): QueryState<ScheduleEntry[]> {
   );
 
   const startDate = addDays(getUpcomingRange(scope.today).endDate, 1);
-  const needsLaterMonths = !months.isPending && (hasReachedEnd || !hasShift);
+  const needsLaterMonths = months.isComplete && (hasReachedEnd || !hasShift);
   const later = useApiQuery({
     ...buildMemberScheduleQuery(scope, {
       startDate,

@@ -1,9 +1,8 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '@/components/common';
 import { unwrapResponse } from '@/services/api/client';
 import type { Event, EventInput } from '@/services/api/schema';
-import type { Schedule } from '@/utils/scheduleEntries';
 import { type MutationResult, useApiMutation } from './useApiMutation';
 import {
   type PagedQueryResult,
@@ -12,6 +11,7 @@ import {
   usePagedApiQuery,
 } from './useApiQuery';
 import { useNewRecordId } from './useNewRecordId';
+import { findInCachedSchedules, useScheduleScope } from './useSchedule';
 
 export function useAllEvents(hasEnded: boolean): PagedQueryResult<Event> {
   return usePagedApiQuery({
@@ -37,22 +37,13 @@ export function useEvent(id: string): QueryResult<Event> {
 export function useEventWithFallback(id: string): QueryState<Event> {
   const { data, error, dataUpdatedAt, refetch } = useEvent(id);
   const queryClient = useQueryClient();
-  const fallback = data ? undefined : findCachedEvent(queryClient, id);
+  const scope = useScheduleScope();
+  const fallback = data
+    ? undefined
+    : findInCachedSchedules(queryClient, scope, ({ events }) =>
+        events.find((event) => event.id === id),
+      );
   return { data, error, dataUpdatedAt, refetch, ...fallback };
-}
-
-function findCachedEvent(
-  queryClient: QueryClient,
-  id: string,
-): { data: Event; dataUpdatedAt: number } | undefined {
-  for (const [queryKey, schedule] of queryClient.getQueriesData<Schedule>({
-    queryKey: ['schedule'],
-  })) {
-    const data = schedule?.events.find((event) => event.id === id);
-    const state = queryClient.getQueryState(queryKey);
-    if (data && state) return { data, dataUpdatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
 }
 
 /** Edits the event with the given id, or creates one when there is none. */

@@ -3,7 +3,7 @@ import { type QueryClient, useQueries } from '@tanstack/react-query';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { loadAllPages } from '@/services/api/pages';
-import type { Shift } from '@/services/api/schema';
+import { type CachedRecord, findCachedRecord } from '@/services/cachedRecord';
 import {
   addDays,
   addMonths,
@@ -140,22 +140,16 @@ export function listOfflineScheduleQueries(
   ];
 }
 
-/** Returns a shift from the loaded schedules. The member's own come first, because they hold its colleagues. */
-export function findCachedShift(
+/** Returns a record of the loaded schedules. The member's own come first, because their shifts hold colleagues. */
+export function findInCachedSchedules<Data>(
   queryClient: QueryClient,
   { memberId }: ScheduleScope,
-  shiftId: string,
-): { data: Shift; dataUpdatedAt: number } | undefined {
-  for (const owner of [memberId, 'organization']) {
-    for (const [queryKey, schedule] of queryClient.getQueriesData<Schedule>({
-      queryKey: ['schedule', owner],
-    })) {
-      const data = schedule?.shifts.find(({ id }) => id === shiftId);
-      const state = queryClient.getQueryState(queryKey);
-      if (data && state) return { data, dataUpdatedAt: state.dataUpdatedAt };
-    }
-  }
-  return undefined;
+  findRecord: (schedule: Schedule) => Data | undefined,
+): CachedRecord<Data> | undefined {
+  return (
+    findCachedRecord(queryClient, ['schedule', memberId], findRecord) ??
+    findCachedRecord(queryClient, ['schedule', 'organization'], findRecord)
+  );
 }
 
 export function useScheduleScope(): ScheduleScope {

@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -43,16 +42,16 @@ func (s *Service) ListAssigneeOptions(ctx context.Context, actor authorization.A
 	if err != nil {
 		return api.AssigneeOptionList{}, err
 	}
-	options, err := loadAssigneeOptions(tx, change.After, strings.TrimSpace(lo.FromPtr(params.Search)))
+	options, err := loadAssigneeOptions(tx, change.After, params.Search)
 	if err != nil {
 		return api.AssigneeOptionList{}, err
 	}
 	return selectOptionPage(options, params.Cursor, lo.FromPtrOr(params.Limit, database.DefaultPageSize))
 }
 
-func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search string) ([]sortableOption, error) {
-	members, err := database.FindAll[model.Member](tx.Query().Select("id", "display_name", "active", "unit_ids", "position_ids").
-		Where("active AND strpos(lower(display_name), lower(?)) > 0", search))
+func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]sortableOption, error) {
+	members, err := database.FindAll[model.Member](
+		database.SearchMembers(tx, search).Select("id", "display_name", "sort_name", "active", "unit_ids", "position_ids").Where("active"))
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +62,7 @@ func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search string) ([]s
 	}
 	return lo.Map(members, func(member model.Member, _ int) sortableOption {
 		conflict := availability.FindConflict(member, shift)
-		sortKey := fmt.Sprintf("%d %.40s", getOptionGroup(member, shift, conflict), strings.ToLower(member.DisplayName))
+		sortKey := fmt.Sprintf("%d %.40s", getOptionGroup(member, shift, conflict), member.SortName)
 		return sortableOption{
 			option: api.AssigneeOption{ID: member.ID, DisplayName: member.DisplayName, UnitIDs: member.UnitIDs, Conflict: conflict},
 			cursor: database.Cursor[string]{Key: sortKey, ID: member.ID},

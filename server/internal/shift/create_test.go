@@ -3,6 +3,7 @@ package shift_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -10,8 +11,6 @@ import (
 	"turnout/server/internal/api"
 	"turnout/server/test/testserver"
 )
-
-const januaryShiftsPath = "/shifts?from=2027-01-01T00:00:00Z&to=2027-02-01T00:00:00Z"
 
 func TestCreateShift_NamesOverlappingShift(t *testing.T) {
 	t.Parallel()
@@ -45,28 +44,54 @@ func TestCreateShift_MakesNoDuplicateForRepeatedID(t *testing.T) {
 
 	server.Admin.Post("/shifts", input).RequireSuccess()
 
-	assert.Len(t, testserver.Decode[api.ShiftList](server.Admin.Get(januaryShiftsPath)).Items, 1)
+	assert.Len(t, listShifts(server.Admin, yearShiftsPath), 1)
 }
 
-func TestUpdateShift_OpensShiftWhenAssigneeIsCleared(t *testing.T) {
+func TestCreateShift_RefusesInvalidInput(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	shift := server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00")
+	dana := server.CreateMember("Dana Whitlock")
+	other := server.CreateOrganization("CEDAR-FALLS")
+	testCases := []struct {
+		override       func(*api.ShiftInput)
+		expectedStatus int
+		expectedCode   string
+	}{
+		{func(input *api.ShiftInput) { input.End = input.Start }, http.StatusBadRequest, "invalid_range"},
+		{func(input *api.ShiftInput) { input.End = input.Start.Add(time.Nanosecond) }, http.StatusBadRequest, "invalid_range"},
+		{withStatus(api.ShiftStatusOpen), http.StatusBadRequest, "assignee_not_allowed"},
+		{func(input *api.ShiftInput) { input.Status, input.AssigneeID = new(api.ShiftStatusPublished), nil }, http.StatusBadRequest, "assignee_required"},
+		{func(input *api.ShiftInput) { input.AssigneeID = &other.Admin.ID }, http.StatusNotFound, "not_found"},
+		{withUnit(other.Unit), http.StatusNotFound, "not_found"},
+		{withPosition(other.Position), http.StatusNotFound, "not_found"},
+	}
 
-	server.Admin.Patch("/shifts/"+shift.ID.String(), testserver.JSON{"assigneeId": nil}).RequireSuccess()
-
-	assert.Equal(t, api.ShiftStatusOpen, server.GetShift(shift.ID).Status)
+	for _, testCase := range testCases {
+		input := server.BuildShiftInput(dana, "01-11 07:00", "01-11 15:00")
+		testCase.override(&input)
+		server.Admin.Post("/shifts", input).RequireError(testCase.expectedStatus, testCase.expectedCode)
+	}
 }
 
-func TestListShifts_UsesConstantQueryCount(t *testing.T) {
+func TestShiftEditing_IsForbiddenToSupervisors(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	listShifts := func() { server.Admin.Get(januaryShiftsPath).RequireSuccess() }
-	server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00")
-	expectedQueryCount := server.CountQueries(listShifts)
+	omar := server.CreateSupervisor("Omar Reyes", server.Unit)
+	draft := server.CreateShift(nil, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	input := server.BuildShiftInput(nil, "01-12 07:00", "01-12 15:00")
 
-	server.CreateShift(server.CreateMember("Theo Marsh"), "01-12 07:00", "01-12 15:00")
-
-	assert.Positive(t, expectedQueryCount)
-	assert.Equal(t, expectedQueryCount, server.CountQueries(listShifts))
+	for _, response := range []*testserver.Response{
+		omar.Post("/shifts", input),
+		patchShift(omar, draft, testserver.JSON{"notes": "Rig check"}),
+		omar.Get("%s", buildAssigneeOptionsPath(input)),
+		omar.Post("/shifts/series", api.ShiftSeriesInput{Shift: input}),
+		omar.Post("/shifts/series/preview", api.ShiftSeriesInput{Shift: input}),
+		omar.Post("/shifts/week-copies", januaryWeekCopy),
+		omar.Post("/shifts/week-copies/preview", januaryWeekCopy),
+		omar.Get(draftsPath),
+		omar.Post("/shifts/drafts/publish", selectDrafts(draft)),
+		omar.Post("/shifts/drafts/discard", selectDrafts(draft)),
+	} {
+		response.RequireError(http.StatusForbidden, "forbidden")
+	}
 }

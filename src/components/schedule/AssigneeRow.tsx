@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Avatar, ListRow } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -19,7 +20,6 @@ export function AssigneeRow({
   onPress,
 }: AssigneeRowProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const getRecordName = useRecordName();
   const isOwn = useCurrentMember().id === shift.assigneeId;
   const name = shift.assigneeName ?? '';
@@ -28,15 +28,33 @@ export function AssigneeRow({
       leading={<Avatar name={name} />}
       title={isOwn ? t('common.you') : name}
       subtitle={getRecordName(shift.positionId)}
-      detail={
-        showsTimes && (
-          <AppText variant="small" color="secondaryText">
-            {formatter.formatTimeRange(shift.start, shift.end)}
-          </AppText>
-        )
-      }
-      trailing={null}
+      trailing={showsTimes && <ShiftTimes shift={shift} />}
       onPress={onPress}
     />
+  );
+}
+
+/** One line where it leaves room for a name, and otherwise the start above the end. */
+function ShiftTimes({
+  shift: { start, end },
+}: {
+  shift: ShiftSummary;
+}): ReactNode {
+  const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneLine =
+    width / fontScale >= (formatter.options.uses24HourClock ? 375 : 430);
+  return (
+    <View>
+      <AppText
+        variant="small"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.3}
+      >
+        {fitsOneLine
+          ? formatter.formatTimeRange(start, end)
+          : `${formatter.formatTime(start)} –\n${formatter.formatTimeAfter(end, start)}`}
+      </AppText>
+    </View>
   );
 }

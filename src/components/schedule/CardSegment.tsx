@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Avatar,
+  Column,
   Divider,
   ListRow,
   MetaRow,
@@ -17,7 +18,6 @@ import type { Shift } from '@/services/api/schema';
 import { minTargetSize, radii, spacing, type Theme, useStyles } from '@/theme';
 import { type CalendarDate, toInstant } from '@/utils/dates';
 import type { CardSegmentRow } from '@/utils/organizationRows';
-import { joinDetails } from '@/utils/text';
 import { AssigneeRow } from './AssigneeRow';
 import { TimeOffHours } from './EntryCard';
 
@@ -107,12 +107,17 @@ function CarryOverRow({
   const dayStart = toInstant(date, '00:00', formatter.options.timeZone);
   return (
     <Touchable onPress={onPress} style={styles.compactRow}>
-      <AppText variant="small" weight="medium" style={styles.carryOverName}>
-        {joinDetails(
-          isOwn ? t('common.you') : shift.assigneeName,
-          getRecordName(shift.positionId),
-        )}
-      </AppText>
+      <View style={styles.carryOverAvatar}>
+        <Avatar name={shift.assigneeName ?? ''} size={34} />
+      </View>
+      <Column gap={0} isFlexible>
+        <AppText variant="small" weight="medium">
+          {isOwn ? t('common.you') : shift.assigneeName}
+        </AppText>
+        <AppText variant="caption" weight="regular" color="secondaryText">
+          {getRecordName(shift.positionId)}
+        </AppText>
+      </Column>
       <AppText
         variant="small"
         color="secondaryText"
@@ -138,12 +143,14 @@ const createStyles = ({ colors }: Theme) =>
     muted: { backgroundColor: colors.background },
     separated: { borderTopWidth: 1 },
     first: {
+      paddingTop: 4,
       borderTopWidth: 1,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
     },
     last: {
       marginBottom: spacing.cardGap,
+      paddingBottom: 4,
       borderBottomWidth: 1,
       borderBottomLeftRadius: radii.card,
       borderBottomRightRadius: radii.card,
@@ -153,8 +160,8 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: 8,
       minHeight: minTargetSize,
-      paddingVertical: 4,
+      paddingVertical: 6,
     },
-    carryOverHeader: { paddingTop: 12 },
-    carryOverName: { flex: 1 },
+    carryOverHeader: { paddingTop: 12, paddingBottom: 4 },
+    carryOverAvatar: { paddingHorizontal: 3 },
   });

@@ -44,7 +44,7 @@ export const schedule = {
     endsIn: 'Ends in {{duration}}',
     withOne: 'With {{first}}',
     withTwo: 'With {{first}} and {{second}}',
-    withMore: 'With {{first}}, {{second}} and {{otherCount}} more',
+    withMore: 'With {{first}}, {{second}} and\u00A0{{otherCount}}\u00A0more',
   },
   empty: {
     title: 'No shifts scheduled',
@@ -141,6 +141,7 @@ export const schedule = {
     assignee: 'Who works it',
     eligible: 'Eligible',
     leaveUnassigned: 'Leave unassigned',
+    incomplete: 'Check the marked fields.',
     choosePositionFirst: 'Choose the unit and position first.',
     count: 'People needed',
     bidCloseDate: 'Bidding closes',
@@ -154,7 +155,7 @@ export const schedule = {
     skippedDates_one: '{{count}} date will be skipped:',
     skippedDates_other: '{{count}} dates will be skipped:',
     notes: 'Notes',
-    notesPlaceholder: 'Anyone who opens the shift can read this',
+    notesPlaceholder: 'Colleagues can read these too',
     pendingSwapWarning:
       'Changing the time, unit, position or person cancels the pending swap or cover.',
     bidsWarning:

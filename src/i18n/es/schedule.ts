@@ -46,7 +46,7 @@ export const schedule: typeof english = {
     endsIn: 'Termina en {{duration}}',
     withOne: 'Con {{first}}',
     withTwo: 'Con {{first}}, {{second}}',
-    withMore: 'Con {{first}}, {{second}} y {{otherCount}} más',
+    withMore: 'Con {{first}}, {{second}} y\u00A0{{otherCount}}\u00A0más',
   },
   empty: {
     title: 'No hay turnos programados',
@@ -143,6 +143,7 @@ export const schedule: typeof english = {
     assignee: 'Quién lo trabaja',
     eligible: 'Elegible',
     leaveUnassigned: 'Dejar sin asignar',
+    incomplete: 'Revisa los campos marcados.',
     choosePositionFirst: 'Elige primero la unidad y el puesto.',
     count: 'Personas necesarias',
     bidCloseDate: 'Cierre de postulaciones',
@@ -157,7 +158,7 @@ export const schedule: typeof english = {
     skippedDates_one: 'Se omitirá {{count}} fecha:',
     skippedDates_other: 'Se omitirán {{count}} fechas:',
     notes: 'Notas',
-    notesPlaceholder: 'Cualquiera que abra el turno puede leerlas',
+    notesPlaceholder: 'Los colegas también pueden leerlas',
     pendingSwapWarning:
       'Si cambias las horas, la unidad, el puesto o la persona, se cancela el intercambio o reemplazo pendiente.',
     bidsWarning:

@@ -12,6 +12,7 @@ import {
   TextField,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useShiftSeriesPreview } from '@/hooks/useShiftEditing';
 import type { Shift, ShiftSeriesPreview } from '@/services/api/schema';
 import { AssigneeCard } from './AssigneeCard';
@@ -44,6 +45,7 @@ export function ShiftForm({
 }: ShiftFormProps): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useOrganization();
+  const showToast = useShowToast();
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: initialValues,
   });
@@ -78,7 +80,10 @@ export function ShiftForm({
       }
       mutation={mutation}
       isDirty={formState.isDirty}
-      onSubmit={handleSubmit((submitted) => onSubmit(submitted, preview.data))}
+      onSubmit={handleSubmit(
+        (submitted) => onSubmit(submitted, preview.data),
+        () => showToast('failure', t('schedule.form.incomplete')),
+      )}
     >
       <FormField control={control} name="status">
         {({ value, onChange }) => (
