@@ -55,7 +55,9 @@ export function buildOrganizationRows(
   const shifts = schedule.shifts.filter((shift) =>
     matchesFilter([shift.unitId], [shift.positionId]),
   );
-  const timeOffDays = schedule.timeOffDays.filter(() => matchesFilter([], []));
+  const timeOffDays = schedule.timeOffDays.filter((day) =>
+    matchesFilter(day.unitIds, day.positionIds),
+  );
   if (events.length + shifts.length + timeOffDays.length === 0) return [];
 
   return [

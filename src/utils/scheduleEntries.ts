@@ -82,6 +82,13 @@ export function listShifts(entries: ScheduleEntry[]): Shift[] {
   );
 }
 
+export function containsDate(
+  { startDate, endDate }: DateRange,
+  date: CalendarDate,
+): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 export function compareStarts(a: Interval, b: Interval): number {
   return Date.parse(a.start) - Date.parse(b.start);
 }
@@ -101,9 +108,7 @@ export function groupByWeek<Item>(
   const weeks: Week<Item>[] = [];
   for (const item of items) {
     const date = getItemDate(item);
-    const week = weeks.find(
-      ({ startDate, endDate }) => startDate <= date && date <= endDate,
-    );
+    const week = weeks.find((range) => containsDate(range, date));
     if (week) week.items.push(item);
     else weeks.push({ ...getDateRange(date, 'week'), items: [item] });
   }

@@ -6,7 +6,6 @@ import {
   Card,
   Column,
   DateBlock,
-  type DayMark,
   ListGroup,
   ListRow,
   MonthCalendar,
@@ -18,15 +17,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useMonthSchedule } from '@/hooks/useSchedule';
 import { type CalendarDate, getDateRange } from '@/utils/dates';
-import {
-  listEntries,
-  listShifts,
-  type ScheduleEntry,
-  sumMinutes,
-} from '@/utils/scheduleEntries';
+import { containsDate, listEntries, listShifts } from '@/utils/scheduleEntries';
 import { EntryCard } from './EntryCard';
-import { assignmentTones } from './shiftBadge';
 import { ShiftTotals } from './ShiftTotals';
+import { useDayMarks } from './useDayMarks';
 
 export function MonthView({
   viewSwitch,
@@ -44,35 +38,10 @@ export function MonthView({
     schedule.data ? [schedule.data] : [],
     formatter.options.timeZone,
   );
-
-  const listEntriesOn = (date: CalendarDate): ScheduleEntry[] =>
-    entries.filter(
-      ({ startDate, endDate }) => startDate <= date && date <= endDate,
-    );
-  const selectedEntries = listEntriesOn(selectedDate);
-
-  function getMark(date: CalendarDate): DayMark | undefined {
-    const dayEntries = listEntriesOn(date);
-    const [shift] = listShifts(dayEntries);
-    if (shift) {
-      const minutes = sumMinutes(
-        listShifts(dayEntries.filter(({ startDate }) => startDate === date)),
-      );
-      const hours = formatter.formatNumber(minutes / 60, 1);
-      return {
-        label:
-          minutes > 0
-            ? t('common.time.hours', { hours })
-            : t('schedule.month.continued'),
-        tone: assignmentTones[shift.assignmentKind],
-      };
-    }
-    if (dayEntries.some(({ kind }) => kind === 'timeOff'))
-      return { label: t('schedule.off'), tone: 'green' };
-    return dayEntries.length > 0
-      ? { label: t('schedule.month.event'), tone: 'amber' }
-      : undefined;
-  }
+  const selectedEntries = entries.filter((entry) =>
+    containsDate(entry, selectedDate),
+  );
+  const getMark = useDayMarks(schedule.data);
 
   const header = (
     <>
