@@ -52,7 +52,7 @@ test('parts with no candidates', async ({ backend, phone, capture, t }) => {
   await phone.tapTab(t('common.tabs.openShifts'));
   await phone.tapButton(t('vacancy.fill'));
   await phone.tapButton(t('vacancy.split.action'));
-  await phone.tapOption(t('vacancy.split.partCount', { count: 4 }));
+  await phone.tapOption('4');
   await capture('vacancy-split-multi-day');
   await phone.tapButton(t('vacancy.split.submit', { count: 4 }));
   await expect(phone.getText(t('vacancy.emptyTitle'))).toBeVisible();

@@ -150,15 +150,15 @@ components:
       description: What separated a member from a neighbor in the ranking who is equal under the criterion.
     RankReason:
       type: object
-      description: The figures that a member was ranked by.
-      required: [ criterion, hireDate, extraMinutes, lastAwardAt, lastMandatoryAt ]
+      description: The figures that a member was ranked by. Only the criterion's own figure is present, and only after an award.
+      required: [ criterion, hireDate ]
       properties:
         criterion: { $ref: '#/components/schemas/RankCriterion' }
         tieBreak: { $ref: '#/components/schemas/RankTieBreak' }
         hireDate: { allOf: [ { $ref: '#/components/schemas/Date' } ], nullable: true }
         extraMinutes: { type: integer, description: 'Awarded, volunteered and mandatory time dated from January 1.' }
-        lastAwardAt: { type: string, format: date-time, nullable: true }
-        lastMandatoryAt: { type: string, format: date-time, nullable: true }
+        lastAwardAt: { type: string, format: date-time }
+        lastMandatoryAt: { type: string, format: date-time }
     RankingEntry:
       type: object
       required: [ rank, memberId, memberName, rankReason, hasBid, hasConflict ]

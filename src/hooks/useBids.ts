@@ -6,7 +6,6 @@ import type {
   BidAction,
   BidInput,
   OpenShiftFilter,
-  RankingPolicy,
   Shift,
 } from '@/services/api/schema';
 import { type MutationResult, useApiMutation } from './useApiMutation';
@@ -74,17 +73,5 @@ export function useBidAction(
     getSuccessMessage: (bid, { action }) =>
       t(`bids.results.${action}`, { name: bid.memberName }),
     showsRefusalAsToast: true,
-  });
-}
-
-export function useUpdateRankingPolicy(): MutationResult<
-  unknown,
-  { rankingPolicy: RankingPolicy }
-> {
-  const { t } = useTranslation();
-  return useApiMutation({
-    send: (api, body: { rankingPolicy: RankingPolicy }) =>
-      unwrapResponse(api.PATCH('/organization', { body })),
-    getSuccessMessage: () => t('bids.policy.saved'),
   });
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { RankReason } from '@/services/api/schema';
-import { joinDetails } from '@/utils/text';
 import { useFormatter } from './useFormatter';
 
-/** Returns the function that words the figure that a member was ranked by, and what broke a tie. */
-export function useRankReasonText(): (reason: RankReason) => string {
+/** Returns the function that words the figure that a member was ranked by, then any tie-break. */
+export function useRankReasonText(): (reason: RankReason) => string[] {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
@@ -22,7 +21,7 @@ export function useRankReasonText(): (reason: RankReason) => string {
         return describeSeniority(reason);
       case 'fewest_extra_hours':
         return t('bids.reasons.extraHours', {
-          duration: formatter.formatDuration(reason.extraMinutes),
+          duration: formatter.formatDuration(reason.extraMinutes ?? 0),
         });
       case 'longest_since_award':
         return reason.lastAwardAt
@@ -39,11 +38,14 @@ export function useRankReasonText(): (reason: RankReason) => string {
     }
   }
 
-  function describeTieBreak(reason: RankReason): string | undefined {
-    if (reason.tieBreak === 'hire_date') return describeSeniority(reason);
-    return reason.tieBreak && t(`bids.reasons.${reason.tieBreak}`);
+  function describeTieBreak(reason: RankReason): string[] {
+    if (!reason.tieBreak) return [];
+    return [
+      reason.tieBreak === 'hire_date'
+        ? describeSeniority(reason)
+        : t(`bids.reasons.${reason.tieBreak}`),
+    ];
   }
 
-  return (reason) =>
-    joinDetails(describeCriterion(reason), describeTieBreak(reason));
+  return (reason) => [describeCriterion(reason), ...describeTieBreak(reason)];
 }

@@ -20,6 +20,17 @@ func TestWithdrawBid_AllowsNewBid(t *testing.T) {
 	assert.Equal(t, api.BidStatusPending, f.dana.CreateBid(f.shift).Status)
 }
 
+func TestWithdrawMemberBids_WithdrawsOnlyDeactivatedMembersBids(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	danaBid, theoBid := f.dana.CreateBid(f.shift), f.theo.CreateBid(f.shift)
+
+	f.Admin.Patch("/members/"+f.dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+
+	assert.Equal(t, api.BidStatusWithdrawn, f.GetBidStatus(danaBid))
+	assert.Equal(t, api.BidStatusPending, f.GetBidStatus(theoBid))
+}
+
 func TestRejectBid_NotifiesBidderAndLeavesShiftOpen(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

@@ -25,7 +25,9 @@ func (f fixture) awardExtraShift() api.Shift {
 
 // listExtraMinutes returns "name minutes" for each bidder, in rank order.
 func (f fixture) listExtraMinutes() []string {
-	return lo.Map(f.listBids(), func(bid api.Bid, _ int) string { return fmt.Sprint(bid.MemberName, " ", bid.RankReason.ExtraMinutes) })
+	return lo.Map(f.listBids(), func(bid api.Bid, _ int) string {
+		return fmt.Sprint(bid.MemberName, " ", lo.FromPtr(bid.RankReason.ExtraMinutes))
+	})
 }
 
 func TestExtraHours_RiseWithAward(t *testing.T) {
@@ -67,7 +69,7 @@ func TestExtraHours_ResetAtLocalNewYear(t *testing.T) {
 	f.awardExtraShift()
 	f.SetClock("12-31 23:59")
 	f.shift = f.CreateShift(nil, "12-31 19:00", "12-31 23:00", func(input *api.ShiftInput) { input.End = input.End.Add(8 * time.Hour) })
-	require.Equal(t, 720, f.dana.CreateBid(f.shift).RankReason.ExtraMinutes)
+	require.Equal(t, new(720), f.dana.CreateBid(f.shift).RankReason.ExtraMinutes)
 
 	f.AdvanceClock(time.Minute)
 

@@ -86,7 +86,7 @@ func compareHireDates(a, b *Candidate) int {
 }
 
 func compareExtraMinutes(a, b *Candidate) int {
-	return cmp.Compare(a.Reason.ExtraMinutes, b.Reason.ExtraMinutes)
+	return cmp.Compare(lo.FromPtr(a.Reason.ExtraMinutes), lo.FromPtr(b.Reason.ExtraMinutes))
 }
 
 func compareLastAwards(a, b *Candidate) int {
@@ -102,7 +102,7 @@ func compareBidTimes(a, b *Candidate) int {
 }
 
 func compareNames(a, b *Candidate) int {
-	return cmp.Or(cmp.Compare(a.Member.DisplayName, b.Member.DisplayName), model.CompareIDs(a.Member.ID, b.Member.ID))
+	return cmp.Or(cmp.Compare(a.Member.SortName, b.Member.SortName), model.CompareIDs(a.Member.ID, b.Member.ID))
 }
 
 func compareNilFirst(a, b *time.Time) int { return lo.FromPtr(a).Compare(lo.FromPtr(b)) }

@@ -16,7 +16,7 @@ import (
 
 func buildCandidate(name string, hireDate orgtime.Date, reason api.RankReason) staffing.Candidate {
 	reason.HireDate = lo.EmptyableToPtr(hireDate)
-	return staffing.Candidate{Member: model.Member{ID: uuid.New(), DisplayName: name}, Reason: reason}
+	return staffing.Candidate{Member: model.Member{ID: uuid.New(), SortName: name}, Reason: reason}
 }
 
 func buildBidder(name string, hireDate orgtime.Date, bidDay int) staffing.Candidate {
@@ -43,7 +43,7 @@ func TestRankCandidates(t *testing.T) {
 		"full tie by name":                {api.RankCriterionSeniority, buildBidder("A", "", 1), buildBidder("Z", "", 1), api.RankTieBreakName},
 		"fewer extra hours": {
 			api.RankCriterionFewestExtraHours,
-			buildCandidate("Z", junior, api.RankReason{ExtraMinutes: 60}), buildCandidate("A", senior, api.RankReason{ExtraMinutes: 61}), "",
+			buildCandidate("Z", junior, api.RankReason{ExtraMinutes: new(60)}), buildCandidate("A", senior, api.RankReason{ExtraMinutes: new(61)}), "",
 		},
 		"equal extra hours by hire date before bid time": {
 			api.RankCriterionFewestExtraHours, buildBidder("Z", senior, 2), buildBidder("A", junior, 1), api.RankTieBreakHireDate,

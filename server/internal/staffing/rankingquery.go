@@ -14,26 +14,42 @@ import (
 // awardTotals sums one member's awards whose shifts are still published.
 type awardTotals struct {
 	MemberID        uuid.UUID
-	ExtraMinutes    int
+	ExtraMinutes    *int
 	LastAwardAt     *time.Time
 	LastMandatoryAt *time.Time
 }
 
-const awardTotalColumns = `awards.member_id,
-	COALESCE(EXTRACT(EPOCH FROM SUM(end_at - start_at) FILTER (WHERE anchor_at >= ?)) / 60, 0)::integer AS extra_minutes,
-	MAX(awards.created_at) FILTER (WHERE kind <> 'mandatory') AS last_award_at,
-	MAX(awards.created_at) FILTER (WHERE kind = 'mandatory') AS last_mandatory_at`
+// GetPolicyCriterion returns what the organization ranks bidders and volunteers by.
+func GetPolicyCriterion(organization model.Organization) api.RankCriterion {
+	return api.RankCriterion(organization.RankingPolicy)
+}
 
-// LoadCandidates returns members, in their order, with the figures that RankCandidates sorts by.
-func LoadCandidates(tx *database.Tx, members []model.Member) ([]Candidate, error) {
-	if len(members) == 0 {
+// loadAwardTotals loads only the figure that criterion sorts by.
+func loadAwardTotals(tx *database.Tx, criterion api.RankCriterion, memberIDs model.IDList) ([]awardTotals, error) {
+	if len(memberIDs) == 0 {
 		return nil, nil
 	}
-	// The year has no upper bound, or in December one member could win every January shift and keep their rank.
-	yearStart := time.Date(tx.Now.In(tx.Location()).Year(), time.January, 1, 0, 0, 0, 0, tx.Location())
-	rows, err := database.FindAll[awardTotals](tx.Query().Table("awards").Select(awardTotalColumns, yearStart).
-		Joins("JOIN shifts ON shifts.award_id = awards.id AND shifts.status = 'published'").
-		Where("awards.member_id = ANY(?)", model.ListMemberIDs(members)).Group("awards.member_id"))
+	query := tx.Query().Table("awards").Joins("JOIN shifts ON shifts.award_id = awards.id AND shifts.status = 'published'").
+		Where("member_id = ANY(?)", memberIDs).Group("member_id")
+	switch criterion {
+	case api.RankCriterionSeniority:
+		return nil, nil
+	case api.RankCriterionFewestExtraHours:
+		// The year has no upper bound, or in December one member could win every January shift and keep their rank.
+		yearStart := time.Date(tx.Now.In(tx.Location()).Year(), time.January, 1, 0, 0, 0, 0, tx.Location())
+		query = query.Where("anchor_at >= ?", yearStart).
+			Select("member_id, (EXTRACT(EPOCH FROM SUM(end_at - start_at)) / 60)::integer AS extra_minutes")
+	case api.RankCriterionLongestSinceAward:
+		query = query.Where("kind <> ?", api.AwardKindMandatory).Select("member_id, MAX(awards.created_at) AS last_award_at")
+	case api.RankCriterionLongestSinceMandatory:
+		query = query.Where("kind = ?", api.AwardKindMandatory).Select("member_id, MAX(awards.created_at) AS last_mandatory_at")
+	}
+	return database.FindAll[awardTotals](query)
+}
+
+// LoadCandidates returns members, in their order, with the figures that RankCandidates needs for criterion.
+func LoadCandidates(tx *database.Tx, criterion api.RankCriterion, members []model.Member) ([]Candidate, error) {
+	rows, err := loadAwardTotals(tx, criterion, model.ListMemberIDs(members))
 	totalsByMemberID := lo.KeyBy(rows, func(totals awardTotals) uuid.UUID { return totals.MemberID })
 	return lo.Map(members, func(member model.Member, _ int) Candidate {
 		totals := totalsByMemberID[member.ID]
@@ -54,7 +70,8 @@ func LoadBidRankings(tx *database.Tx, bids []model.Bid) (map[uuid.UUID]Ranking, 
 	if err != nil {
 		return nil, err
 	}
-	candidates, err := LoadCandidates(tx, members)
+	criterion := GetPolicyCriterion(tx.Organization)
+	candidates, err := LoadCandidates(tx, criterion, members)
 	if err != nil {
 		return nil, err
 	}
@@ -66,7 +83,7 @@ func LoadBidRankings(tx *database.Tx, bids []model.Bid) (map[uuid.UUID]Ranking, 
 		return bid.ShiftID, bidder
 	})
 	return lo.MapValues(biddersByShiftID, func(bidders []Candidate, _ uuid.UUID) Ranking {
-		return RankCandidates(api.RankCriterion(tx.Organization.RankingPolicy), bidders)
+		return RankCandidates(criterion, bidders)
 	}), nil
 }
 

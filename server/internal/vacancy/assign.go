@@ -52,7 +52,7 @@ func (v vacancy) checkAssignment(tx *database.Tx, actor authorization.Actor, mem
 	if err := v.authorizeAssignment(approvers, actor, memberID); err != nil {
 		return err
 	}
-	return schedule.RequireNoConflicts(tx, []schedule.Change{v.buildChange(memberID)})
+	return schedule.RequireNoConflicts(tx, v.buildProposal(memberID))
 }
 
 func (v vacancy) awardShift(tx *database.Tx, input api.VacancyAssignmentInput) (model.Shift, error) {

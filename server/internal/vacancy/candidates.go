@@ -2,12 +2,9 @@ package vacancy
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"golang.org/x/text/language"
-	"golang.org/x/text/search"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -42,7 +39,11 @@ func (s *Service) ListCandidates(
 	if err != nil {
 		return api.VacancyCandidateList{}, err
 	}
-	page, nextCursor, err := filterByName(ranking, strings.TrimSpace(lo.FromPtr(params.Search))).GetPage(params.Cursor, params.Limit)
+	matches, err := filterByName(tx, ranking, params.Search)
+	if err != nil {
+		return api.VacancyCandidateList{}, err
+	}
+	page, nextCursor, err := matches.GetPage(params.Cursor, params.Limit)
 	if err != nil {
 		return api.VacancyCandidateList{}, err
 	}
@@ -60,8 +61,12 @@ func newVacancy(tx *database.Tx, shift model.Shift, kind api.VacancyAssignmentKi
 	return vacancy{shift: shift, kind: kind}, nil
 }
 
-func (v vacancy) buildChange(memberID uuid.UUID) schedule.Change {
-	return schedule.NewChange(v.shift, v.shift.WithAssignee(memberID, api.AssignmentKind(v.kind)))
+func (v vacancy) buildAssignedShift(memberID uuid.UUID) model.Shift {
+	return v.shift.WithAssignee(memberID, api.AssignmentKind(v.kind))
+}
+
+func (v vacancy) buildProposal(memberID uuid.UUID) []schedule.Change {
+	return []schedule.Change{schedule.NewChange(v.shift, v.buildAssignedShift(memberID))}
 }
 
 // loadRanking ranks every member who has no conflict with the vacancy.
@@ -74,8 +79,9 @@ func (v vacancy) loadRanking(tx *database.Tx) (staffing.Ranking, error) {
 	if err != nil {
 		return nil, err
 	}
-	candidates, err := staffing.LoadCandidates(tx, lo.Filter(members, func(member model.Member, _ int) bool {
-		return availability.FindConflict(member, v.buildChange(member.ID).After) == nil
+	criterion := v.getCriterion(tx.Organization)
+	candidates, err := staffing.LoadCandidates(tx, criterion, lo.Filter(members, func(member model.Member, _ int) bool {
+		return availability.FindConflict(member, v.buildAssignedShift(member.ID)) == nil
 	}))
 	if err != nil {
 		return nil, err
@@ -89,21 +95,23 @@ func (v vacancy) loadRanking(tx *database.Tx) (staffing.Ranking, error) {
 	for index, candidate := range candidates {
 		candidates[index].Bid = bidsByMemberID[candidate.Member.ID]
 	}
-	if v.kind == api.VacancyAssignmentKindMandatory {
-		return staffing.RankCandidates(api.RankCriterionLongestSinceMandatory, candidates), nil
-	}
-	return staffing.RankCandidates(api.RankCriterion(tx.Organization.RankingPolicy), candidates), nil
+	return staffing.RankCandidates(criterion, candidates), nil
 }
 
-func filterByName(ranking staffing.Ranking, searchText string) staffing.Ranking {
-	if searchText == "" {
-		return ranking
+func (v vacancy) getCriterion(organization model.Organization) api.RankCriterion {
+	if v.kind == api.VacancyAssignmentKindMandatory {
+		return api.RankCriterionLongestSinceMandatory
 	}
-	pattern := search.New(language.Und, search.Loose).CompileString(searchText)
-	return lo.Filter(ranking, func(candidate *staffing.Candidate, _ int) bool {
-		startIndex, _ := pattern.IndexString(candidate.Member.DisplayName)
-		return startIndex >= 0
-	})
+	return staffing.GetPolicyCriterion(organization)
+}
+
+func filterByName(tx *database.Tx, ranking staffing.Ranking, search *string) (staffing.Ranking, error) {
+	if search == nil {
+		return ranking, nil
+	}
+	members, err := database.FindAll[model.Member](database.SearchMembers(tx, search).Select("id"))
+	matchingIDs := lo.Keyify(model.ListMemberIDs(members))
+	return lo.Filter(ranking, func(candidate *staffing.Candidate, _ int) bool { return lo.HasKey(matchingIDs, candidate.Member.ID) }), err
 }
 
 // loadAPICandidates maps page, which is a part of ranking.
@@ -113,7 +121,7 @@ func (v vacancy) loadAPICandidates(tx *database.Tx, actor authorization.Actor, r
 		return nil, err
 	}
 	warnings, err := staffing.FindWarnings(tx, lo.Map(page, func(candidate *staffing.Candidate, _ int) []schedule.Change {
-		return []schedule.Change{v.buildChange(candidate.Member.ID)}
+		return v.buildProposal(candidate.Member.ID)
 	}))
 	if err != nil {
 		return nil, err

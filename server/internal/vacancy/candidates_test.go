@@ -53,6 +53,17 @@ func TestListCandidates_MovesMandatoryAssigneeToEndOfMandatoryList(t *testing.T)
 	assert.Equal(t, []string{"1 Dana Whitlock", "2 Théo Marsh"}, f.listRanks("kind=mandatory"))
 }
 
+func TestListCandidates_CountsOnlyVoluntaryShiftAsLastAward(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.UpdateSettings(testserver.JSON{"rankingPolicy": api.RankingPolicyLongestSinceAward})
+
+	f.postAssignment(f.CreateShift(nil, "01-09 07:00", "01-09 19:00"), f.dana, volunteer).RequireSuccess()
+	f.postAssignment(f.CreateShift(nil, "01-09 07:00", "01-09 19:00"), f.theo, mandatory).RequireSuccess()
+
+	assert.Equal(t, []string{"1 Théo Marsh", "2 Dana Whitlock"}, f.listRanks(""))
+}
+
 func TestListCandidates_OmitsExcludedTimeOffDateOnlyFromMandatoryList(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

@@ -3,6 +3,7 @@ package vacancy
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -61,15 +62,26 @@ func insertParts(tx *database.Tx, actor authorization.Actor, whole model.Shift, 
 	if err != nil {
 		return nil, err
 	}
-	changes := schedule.SplitShift(whole, intervals)
-	for index, part := range newParts {
-		api.PatchField(&changes[index+1].After.ID, part.ID)
-	}
+	changes := buildSplitChanges(whole, intervals, newParts, tx.Now)
 	parts := lo.Map(changes, func(change schedule.Change, _ int) model.Shift { return change.After })
 	if duplicateIDs := lo.FindDuplicates(model.ListShiftIDs(parts)); len(duplicateIDs) > 0 {
 		return nil, apperror.Conflict("id_taken", "id=%s is used by two parts", duplicateIDs[0])
 	}
 	return parts, schedule.ApplyShiftChanges(tx, changes, schedule.Options{})
+}
+
+func buildSplitChanges(whole model.Shift, intervals []orgtime.Interval, newParts []api.ShiftPartInput, now time.Time) []schedule.Change {
+	changes := schedule.SplitShift(whole, intervals)
+	for index, part := range newParts {
+		api.PatchField(&changes[index+1].After.ID, part.ID)
+	}
+	// A split rejects the bids, so the parts must be able to take new ones.
+	if whole.Status == api.ShiftStatusOpen && shift.IsBiddingClosed(whole, now) {
+		for index := range changes {
+			changes[index].After.BidCloseAt = nil
+		}
+	}
+	return changes
 }
 
 func splitInterval(whole orgtime.Interval, newParts []api.ShiftPartInput) ([]orgtime.Interval, error) {

@@ -57,6 +57,17 @@ func TestSplitShift_RejectsBidsOnWholeShift(t *testing.T) {
 	assert.Contains(t, f.ListNotificationKinds(f.dana), "bid_shift_changed")
 }
 
+func TestSplitShift_ReopensClosedBidding(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.Admin.Patch("/shifts/"+f.shift.ID.String(), testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 17:00")}).RequireSuccess()
+	f.SetClock("01-10 18:00")
+
+	for _, part := range f.splitShift(buildSplitInput("01-11 19:00")) {
+		f.dana.PostBid(part).RequireSuccess()
+	}
+}
+
 func TestSplitShift_ReturnsSamePartsForRepeatedIDs(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

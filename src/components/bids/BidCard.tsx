@@ -61,7 +61,7 @@ export function BidCard({ bid, onPress }: BidCardProps): ReactNode {
               rank,
               total: bid.bidCount,
             }),
-            describeRankReason(rankReason),
+            ...describeRankReason(rankReason),
           )}
         />
       )}

@@ -20,6 +20,7 @@ export function BidControls({ shift, isCompact }: BidControlsProps): ReactNode {
   const { displayName } = useCurrentMember();
   const { describeBlockedReason } = useProblemText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [note, setNote] = useState('');
   if (shift.status !== 'open') return null;
 
   const { myBid, blockedReason, allowedActions } = shift;
@@ -59,7 +60,12 @@ export function BidControls({ shift, isCompact }: BidControlsProps): ReactNode {
         />
       )}
       {isSheetOpen && (
-        <BidSheet shift={shift} onClose={() => setIsSheetOpen(false)} />
+        <BidSheet
+          shift={shift}
+          note={note}
+          onChangeNote={setNote}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Column>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Divider, TextField } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
@@ -11,14 +11,21 @@ import { RankCriterionRow } from './RankCriterionRow';
 
 interface BidSheetProps {
   shift: Shift;
+  /** Held by the caller, so that closing the sheet does not lose it. */
+  note: string;
+  onChangeNote: (note: string) => void;
   onClose: () => void;
 }
 
-export function BidSheet({ shift, onClose }: BidSheetProps): ReactNode {
+export function BidSheet({
+  shift,
+  note,
+  onChangeNote,
+  onClose,
+}: BidSheetProps): ReactNode {
   const { t } = useTranslation();
   const id = useNewRecordId();
   const mutation = useCreateBid();
-  const [note, setNote] = useState('');
   return (
     <ConfirmSheet
       title={t('bids.sheet.title')}
@@ -43,7 +50,7 @@ export function BidSheet({ shift, onClose }: BidSheetProps): ReactNode {
         hint={t('bids.sheet.noteHint')}
         maxLength={500}
         value={note}
-        onChange={setNote}
+        onChange={onChangeNote}
       />
     </ConfirmSheet>
   );

@@ -47,7 +47,7 @@ export function RankedMemberRow({
       isCompact
       leading={rankTile}
       title={memberName}
-      subtitle={rankReason && describeRankReason(rankReason)}
+      subtitle={rankReason && describeRankReason(rankReason).join('\n')}
       {...row}
     />
   );

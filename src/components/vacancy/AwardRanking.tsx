@@ -16,7 +16,6 @@ import {
 import { useFormatter } from '@/hooks/useFormatter';
 import { useShiftAwards } from '@/hooks/useVacancy';
 import type { Award, RankingEntry } from '@/services/api/schema';
-import { joinDetails } from '@/utils/text';
 
 /** Each award of a shift with the ranking stored at that moment, for approvers. Renders nothing without an award. */
 export function AwardRanking({ shiftId }: { shiftId: string }): ReactNode {
@@ -46,10 +45,7 @@ function AwardCard({ award }: { award: Award }): ReactNode {
         title={t(`vacancy.award.${award.kind}`, {
           name: award.member.displayName,
         })}
-        subtitle={joinDetails(
-          t('vacancy.award.approver', { name: award.approver.displayName }),
-          formatter.formatDateTime(award.createdAt, 'monthDay'),
-        )}
+        subtitle={formatter.formatDateTime(award.createdAt)}
         detail={
           award.isOutOfOrder ? (
             <Badge
@@ -61,6 +57,10 @@ function AwardCard({ award }: { award: Award }): ReactNode {
             <Badge label={t('vacancy.award.inOrder')} />
           )
         }
+      />
+      <MetaRow
+        icon="user-check"
+        text={t('vacancy.award.approver', { name: award.approver.displayName })}
       />
       <NoteInset text={award.reason} />
       <Divider />

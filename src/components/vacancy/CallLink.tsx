@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, IconTile, Touchable } from '@/components/common';
-import { useServices } from '@/contexts/ServicesContext';
-import { useShowToast } from '@/contexts/ToastContext';
+import { useContactLinks } from '@/hooks/useContactLinks';
 import { minTargetSize } from '@/theme';
 
 export function CallLink({
@@ -14,23 +13,15 @@ export function CallLink({
   phone: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const showToast = useShowToast();
-
-  function startCall(): void {
-    links
-      .openUrl(`tel:${encodeURIComponent(phone)}`)
-      .catch(() => showToast('failure', t('vacancy.callFailed', { phone })));
-  }
-
+  const { callPhone } = useContactLinks();
   return (
     <Touchable
       aria-label={`${t('vacancy.call', { name })}, ${phone}`}
-      onPress={startCall}
+      onPress={() => callPhone(phone)}
       style={styles.link}
     >
       <IconTile icon="phone" tone="green" />
-      <AppText isTabular variant="label" color="green">
+      <AppText variant="label" color="green">
         {phone}
       </AppText>
     </Touchable>

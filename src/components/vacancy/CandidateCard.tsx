@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { RankedMemberRow } from '@/components/bids/RankedMemberRow';
 import {
   Badge,
@@ -51,13 +52,17 @@ export function CandidateCard({
         ) : (
           <MetaRow icon="phone-off" text={t('vacancy.noPhone')} />
         )}
-        <Button
-          variant={candidate.isOutOfOrder ? 'secondary' : 'primary'}
-          label={t(`vacancy.${kind}.action`)}
-          isDisabled={!!blockedReason}
-          onPress={onAssign}
-        />
+        <View style={styles.action}>
+          <Button
+            variant={candidate.isOutOfOrder ? 'secondary' : 'primary'}
+            label={t(`vacancy.${kind}.action`)}
+            isDisabled={!!blockedReason}
+            onPress={onAssign}
+          />
+        </View>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ action: { minWidth: 108 } });

@@ -29,6 +29,7 @@ export function CandidateList({ shift }: { shift: Shift }): ReactNode {
   const selectedCandidate = query.data?.find(
     ({ memberId }) => memberId === selectedMemberId,
   );
+  const isEmpty = search === '' && query.data?.length === 0;
   const noResultsState = useNoResultsState();
   const noCandidatesState: EmptyStateProps = {
     icon: 'users',
@@ -49,11 +50,13 @@ export function CandidateList({ shift }: { shift: Shift }): ReactNode {
         value={kind}
         onChange={setKind}
       />
-      <SearchField
-        label={t('vacancy.search')}
-        value={searchText}
-        onChange={setSearchText}
-      />
+      {!isEmpty && (
+        <SearchField
+          label={t('vacancy.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
       <RankCriterionRow
         criterion={kind === 'mandatory' ? 'longest_since_mandatory' : undefined}
       />
@@ -74,7 +77,7 @@ export function CandidateList({ shift }: { shift: Shift }): ReactNode {
           />
         )}
         header={header}
-        empty={search ? noResultsState : noCandidatesState}
+        empty={isEmpty ? noCandidatesState : noResultsState}
       />
       {selectedCandidate && (
         <AssignmentSheet

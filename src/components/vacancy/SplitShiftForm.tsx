@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  Field,
   FormField,
   FormScreen,
   Notice,
@@ -75,16 +76,18 @@ export function SplitShiftForm({
       <FormField control={control} name="starts" validate={validateStarts}>
         {({ value: starts, onChange, error }) => (
           <Card>
-            <SegmentedControl
-              options={partCounts.map((count) => ({
-                value: count,
-                label: t('vacancy.split.partCount', { count }),
-              }))}
-              value={parts.length}
-              onChange={(count) =>
-                onChange(buildEvenStarts(shift, count, timeZone))
-              }
-            />
+            <Field label={t('vacancy.split.partCount')}>
+              <SegmentedControl
+                options={partCounts.map((count) => ({
+                  value: count,
+                  label: String(count),
+                }))}
+                value={parts.length}
+                onChange={(count) =>
+                  onChange(buildEvenStarts(shift, count, timeZone))
+                }
+              />
+            </Field>
             {starts.map((start, index) => (
               <PartStartField
                 key={index}

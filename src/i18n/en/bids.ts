@@ -64,7 +64,7 @@ export const bids = {
     title: 'Bids',
     emptyTitle: 'No bids to review',
     showCandidates: 'See everyone eligible',
-    emptyMessage: 'Bids appear here in rank order as they come in.',
+    emptyMessage: 'New bids appear here, in rank order.',
   },
   criteria: {
     seniority: 'Ranked by seniority',
@@ -105,7 +105,6 @@ export const bids = {
       'An approver who passes over a higher-ranked bidder is asked for a reason.',
     mandatory:
       'Ordering in has its own list: longest since last ordered in, then least senior.',
-    saved: 'Ranking saved',
   },
   errors: {
     already_bid: 'You already bid on this shift.',

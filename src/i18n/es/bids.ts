@@ -109,7 +109,6 @@ export const bids: typeof english = {
       'Quien se salte a un postulante con más prioridad debe indicar el motivo.',
     mandatory:
       'Los turnos obligatorios tienen su propia lista: más tiempo sin uno y, luego, menor antigüedad.',
-    saved: 'Orden de prioridad guardado',
   },
   errors: {
     already_bid: 'Ya te postulaste a este turno.',

@@ -11,7 +11,7 @@ import {
   MetaRow,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdateRankingPolicy } from '@/hooks/useBids';
+import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
 import type { RankingPolicy } from '@/services/api/schema';
 import type { ToneName } from '@/theme';
 
@@ -25,7 +25,7 @@ export function RankingPolicyScreen(): ReactNode {
   const { t } = useTranslation();
   const savedPolicy = useOrganization().rankingPolicy;
   const [rankingPolicy, setRankingPolicy] = useState(savedPolicy);
-  const mutation = useUpdateRankingPolicy();
+  const mutation = useUpdateOrganization();
 
   return (
     <FormScreen
