@@ -5,15 +5,12 @@ import {
   Avatar,
   Badge,
   Card,
-  Column,
-  IconButton,
   ListRow,
   MetaRow,
   Row,
 } from '@/components/common';
 import { getExceptionBadge } from '@/components/timecard/exceptionBadges';
-import { useServices } from '@/contexts/ServicesContext';
-import { useShowToast } from '@/contexts/ToastContext';
+import { CallLink } from '@/components/vacancy/CallLink';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { DutyStatus, OnDutyMember } from '@/services/api/schema';
@@ -35,8 +32,6 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const getRecordName = useRecordName();
-  const showToast = useShowToast();
-  const { links } = useServices();
   const { id, displayName, phone, status, punchTime, shift } = member;
   const period = punchTime
     ? getDate(punchTime, formatter.options.timeZone)
@@ -59,39 +54,22 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
 
   return (
     <Card accent={statusTones[status]}>
-      <Row>
-        <Column isFlexible>
-          <ListRow
-            isCompact
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            subtitle={
-              shift
-                ? joinDetails(
-                    getRecordName(shift.unitId),
-                    getRecordName(shift.positionId),
-                  )
-                : ''
-            }
-            onPress={() =>
-              navigation.navigate('Timecard', { memberId: id, period })
-            }
-          />
-        </Column>
-        {!!phone && status !== 'clocked_in' && (
-          <IconButton
-            icon="phone"
-            label={t('clock.onDuty.call', { name: displayName })}
-            onPress={() =>
-              links
-                .openUrl(`tel:${encodeURIComponent(phone)}`)
-                .catch(() =>
-                  showToast('failure', t('clock.onDuty.cannotCall', { phone })),
-                )
-            }
-          />
-        )}
-      </Row>
+      <ListRow
+        isCompact
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={
+          shift
+            ? joinDetails(
+                getRecordName(shift.unitId),
+                getRecordName(shift.positionId),
+              )
+            : ''
+        }
+        onPress={() =>
+          navigation.navigate('Timecard', { memberId: id, period })
+        }
+      />
       <Row isWrapping gap={6} justify="space-between">
         <MetaRow icon="clock" text={describeStatus()} />
         {member.exceptions
@@ -100,6 +78,9 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
             <Badge key={exception} {...getExceptionBadge(t, exception, 'in')} />
           ))}
       </Row>
+      {!!phone && status !== 'clocked_in' && (
+        <CallLink name={displayName} phone={phone} />
+      )}
     </Card>
   );
 }

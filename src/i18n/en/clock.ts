@@ -194,8 +194,6 @@ export const clock = {
     inSince: 'In since {{time}}',
     outSince: 'Out since {{time}}',
     noPunch: 'No punch for {{times}}',
-    call: 'Call {{name}}',
-    cannotCall: 'This device cannot place calls. The number is {{phone}}.',
     emptyTitle: 'Nobody is on duty',
     emptyMessage:
       'People appear here when their shift starts or they clock in.',

@@ -204,8 +204,6 @@ export const clock: typeof english = {
     inSince: 'Entró el {{time}}',
     outSince: 'Salió el {{time}}',
     noPunch: 'Sin marcar: {{times}}',
-    call: 'Llamar a {{name}}',
-    cannotCall: 'Este dispositivo no puede llamar. El número es {{phone}}.',
     emptyTitle: 'No hay nadie en servicio',
     emptyMessage:
       'Las personas aparecen aquí cuando empieza su turno o marcan entrada.',

@@ -1,39 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import type { ClockStatus, Punch, PunchInput } from '@/services/api/schema';
+import type { Punch, PunchInput } from '@/services/api/schema';
 import { getDate, listDates } from '@/utils/dates';
 import { findPayPeriod } from '@/utils/payPeriod';
 import type { FakeServer } from '..';
+import { buildClockStatus, buildPunch } from '../punchBuilders';
 import { buildPage } from '../responses';
-
-export function buildPunch(
-  overrides: Partial<Punch> & Pick<Punch, 'kind' | 'deviceTime'>,
-): Punch {
-  return {
-    id: randomUUID(),
-    clientId: randomUUID(),
-    memberId: 'dana',
-    shiftId: null,
-    serverTime: overrides.deviceTime,
-    lat: null,
-    lng: null,
-    exception: null,
-    exceptions: [],
-    hasClockMismatch: false,
-    ...overrides,
-  };
-}
-
-export function buildClockStatus(
-  latestPunch: Punch | null,
-  blocks: ClockStatus['blocks'] = [],
-): ClockStatus {
-  return {
-    latestPunch,
-    lastServerTime: latestPunch?.serverTime ?? null,
-    missingOutMinutes: 960,
-    blocks,
-  };
-}
 
 export function addPunchRoutes(server: FakeServer): void {
   const punches: Punch[] = [];

@@ -1,0 +1,196 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { buildOrganization, parseTime } from '@test/fakeServer/builders';
+import {
+  buildBlock,
+  buildClockStatus,
+  buildPunch,
+} from '@test/fakeServer/punchBuilders';
+import { createTestContext, renderScreen } from '@test/renderScreen';
+import { ClockScreen } from './ClockScreen';
+
+const advanceTime = (durationMs) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+const returnToForeground = () =>
+  act(async () =>
+    [false, true].forEach((isFocused) => focusManager.setFocused(isFocused)),
+  );
+const getButton = (name) => screen.getByRole('button', { name });
+const listSentBodies = ({ server }) =>
+  server.listRequests('post', '/punches').map((request) => request.body);
+
+async function renderClock(context) {
+  await renderScreen(context, ClockScreen);
+  await screen.findByText('Clock');
+  await advanceTime(10);
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(getButton(name));
+  await advanceTime(10);
+}
+
+function createLocationContext(permission = 'granted') {
+  const context = createTestContext();
+  context.server.organization = buildOrganization({
+    requireLocationForClock: true,
+    geofence: { lat: 41.88, lng: -87.63, radiusM: 150 },
+  });
+  context.services.location.getPermission.mockResolvedValue(permission);
+  return context;
+}
+
+function setShift({ server }, latestPunch = null) {
+  server.setHandler('get', '/clock', () =>
+    buildClockStatus(latestPunch, [buildBlock('01-08 07:00', '01-08 15:00')]),
+  );
+}
+
+it('makes one "in" and no "out" from two taps one second apart', async () => {
+  const context = createTestContext();
+  await renderClock(context);
+
+  await pressButton('Clock in');
+  await advanceTime(1000);
+  await pressButton('Clock out');
+
+  expect(listSentBodies(context)).toMatchObject([{ kind: 'in' }]);
+});
+
+it('clocks in when no status has ever been loaded', async () => {
+  const context = createTestContext();
+  context.server.setError('get', '/clock', 503, 'unavailable');
+  context.server.setError('post', '/punches', 503, 'unavailable');
+  await renderClock(context);
+
+  await pressButton('Clock in');
+
+  expect(screen.getByText('On duty')).toBeOnTheScreen();
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+});
+
+it('does not confirm a punch that could not be stored', async () => {
+  const context = createTestContext();
+  await renderClock(context);
+  jest
+    .spyOn(context.services.storage, 'setItem')
+    .mockRejectedValueOnce(new Error('storage is full'));
+
+  await pressButton('Clock in');
+
+  expect(screen.getByText(/^Your punch was not saved/)).toBeOnTheScreen();
+  expect(getButton('Clock in')).toBeEnabled();
+  expect(context.services.haptics.signalSuccess).not.toHaveBeenCalled();
+});
+
+it('sends a waiting punch on return to the foreground', async () => {
+  const context = createTestContext();
+  context.server.setError('post', '/punches', 503, 'unavailable');
+  await renderClock(context);
+  await pressButton('Clock in');
+
+  await returnToForeground();
+  await advanceTime(10);
+
+  expect(listSentBodies(context)).toHaveLength(2);
+});
+
+it('asks before a clock-in ahead of the grace window', async () => {
+  const context = createTestContext('01-08 06:49');
+  setShift(context);
+  await renderClock(context);
+
+  await pressButton('Clock in');
+
+  expect(
+    screen.getByText(/A punch before 06:50 is marked early/),
+  ).toBeOnTheScreen();
+  expect(listSentBodies(context)).toEqual([]);
+});
+
+it('counts the seconds since the "in"', async () => {
+  const context = createTestContext('01-08 09:00');
+  setShift(
+    context,
+    buildPunch({ kind: 'in', deviceTime: parseTime('01-08 06:55') }),
+  );
+  await renderClock(context);
+
+  await advanceTime(3000);
+
+  expect(screen.getByText('2:05:03')).toBeOnTheScreen();
+});
+
+it('removes a refused punch that the member discards', async () => {
+  const context = createTestContext();
+  context.server.setError('post', '/punches', 409, 'already_clocked_in');
+  await renderClock(context);
+  await pressButton('Clock in');
+
+  await pressButton('Discard');
+  await pressButton('Discard punch');
+
+  expect(screen.queryByText('Clock-in not accepted')).toBeNull();
+});
+
+it('reads no location unless the organization requires it', async () => {
+  const context = createTestContext();
+  await renderClock(context);
+
+  await pressButton('Clock in');
+
+  expect(context.services.location.getPermission).not.toHaveBeenCalled();
+  expect(context.services.location.readPosition).not.toHaveBeenCalled();
+});
+
+it('explains location before it prompts', async () => {
+  const context = createLocationContext('undetermined');
+
+  await renderClock(context);
+
+  expect(screen.getByText(/needs your location/)).toBeOnTheScreen();
+  expect(context.services.location.requestPermission).not.toHaveBeenCalled();
+});
+
+it('enables the button once the prompt is accepted', async () => {
+  const context = createLocationContext('undetermined');
+  await renderClock(context);
+  context.services.location.getPermission.mockResolvedValue('granted');
+
+  await pressButton('Allow location');
+
+  expect(getButton('Clock in')).toBeEnabled();
+});
+
+it('links to the settings after a denial', async () => {
+  const context = createLocationContext('denied');
+  await renderClock(context);
+
+  await pressButton('Open settings');
+
+  expect(context.services.links.openSettings).toHaveBeenCalled();
+});
+
+it('checks the permission again on return from the settings', async () => {
+  const context = createLocationContext('denied');
+  await renderClock(context);
+  context.services.location.getPermission.mockResolvedValue('granted');
+
+  await returnToForeground();
+
+  expect(
+    await screen.findByText('You are inside the Station 1 work area.'),
+  ).toBeOnTheScreen();
+});
+
+it('sends a punch without coordinates when no position is found', async () => {
+  const context = createLocationContext();
+  context.services.location.readPosition.mockResolvedValue(null);
+  await renderClock(context);
+
+  await pressButton('Clock in');
+
+  expect(listSentBodies(context)).toEqual([
+    expect.not.objectContaining({ lat: expect.anything() }),
+  ]);
+});
