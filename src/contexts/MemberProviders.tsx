@@ -8,9 +8,10 @@ import {
 import { LaunchState } from '@/components/common/LaunchState';
 import { useApi } from '@/hooks/useApi';
 import { type ApiQuery, toQueryOptions } from '@/hooks/useApiQuery';
+import { organizationQuery } from '@/hooks/useOrganizationSettings';
 import { unwrapResponse } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
-import type { Member, Organization } from '@/services/api/schema';
+import type { Member } from '@/services/api/schema';
 import { MemberContext } from './MemberContext';
 import { PunchQueueProvider } from './PunchQueueContext';
 import { useSession } from './SessionContext';
@@ -20,13 +21,6 @@ const currentMemberQuery: ApiQuery<Member> = {
   topics: ['members'],
   isPersisted: true,
   load: (api) => unwrapResponse(api.GET('/me')),
-};
-
-const organizationQuery: ApiQuery<Organization> = {
-  queryKey: ['organization'],
-  topics: ['organization'],
-  isPersisted: true,
-  load: (api) => unwrapResponse(api.GET('/organization')),
 };
 
 /** The contexts of a signed-in member. Children render once the member and organization are cached or loaded. */

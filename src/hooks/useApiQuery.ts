@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -58,6 +59,26 @@ export function toQueryOptions<Data>(
   return { ...toSharedOptions(query), queryFn: () => query.load(api) };
 }
 
+function toPagedQueryOptions<Item>(api: ApiClient, query: PagedApiQuery<Item>) {
+  return infiniteQueryOptions({
+    ...toSharedOptions(query),
+    queryFn: ({ pageParam }) => query.loadPage(api, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** Loads a query into the cache unless it is fresh there. A failure is left for the screen that reads it. */
+export function prefetchApiQuery(
+  queryClient: QueryClient,
+  api: ApiClient,
+  query: ApiQuery<unknown> | PagedApiQuery<unknown>,
+): Promise<void> {
+  return 'load' in query
+    ? queryClient.prefetchQuery(toQueryOptions(api, query))
+    : queryClient.prefetchInfiniteQuery(toPagedQueryOptions(api, query));
+}
+
 /** Loads data for a screen. It refetches only while that screen is visible, and on return if it went stale. */
 export function useApiQuery<Data>(query: ApiQuery<Data>): QueryResult<Data> {
   return useQuery({
@@ -70,12 +91,8 @@ export function useApiQuery<Data>(query: ApiQuery<Data>): QueryResult<Data> {
 export function usePagedApiQuery<Item>(
   query: PagedApiQuery<Item>,
 ): PagedQueryResult<Item> {
-  const api = useApi();
   return useInfiniteQuery({
-    ...toSharedOptions(query),
-    queryFn: ({ pageParam }) => query.loadPage(api, pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...toPagedQueryOptions(useApi(), query),
     select: flattenPages<Item>,
     subscribed: useIsFocused(),
   });

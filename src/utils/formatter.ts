@@ -138,9 +138,11 @@ export class Formatter {
     return `${this.formatTime(start)} – ${this.formatTimeAfter(end, start)}`;
   }
 
-  /** "Mon, Jan 11, 19:00 – 07:00", for use in a sentence. */
+  /** "Mon, Jan 11, 19:00 – 07:00", for use in a sentence. Past a day, the end has its date too. */
   formatDateTimeRange(start: Instant, end: Instant): string {
-    return `${this.formatDateTime(start)} – ${this.formatTime(end)}`;
+    // A 24-hour shift has 25 hours when daylight saving time ends.
+    const exceedsOneDay = countMinutesBetween(start, end) > minutesPerDay + 60;
+    return `${this.formatDateTime(start)} – ${exceedsOneDay ? this.formatDateTime(end) : this.formatTime(end)}`;
   }
 
   /** "24h", "11h 54m" or "8m". */

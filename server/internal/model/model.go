@@ -34,10 +34,23 @@ func (l IDList) Contains(id uuid.UUID) bool { return slices.Contains(l, id) }
 func (l IDList) ContainsAny(ids []uuid.UUID) bool { return slices.ContainsFunc(ids, l.Contains) }
 
 // Scan implements sql.Scanner.
-func (l *IDList) Scan(source any) error { return pq.Array((*[]uuid.UUID)(l)).Scan(source) }
+func (l *IDList) Scan(source any) error {
+	// pq.Array would accept []uuid.UUID, but its reflection is slow for lists of thousands.
+	var texts pq.StringArray
+	if err := texts.Scan(source); err != nil {
+		return err
+	}
+	*l = make(IDList, len(texts))
+	for index, text := range texts {
+		if err := (*l)[index].Scan(text); err != nil {
+			return err
+		}
+	}
+	return nil
+}
 
 // Value implements driver.Valuer. A nil list is stored as an empty array.
-func (l IDList) Value() (driver.Value, error) { return pq.Array(append([]uuid.UUID{}, l...)).Value() }
+func (l IDList) Value() (driver.Value, error) { return pq.StringArray(uuid.UUIDs(l).Strings()).Value() }
 
 // GormDataType tells GORM that the slice is a column and not an association.
 func (IDList) GormDataType() string { return "uuid[]" }

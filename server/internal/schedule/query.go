@@ -45,9 +45,12 @@ func LoadPendingSwaps(tx *database.Tx, shiftIDs model.IDList) ([]model.SwapReque
 		QueryPendingSwaps(tx).Where("requester_shift_id = ANY(?) OR counterpart_shift_id = ANY(?)", shiftIDs, shiftIDs))
 }
 
-// LoadQualifiedMembers returns the active members who hold one of positionIDs.
+// LoadQualifiedMembers returns the active members who hold one of positionIDs, with the columns that
+// eligibility, ranking and candidate lists need.
 func LoadQualifiedMembers(tx *database.Tx, positionIDs ...uuid.UUID) ([]model.Member, error) {
-	return database.FindAll[model.Member](tx.Query().Where("active AND position_ids && ?", model.IDList(lo.Uniq(positionIDs))))
+	return database.FindAll[model.Member](tx.Query().
+		Select("id", "display_name", "sort_name", "unit_ids", "position_ids", "active", "phone", "hire_date").
+		Where("active AND position_ids && ?", model.IDList(lo.Uniq(positionIDs))))
 }
 
 // LoadAssigneeNames returns the names of the assignees of shifts.

@@ -14,10 +14,9 @@ import {
 } from '@/components/common';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type MemberFilter, useMemberList } from '@/hooks/useMemberList';
-import { useRecordName } from '@/hooks/useRecordName';
 import type { Member } from '@/services/api/schema';
 import { spacing } from '@/theme';
-import { joinDetails } from '@/utils/text';
+import { useMemberSummary } from './useMemberSummary';
 
 interface MemberPickerProps {
   value: Member[];
@@ -73,7 +72,7 @@ export function MemberPickerSheet({
   filter = { active: true },
 }: MemberPickerProps & { title: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const getRecordName = useRecordName();
+  const getMemberSummary = useMemberSummary();
   const [search, setSearch] = useState('');
   const members = useMemberList({
     ...filter,
@@ -121,10 +120,7 @@ export function MemberPickerSheet({
           <ListRow
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
-            subtitle={joinDetails(
-              getRecordName(member.positionIds[0]),
-              getRecordName(member.unitIds[0]),
-            )}
+            subtitle={getMemberSummary(member)}
             selection={{
               role: isMultiple ? 'checkbox' : 'radio',
               isSelected: isSelected(member),

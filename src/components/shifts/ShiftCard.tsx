@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
   type BadgeProps,
@@ -35,11 +35,15 @@ export function ShiftCard({
 }: ShiftCardProps): ReactNode {
   const formatter = useFormatter();
   const getRecordName = useRecordName();
-  const durationBadge = {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForDuration =
+    formatter.options.uses24HourClock || width / fontScale >= 360;
+  const durationBadge = hasRoomForDuration && {
     label: formatter.formatDuration(
       countMinutesBetween(shift.start, shift.end),
     ),
   };
+  const shownBadge = badge === undefined ? durationBadge : badge;
 
   return (
     <Card
@@ -56,7 +60,7 @@ export function ShiftCard({
           getRecordName(shift.unitId),
           getRecordName(shift.positionId),
         )}
-        detail={badge !== null && <Badge {...(badge ?? durationBadge)} />}
+        detail={shownBadge && <Badge {...shownBadge} />}
         trailing={badge === null ? undefined : null}
         selection={selection}
         onPress={onPress}
