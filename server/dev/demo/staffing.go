@@ -29,6 +29,6 @@ func (l *loader) loadStaffingRequirements() {
 		}
 	}
 	addRequirement("Dispatch", "Dispatcher", allWeekdays, "07:00", 2)
-	// No crew has a second paramedic, so tomorrow night has a gap.
-	addRequirement("Station 3", "Paramedic", []int32{int32(l.today.AddDays(1).Weekday())}, "19:00", 2)
+	// No crew has a second paramedic, so these two nights have gaps.
+	addRequirement("Station 3", "Paramedic", []int32{int32(l.today.AddDays(1).Weekday()), int32(l.today.AddDays(2).Weekday())}, "19:00", 2)
 }

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { radii, type Theme, useTheme } from '@/theme';
 import { AppText, getTextColor, type TextColor } from './AppText';
@@ -76,15 +76,13 @@ export function Button({
   );
 }
 
-/** Buttons of equal width side by side. They stack when large text leaves no room. */
+/** Buttons side by side. They stack when their labels leave no room. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
-  const flexBasis = 110 * useWindowDimensions().fontScale;
   return (
     <Row isWrapping>
       {Children.map(
         children,
-        (child) =>
-          child && <View style={{ flexGrow: 1, flexBasis }}>{child}</View>,
+        (child) => child && <View style={styles.rowItem}>{child}</View>,
       )}
     </Row>
   );
@@ -101,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.control,
   },
+  rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
   large: { minHeight: 64, borderRadius: 20 },
 });

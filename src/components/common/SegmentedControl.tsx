@@ -28,7 +28,13 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                options.length === 2 && styles.wideSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <AppText
                 variant="small"
                 weight="medium"
@@ -63,8 +69,9 @@ const createStyles = ({ colors, tones }: Theme) =>
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
-      paddingHorizontal: 12,
+      paddingHorizontal: 6,
       borderRadius: 20,
     },
+    wideSegment: { paddingHorizontal: 12 },
     selected: { backgroundColor: colors.primary },
   });
