@@ -1,6 +1,7 @@
 package timeoff
 
 import (
+	"slices"
 	"time"
 
 	"github.com/samber/lo"
@@ -44,18 +45,21 @@ func (s memberSchedule) planAbsence(terms absenceTerms) (requestPlan, error) {
 	}, nil
 }
 
-// planAbsenceDay returns a full day when missedParts hold all of the member's work on the date and
-// they have no other time off on it. Otherwise it returns a partial day for each part.
+// planAbsenceDay returns a full day when missedParts hold all of shiftDay and the member has no other
+// worked shift, credited shift or approved time off on its date. Otherwise it returns a partial day for each part.
 func (s memberSchedule) planAbsenceDay(shiftDay model.ShiftDay, missedParts []orgtime.Interval) []model.TimeOffDay {
-	length := shiftDay.Interval.WallClockDuration(s.location)
-	isOnlyShift := s.groupWorkdays()[shiftDay.Date].shiftCount == 1
+	fullDay := newFullDay(shiftDay.Date, shiftDay.Interval.WallClockDuration(s.location))
+	coveredShiftCount := lo.CountBy(slices.Concat(s.shifts, s.creditedShifts), func(shift model.Shift) bool {
+		_, isCovered := fullDay.FindCoveredPart(shift, s.location)
+		return isCovered
+	})
 	hasTimeOff := lo.SomeBy(s.daysOff, func(day model.TimeOffDay) bool { return day.IsApproved && day.Date == shiftDay.Date })
 
 	var days []model.TimeOffDay
 	for _, missedPart := range missedParts {
 		part := missedPart.Intersect(shiftDay.Interval)
-		if part.Equal(shiftDay.Interval) && isOnlyShift && !hasTimeOff {
-			return []model.TimeOffDay{newFullDay(shiftDay.Date, length)}
+		if part.Equal(shiftDay.Interval) && coveredShiftCount == 1 && !hasTimeOff {
+			return []model.TimeOffDay{fullDay}
 		}
 		if !part.IsEmpty() {
 			day := newPartialDay(shiftDay.Date, part)

@@ -59,3 +59,14 @@ func TestPlanAbsence_ChargesOneDayPer24HoursForTypeCountedInDays(t *testing.T) {
 	assert.Equal(t, "2", plan.totalAmount.String())
 	assert.Equal(t, "24", plan.hoursPerDay.String())
 }
+
+func TestPlanAbsence_DoesNotCoverCreditedShiftOfSameDate(t *testing.T) {
+	t.Parallel()
+	s := buildSchedule(buildShift("01-11 07:00", "01-11 11:00"))
+	s.creditedShifts = []model.Shift{buildShift("01-11 19:00", "01-11 23:00")}
+
+	plan, err := s.planAbsence(buildAbsenceTerms(s.shifts[0]))
+
+	require.NoError(t, err)
+	assert.NoError(t, s.requireNoConflicts(plan.days))
+}

@@ -49,7 +49,6 @@ type workday struct {
 	// anchor is start as it was before the shift was split.
 	anchor          time.Time
 	wallClockLength time.Duration
-	shiftCount      int
 }
 
 // parseTerms validates the dates of input.
@@ -103,7 +102,6 @@ func (s memberSchedule) groupWorkdays() map[orgtime.Date]workday {
 		for _, part := range shift.SplitIntoDays(s.location) {
 			day := lo.ValueOr(workdays, part.Date, workday{start: part.Interval.Start, anchor: part.Date.At(anchorTime, s.location)})
 			day.wallClockLength = min(day.wallClockLength+part.Interval.WallClockDuration(s.location), maxDayLength)
-			day.shiftCount++
 			workdays[part.Date] = day
 		}
 	}
@@ -130,7 +128,7 @@ func planDay(terms requestTerms, date orgtime.Date, work workday, location *time
 }
 
 func newFullDay(date orgtime.Date, paidLength time.Duration) model.TimeOffDay {
-	return model.TimeOffDay{Date: date, PaidMinutes: int(paidLength / time.Minute)}
+	return model.TimeOffDay{Date: date, PaidMinutes: int(max(paidLength, 0) / time.Minute)}
 }
 
 func newPartialDay(date orgtime.Date, interval orgtime.Interval) model.TimeOffDay {
