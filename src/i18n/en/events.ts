@@ -3,7 +3,7 @@ export const events = {
   detailTitle: 'Event',
   create: 'Create event',
   edit: 'Edit event',
-  editHint: 'Its members are told of the change',
+  editHint: 'Its members are notified',
   everyone: 'Everyone',
   cancelled: 'Cancelled',
   start: 'Start',
@@ -74,7 +74,7 @@ export const events = {
       'Touch and hold to copy it. In Google Calendar on the web, choose Other calendars, then From URL. In Outlook, choose Add calendar, then Subscribe from web.',
     replace: {
       action: 'Get a new link',
-      hint: 'If you lost it or shared it by mistake',
+      hint: 'If you lost or shared it',
       title: 'Replace your link?',
       consequence:
         'The current link stops working. Each calendar that uses it needs the new one.',

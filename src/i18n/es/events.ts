@@ -43,7 +43,7 @@ export const events: typeof english = {
     title: '¿Cancelar este evento?',
     consequence:
       'Se quita de todos los horarios y se avisa a sus miembros. No se puede deshacer.',
-    keep: 'Mantener evento',
+    keep: 'Mantener',
     done: 'Evento cancelado',
     notice: 'Este evento se canceló.',
   },
