@@ -17,14 +17,14 @@ const (
 var placeholderPattern = regexp.MustCompile(`(?i)change.?(me|this)|replace|password|secret|example|default`)
 
 func validateSecret(secret string) error {
-	const remedy = "generate one with: openssl rand -base64 48"
+	const instruction = "generate one with: openssl rand -base64 48"
 	switch {
 	case len(secret) < minSecretBytes:
-		return fmt.Errorf("JWT_SECRET has %d bytes, minimum is %d; %s", len(secret), minSecretBytes, remedy)
+		return fmt.Errorf("JWT_SECRET has %d bytes, minimum is %d; %s", len(secret), minSecretBytes, instruction)
 	case placeholderPattern.MatchString(secret):
-		return fmt.Errorf("JWT_SECRET is a placeholder; %s", remedy)
+		return fmt.Errorf("JWT_SECRET is a placeholder; %s", instruction)
 	case len(lo.Uniq([]byte(secret))) < minDistinctBytes || countDistinctStepPairs(secret) < minDistinctStepPairs:
-		return fmt.Errorf("JWT_SECRET is repetitive or sequential; %s", remedy)
+		return fmt.Errorf("JWT_SECRET is repetitive or sequential; %s", instruction)
 	default:
 		return nil
 	}

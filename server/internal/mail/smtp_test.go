@@ -1,11 +1,14 @@
 package mail_test
 
 import (
+	"crypto/tls"
 	"errors"
 	"io"
 	"net"
+	"net/http/httptest"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
@@ -15,6 +18,8 @@ import (
 	"turnout/server/internal/config"
 	"turnout/server/internal/mail"
 )
+
+const validPassword = "valid"
 
 var sampleMessage = mail.Message{To: "dana@example.org", Subject: "12345678 is your code", Text: "Código", HTML: "<p>Código</p>"}
 
@@ -35,6 +40,17 @@ func (s smtpSession) Data(reader io.Reader) error {
 	return err
 }
 
+func (s smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, _, password string) error {
+		if password != validPassword {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
+
 func openListener(t *testing.T) net.Listener {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
@@ -42,9 +58,10 @@ func openListener(t *testing.T) net.Listener {
 	return listener
 }
 
-func startSMTPServer(t *testing.T, recipientError error) (net.Listener, chan string) {
+func startSMTPServer(t *testing.T, recipientError error, tlsConfig *tls.Config) (net.Listener, chan string) {
 	listener, session := openListener(t), smtpSession{recipientError: recipientError, contents: make(chan string, 1)}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
+	server.TLSConfig = tlsConfig
 	lo.Async(func() error { return server.Serve(listener) })
 	return listener, session.contents
 }
@@ -56,7 +73,7 @@ func createMailer(listener net.Listener, settings config.SMTP) *mail.SMTPMailer 
 
 func TestSend_DeliversTextAndHTML(t *testing.T) {
 	t.Parallel()
-	listener, contents := startSMTPServer(t, nil)
+	listener, contents := startSMTPServer(t, nil, nil)
 
 	require.NoError(t, createMailer(listener, config.SMTP{Security: "none"}).Send(t.Context(), sampleMessage))
 
@@ -69,7 +86,7 @@ func TestSend_DeliversTextAndHTML(t *testing.T) {
 
 func TestSend_KeepsLineBreakInsideSubject(t *testing.T) {
 	t.Parallel()
-	listener, contents := startSMTPServer(t, nil)
+	listener, contents := startSMTPServer(t, nil, nil)
 	message := sampleMessage
 	message.Subject = "Join us\r\nX-Extra: value"
 
@@ -80,26 +97,36 @@ func TestSend_KeepsLineBreakInsideSubject(t *testing.T) {
 
 func TestSend_RefusesServerWithoutTLS(t *testing.T) {
 	t.Parallel()
-	listener, contents := startSMTPServer(t, nil)
+	listener, contents := startSMTPServer(t, nil, nil)
 
 	assert.ErrorContains(t, createMailer(listener, config.SMTP{Security: "starttls"}).Send(t.Context(), sampleMessage), "STARTTLS")
 	assert.ErrorContains(t, createMailer(listener, config.SMTP{Security: "tls"}).Send(t.Context(), sampleMessage), "TLS handshake")
 	assert.Empty(t, contents)
 }
 
-func TestSend_RequiresAuthenticationWhenUsernameIsSet(t *testing.T) {
+func TestSend_AuthenticatesOverTrustedSTARTTLS(t *testing.T) {
 	t.Parallel()
-	listener, _ := startSMTPServer(t, nil)
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	listener, contents := startSMTPServer(t, nil, &tls.Config{Certificates: certificateSource.TLS.Certificates})
+	sendMessage := func(password string, isTrusted bool) error {
+		mailer := createMailer(listener, config.SMTP{Security: "starttls", Username: "turnout", Password: password})
+		if isTrusted {
+			require.NoError(t, mailer.TrustCertificate(certificateSource.Certificate()))
+		}
+		return mailer.Send(t.Context(), sampleMessage)
+	}
 
-	err := createMailer(listener, config.SMTP{Security: "none", Username: "turnout", Password: "test"}).Send(t.Context(), sampleMessage)
-
-	assert.ErrorContains(t, err, "SMTP AUTH")
+	assert.ErrorContains(t, sendMessage(validPassword, false), "certificate")
+	assert.ErrorContains(t, sendMessage("invalid", true), "SMTP AUTH")
+	assert.NoError(t, sendMessage(validPassword, true))
+	assert.Len(t, contents, 1)
 }
 
 func TestSend_ReportsRecipientErrorWithoutAddress(t *testing.T) {
 	t.Parallel()
 	for status, isPermanent := range map[int]bool{550: true, 451: false} {
-		listener, _ := startSMTPServer(t, &smtp.SMTPError{Code: status, Message: "cannot deliver to dana@example.org"})
+		listener, _ := startSMTPServer(t, &smtp.SMTPError{Code: status, Message: "cannot deliver to dana@example.org"}, nil)
 
 		err := createMailer(listener, config.SMTP{Security: "none"}).Send(t.Context(), sampleMessage)
 

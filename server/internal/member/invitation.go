@@ -77,7 +77,7 @@ func (s *Service) SendInvitations(ctx context.Context) error {
 		if err := s.sendInvitation(ctx, *invitation); err != nil && !errors.Is(err, mail.ErrRecipientRejected) {
 			return fmt.Errorf("send invitation to member id=%s: %w", invitation.MemberID, err)
 		}
-		// The condition on queued_at spares an invitation that was queued again during the send.
+		// The condition on queued_at excludes an invitation that was queued again during the send.
 		sentRow := s.store.DB.WithContext(ctx).Model(invitation).Where("queued_at = ?", invitation.QueuedAt)
 		if err := sentRow.Update("next_attempt_at", nil).Error; err != nil {
 			return fmt.Errorf("mark invitation of member id=%s as sent: %w", invitation.MemberID, err)

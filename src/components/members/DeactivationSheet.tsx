@@ -4,6 +4,7 @@ import {
   AppText,
   Button,
   ButtonRow,
+  Column,
   ErrorNotice,
   type IconName,
   Inset,
@@ -81,30 +82,32 @@ function Consequences({
   return (
     <>
       <Inset>
-        <MetaRow
-          icon="lock"
-          color="text"
-          text={t('members.deactivation.access')}
-        />
-        {preview.hasShiftInProgress && (
+        <Column gap={10}>
           <MetaRow
-            icon="clock"
+            icon="lock"
             color="text"
-            text={t('members.deactivation.shiftInProgress')}
+            text={t('members.deactivation.access')}
           />
-        )}
-        {countedConsequences
-          .filter(({ field }) => preview[field] > 0)
-          .map(({ field, icon }) => (
+          {preview.hasShiftInProgress && (
             <MetaRow
-              key={field}
-              icon={icon}
+              icon="clock"
               color="text"
-              text={t(`members.deactivation.${field}`, {
-                count: preview[field],
-              })}
+              text={t('members.deactivation.shiftInProgress')}
             />
-          ))}
+          )}
+          {countedConsequences
+            .filter(({ field }) => preview[field] > 0)
+            .map(({ field, icon }) => (
+              <MetaRow
+                key={field}
+                icon={icon}
+                color="text"
+                text={t(`members.deactivation.${field}`, {
+                  count: preview[field],
+                })}
+              />
+            ))}
+        </Column>
       </Inset>
       <AppText variant="small" color="secondaryText">
         {t('members.deactivation.message')}

@@ -81,7 +81,7 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
         {!!phone && (
           <ListRow
             leading={<IconTile icon="phone" tone="green" />}
-            title={t('members.detail.call')}
+            title={t('members.form.phone')}
             subtitle={phone}
             onPress={() => callPhone(phone)}
           />
@@ -89,7 +89,7 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
         {!!email && (
           <ListRow
             leading={<IconTile icon="mail" />}
-            title={t('members.detail.email')}
+            title={t('members.form.email')}
             subtitle={email}
             onPress={() => composeEmail(email)}
           />

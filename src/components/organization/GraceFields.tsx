@@ -5,7 +5,7 @@ import { Card, FormField, Notice } from '@/components/common';
 import { PresetStepper } from './PresetStepper';
 import type { SettingsValues } from './settingsValues';
 
-const commonMinuteCounts = [5, 10, 15, 30];
+const commonMinuteCounts = [5, 10, 15];
 
 export function GraceFields(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ export const account = {
     tagline: 'Your shifts, trades and time in one place',
     organizationCode: 'Organization code',
     submit: 'Sign in',
-    hint: 'Your administrator has your code. We will email you a one-time code to finish signing in.',
+    hint: 'Your administrator has your code. We will email you a one-time code to sign in.',
     createOrganization: 'Set up a new organization',
     interrupted: 'Sign-in did not finish.',
     notEnrolledHint:

@@ -27,8 +27,6 @@ export const members = {
     noUnit: 'No unit',
     employeeNumber: 'Employee {{employeeNumber}}',
     hired: 'Hired {{date}}',
-    call: 'Call',
-    email: 'Email',
     upcomingShifts: 'Upcoming shifts',
     noShifts: 'No shifts in the next {{weekCount}} weeks.',
     showMoreShifts: 'Show {{weekCount}} weeks',

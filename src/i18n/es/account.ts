@@ -8,7 +8,7 @@ export const account: typeof english = {
     submit: 'Iniciar sesión',
     hint: 'Tu administrador tiene el código. Para terminar, te enviaremos por correo un código de un solo uso.',
     createOrganization: 'Crear una organización',
-    interrupted: 'No se completó el inicio de sesión.',
+    interrupted: 'No se inició la sesión.',
     notEnrolledHint:
       'Pide a tu administrador que agregue tu correo, o inicia sesión con otro.',
     unsentPunches_one:

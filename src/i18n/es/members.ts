@@ -30,8 +30,6 @@ export const members: typeof english = {
     noUnit: 'Sin unidad',
     employeeNumber: 'Empleado {{employeeNumber}}',
     hired: 'Ingresó el {{date}}',
-    call: 'Llamar',
-    email: 'Enviar correo',
     upcomingShifts: 'Próximos turnos',
     noShifts: 'Sin turnos en las próximas {{weekCount}} semanas.',
     showMoreShifts: 'Ver {{weekCount}} semanas',

@@ -43,13 +43,13 @@ export const organization: typeof english = {
       name: 'Bomberos y rescate',
       units: ['Estación 1', 'Estación 2'],
       positions: ['Capitán', 'Maquinista', 'Bombero', 'Paramédico'],
-      ptoTypes: ['Vacaciones', 'Enfermedad', 'Tiempo compensatorio'],
+      ptoTypes: ['Vacaciones', 'Enfermedad', 'Compensatorio'],
     },
     police: {
       name: 'Policía',
       units: ['Patrulla', 'Investigaciones', 'Tránsito'],
       positions: ['Teniente', 'Sargento', 'Agente', 'Detective'],
-      ptoTypes: ['Vacaciones', 'Enfermedad', 'Tiempo compensatorio'],
+      ptoTypes: ['Vacaciones', 'Enfermedad', 'Compensatorio'],
     },
     ems: {
       name: 'Emergencias médicas',
@@ -65,7 +65,7 @@ export const organization: typeof english = {
       name: 'Central de despacho',
       units: ['Centro de comunicaciones'],
       positions: ['Supervisor de turno', 'Despachador', 'Operador'],
-      ptoTypes: ['Vacaciones', 'Enfermedad', 'Tiempo compensatorio'],
+      ptoTypes: ['Vacaciones', 'Enfermedad', 'Compensatorio'],
     },
     hospital: {
       name: 'Hospital',
@@ -159,7 +159,7 @@ export const organization: typeof english = {
     rules: {
       assignee: 'Quien trabaja el turno',
       first_scheduled: 'Quien lo tenía asignado',
-      mixed: 'Distinto en intercambios y reemplazos',
+      mixed: 'Depende del tipo',
     },
     publicNotice:
       'Si el cambio es voluntario, una agencia pública puede dejar las horas a quien tenía el turno, sin generar horas extra (29 CFR 553.31).',

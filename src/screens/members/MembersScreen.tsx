@@ -60,7 +60,7 @@ export function MembersScreen({
         )
       }
     >
-      <Column gap={4} style={styles.controls}>
+      <Column style={styles.controls}>
         <SearchField
           label={t('members.search')}
           value={searchText}
@@ -105,5 +105,5 @@ export function MembersScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.gutter, paddingBottom: 4 },
+  controls: { paddingHorizontal: spacing.gutter, paddingBottom: 8 },
 });

@@ -71,7 +71,7 @@ input:focus-visible { outline-offset: -1px; }
 button, .primary { color: var(--link); font-weight: 600; cursor: pointer; }
 button:active, .primary:active { opacity: 0.7; }
 .primary { display: flex; gap: 8px; align-items: center; justify-content: center; background: #2563eb; color: #ffffff; text-decoration: none; }
-.links { display: flex; flex-wrap: wrap; justify-content: space-around; margin: -8px; font-size: 0.875rem; }
+.links { display: flex; flex-wrap: wrap; justify-content: space-around; column-gap: 12px; margin: -8px; font-size: 0.875rem; }
 
 [aria-busy='true'] .primary::before {
   content: '';
