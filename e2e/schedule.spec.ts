@@ -153,3 +153,26 @@ test('Org Schedule mounts only nearby rows of 1,000 shifts', async ({
   await expect(phone.getText('Member 5')).toBeVisible();
   expect(await page.getByText(/^Member \d+$/).count()).toBeLessThan(50);
 });
+
+test('publishing all drafts leaves the one with a conflict', async ({
+  phone,
+}) => {
+  const draft = { status: 'draft' };
+  await organization.createShift(dana, '01-11 07:00', '01-11 15:00', draft);
+  await organization.createShift(dana, '01-12 07:00', '01-12 15:00', draft);
+  await organization.createShift(dana, '01-12 09:00', '01-12 17:00');
+  await phone.launchAs(organization.admin);
+  await phone.openAdminTile('drafts');
+
+  await phone.getControl('checkbox', 'Select all').click();
+  await phone.tapButton('Publish');
+  await expect(
+    phone.getText('1 shift with a conflict stays in Drafts'),
+  ).toBeVisible();
+  await phone.tapButton('Publish');
+
+  await expect(phone.getText('Draft published')).toBeVisible();
+  expect(await listStarts()).toEqual(
+    ['01-11 07:00', '01-12 09:00'].map(parseTime),
+  );
+});

@@ -141,3 +141,31 @@ test('drafts', async ({ backend, phone, capture, t }) => {
   await phone.tapButton(/Dana Whitlock/);
   await capture('drafts-detail');
 });
+
+test('time off on the schedules', async ({ backend, phone, capture, t }) => {
+  await phone.setClock('01-08 06:00');
+  const organization = await backend.createOrganization();
+  const { admin } = organization;
+  const dana = await organization.createMember('Dana Whitlock');
+  const { id: ptoTypeId } = await admin.post('/pto-types', {
+    name: 'Vacation',
+    unit: 'hours',
+  });
+  await admin.post(`/members/${dana.member.id}/pto-adjustments`, {
+    ptoTypeId,
+    amount: 16,
+    reason: 'Opening balance',
+  });
+  const request = await dana.post('/timeoff', {
+    ptoTypeId,
+    startDate: '2027-01-08',
+    endDate: '2027-01-09',
+  });
+  await admin.post(`/timeoff/${request.id}/approve`);
+  await phone.launchAs(dana);
+  await expect(phone.getText('Vacation')).toBeVisible();
+  await capture('schedule-time-off');
+
+  await phone.tapTab(t('schedule.orgSchedule'));
+  await capture('schedule-organization-time-off');
+});

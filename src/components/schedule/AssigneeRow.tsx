@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Avatar, ListRow } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -45,16 +45,10 @@ function ShiftTimes({
   const fitsOneLine =
     width / fontScale >= (formatter.options.uses24HourClock ? 375 : 430);
   return (
-    <View>
-      <AppText
-        variant="small"
-        color="secondaryText"
-        maxFontSizeMultiplier={1.3}
-      >
-        {fitsOneLine
-          ? formatter.formatTimeRange(start, end)
-          : `${formatter.formatTime(start)} –\n${formatter.formatTimeAfter(end, start)}`}
-      </AppText>
-    </View>
+    <AppText variant="small" color="secondaryText" maxFontSizeMultiplier={1.3}>
+      {fitsOneLine
+        ? formatter.formatTimeRange(start, end)
+        : `${formatter.formatTime(start)} –\n${formatter.formatTimeAfter(end, start)}`}
+    </AppText>
   );
 }

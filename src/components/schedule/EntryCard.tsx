@@ -11,7 +11,6 @@ import { useRecordName } from '@/hooks/useRecordName';
 import type { Event, TimeOffDay } from '@/services/api/schema';
 import { getDate } from '@/utils/dates';
 import type { ScheduleEntry } from '@/utils/scheduleEntries';
-import { joinDetails } from '@/utils/text';
 import { assignmentTones, getAssignmentBadge } from './shiftBadge';
 
 /** One of the member's shifts, days off or events. It opens its record. */
@@ -42,7 +41,7 @@ export function EventEntryCard({ event }: { event: Event }): ReactNode {
       <ListRow
         leading={<DateBlock date={getDate(event.start, timeZone)} />}
         title={event.title}
-        subtitle={joinDetails(timeText, event.location)}
+        subtitle={timeText}
         detail={<Badge label={t('schedule.event')} />}
         trailing={null}
         onPress={() =>

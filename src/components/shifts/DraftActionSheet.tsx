@@ -20,8 +20,26 @@ export function DraftActionSheet({
 }: DraftActionSheetProps): ReactNode {
   const { t } = useTranslation();
   const mutation = useDraftAction(action);
-  const assignedCount = drafts.filter((draft) => draft.assigneeId).length;
-  const unassignedCount = drafts.length - assignedCount;
+  const publishable = drafts.filter((draft) =>
+    draft.allowedActions.includes('publish'),
+  );
+  // With no publishable draft all are sent, so that the refusal names a conflict.
+  const targets =
+    action === 'publish' && publishable.length > 0 ? publishable : drafts;
+  const assignedCount = targets.filter((draft) => draft.assigneeId).length;
+  const outcomes = [
+    { name: 'assignedCount', icon: 'user-check', count: assignedCount },
+    {
+      name: 'unassignedCount',
+      icon: 'plus-square',
+      count: targets.length - assignedCount,
+    },
+    {
+      name: 'blockedCount',
+      icon: 'alert-circle',
+      count: drafts.length - targets.length,
+    },
+  ] as const;
 
   function handleSuccess(): void {
     onClose();
@@ -31,13 +49,13 @@ export function DraftActionSheet({
   return (
     <ConfirmSheet
       isDestructive={action === 'discard'}
-      title={t(`schedule.drafts.${action}.title`, { count: drafts.length })}
+      title={t(`schedule.drafts.${action}.title`, { count: targets.length })}
       message={t(`schedule.drafts.${action}.message`)}
       confirmLabel={t(`schedule.drafts.${action}.label`)}
       mutation={mutation}
       onConfirm={() =>
         mutation.mutate(
-          drafts.map(({ id }) => id),
+          targets.map(({ id }) => id),
           { onSuccess: handleSuccess },
         )
       }
@@ -45,24 +63,16 @@ export function DraftActionSheet({
     >
       {action === 'publish' && (
         <Inset>
-          {assignedCount > 0 && (
-            <MetaRow
-              icon="user-check"
-              color="gray"
-              text={t('schedule.drafts.assignedCount', {
-                count: assignedCount,
-              })}
-            />
-          )}
-          {unassignedCount > 0 && (
-            <MetaRow
-              icon="plus-square"
-              color="gray"
-              text={t('schedule.drafts.unassignedCount', {
-                count: unassignedCount,
-              })}
-            />
-          )}
+          {outcomes
+            .filter(({ count }) => count > 0)
+            .map(({ name, icon, count }) => (
+              <MetaRow
+                key={name}
+                icon={icon}
+                color="gray"
+                text={t(`schedule.drafts.${name}`, { count })}
+              />
+            ))}
         </Inset>
       )}
     </ConfirmSheet>

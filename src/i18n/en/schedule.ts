@@ -186,6 +186,8 @@ export const schedule = {
     empty: 'No drafts',
     emptyHint:
       'Copy a week or save a shift as a draft, then review and publish it here.',
+    blockedCount_one: '{{count}} shift with a conflict stays in Drafts',
+    blockedCount_other: '{{count}} shifts with a conflict stay in Drafts',
     assignedCount_one: "{{count}} shift goes on a member's schedule",
     assignedCount_other: "{{count}} shifts go on members' schedules",
     unassignedCount_one: '{{count}} shift opens for bids',

@@ -180,15 +180,17 @@ export const schedule: typeof english = {
   },
   drafts: {
     title: 'Borradores',
-    subtitle: 'Solo para administradores',
+    subtitle: 'Aún sin publicar',
     selectAll: 'Todos',
-    selectWeek: 'Toda la semana',
+    selectWeek: 'Seleccionar',
     selection: 'Selección: {{selectedCount}} de {{totalCount}}',
     truncated:
       'Estos son los primeros borradores. Publícalos o descártalos para ver el resto.',
     empty: 'No hay borradores',
     emptyHint:
       'Copia una semana o guarda un turno como borrador para revisarlo y publicarlo aquí.',
+    blockedCount_one: '{{count}} turno con conflicto sigue en Borradores',
+    blockedCount_other: '{{count}} turnos con conflicto siguen en Borradores',
     assignedCount_one: '{{count}} turno entra en el horario de un miembro',
     assignedCount_other:
       '{{count}} turnos entran en los horarios de los miembros',
