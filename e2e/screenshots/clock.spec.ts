@@ -113,6 +113,7 @@ test('timecard', async ({ backend, phone, capture, t }) => {
   await phone.launchAs(dana);
   await phone.tapTab(t('common.tabs.clock'));
   await phone.tapButton(t('clock.timecard.title'));
+  await expect(phone.getText(t('clock.timecard.corrections'))).toBeVisible();
   await capture('timecard');
   await phone.tapButton(new RegExp(t('clock.timecard.corrected')));
   await capture('timecard-day-sheet');

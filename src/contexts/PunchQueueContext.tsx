@@ -12,6 +12,7 @@ import {
   useMemo,
   useSyncExternalStore,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApi } from '@/hooks/useApi';
 import {
   EntryStore,
@@ -21,6 +22,7 @@ import { PunchQueue } from '@/services/punchQueue/punchQueue';
 import { invalidateTopics } from '@/services/queryCache';
 import { useCurrentMember } from './MemberContext';
 import { useServices } from './ServicesContext';
+import { useShowToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const emptyContents: QueueContents = { entries: [], unreadableClientIds: [] };
@@ -51,6 +53,7 @@ export function PunchQueueProvider({ children }: PropsWithChildren): ReactNode {
     );
   }, [storage, memberId, api, queryClient]);
   const contents = useSyncExternalStore(queue.subscribe, queue.getContents);
+  useRefusalToast(contents);
 
   useEffect(() => {
     queue.startSending();
@@ -70,6 +73,22 @@ export function PunchQueueProvider({ children }: PropsWithChildren): ReactNode {
       </QueueContentsContext>
     </PunchQueueContext>
   );
+}
+
+/** A refusal can arrive hours after the tap was confirmed, while another screen is open. */
+function useRefusalToast({ entries } = emptyContents): void {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const refusedCount = entries.filter(
+    (entry) => entry.state === 'refused',
+  ).length;
+  useEffect(() => {
+    if (refusedCount > 0)
+      showToast(
+        'failure',
+        t('clock.queue.refusalToast', { count: refusedCount }),
+      );
+  }, [refusedCount, showToast, t]);
 }
 
 export function usePunchQueue(): PunchQueue {

@@ -49,7 +49,9 @@ export function useClockLocation(): ClockLocation | null {
 
   const { data: position, dataUpdatedAt, isFetching } = positionQuery;
   return {
-    permission: permissionQuery.data,
+    permission: permissionQuery.isLoadingError
+      ? 'undetermined'
+      : permissionQuery.data,
     position: position === null && isFetching ? undefined : position,
     requestPermission: () =>
       location.requestPermission().finally(permissionQuery.refetch),

@@ -3,24 +3,6 @@ import { unwrapResponse } from '@/services/api/client';
 import type { Geofence } from '@/services/api/schema';
 import { type MutationResult, useApiMutation } from './useApiMutation';
 
-export function useSetLocationRequired(): MutationResult<unknown, boolean> {
-  const { t } = useTranslation();
-  return useApiMutation<unknown, boolean>({
-    send: (api, requireLocationForClock) =>
-      unwrapResponse(
-        api.PATCH('/organization', { body: { requireLocationForClock } }),
-      ),
-    getSuccessMessage: (_, isRequired) =>
-      t(
-        isRequired
-          ? 'clock.workAreas.nowRequired'
-          : 'clock.workAreas.nowOptional',
-      ),
-    invalidatedTopics: ['organization'],
-    showsRefusalAsToast: true,
-  });
-}
-
 /** Saves the geofence of a unit, or without `unitId` the organization's. Null removes it. */
 export function useSaveGeofence(
   unitId: string | undefined,

@@ -73,10 +73,11 @@ export function ClockRing({
 }
 
 export function RingFigure({ text }: { text: string }): ReactNode {
+  const isWide = text.length > 7 || /[AP]M/.test(text);
   return (
     <AppText
       role="timer"
-      variant={text.length > 7 ? 'display' : 'clock'}
+      variant={isWide ? 'display' : 'clock'}
       isTabular
       maxFontSizeMultiplier={1.1}
     >

@@ -90,8 +90,10 @@ function DutyRing({
   const formatter = useFormatter();
   const now = useNow();
   const remainingMinutes = block ? countMinutesBetween(now, block.end) : 0;
-  const duration = formatter.formatDuration(Math.abs(remainingMinutes));
   const isPastEnd = remainingMinutes < 0;
+  const duration = isPastEnd
+    ? formatter.formatApproximateDuration(-remainingMinutes)
+    : formatter.formatDuration(remainingMinutes);
   const onDutyTone = isPastEnd ? 'amber' : 'green';
   const elapsedMinutes = Math.max(countMinutesBetween(inTime, now), 0);
 

@@ -13,8 +13,9 @@ import { RequestCard } from '@/components/requests/RequestCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useDecideCorrection } from '@/hooks/useCorrections';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
 import type { Correction } from '@/services/api/schema';
-import { joinDetails } from '@/utils/text';
+import { capitalize, joinDetails } from '@/utils/text';
 import { CorrectionTimes, isBreak } from './CorrectionTimes';
 
 interface CorrectionCardProps {
@@ -28,9 +29,11 @@ export function CorrectionCard({
 }: CorrectionCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const now = useNow();
   const isOwn = useCurrentMember().id === correction.memberId;
   const { approver, decisionReason, isDirect, memberName, reason, status } =
     correction;
+  const typeName = t(`clock.correction.titles.${getTitleKey(correction)}`);
   const decision = status === 'denied' ? 'deniedBy' : 'approvedBy';
 
   return (
@@ -42,15 +45,12 @@ export function CorrectionCard({
           <Avatar name={memberName} />
         )
       }
-      title={
+      title={isOwn ? typeName : memberName}
+      subtitle={
         isOwn
-          ? t(`clock.correction.titles.${getTitleKey(correction)}`)
-          : memberName
+          ? capitalize(formatter.formatElapsed(correction.createdAt, now))
+          : typeName
       }
-      subtitle={joinDetails(
-        !isOwn && t(`clock.correction.titles.${getTitleKey(correction)}`),
-        formatter.formatDate(correction.date),
-      )}
       status={status}
       onPress={onPress}
     >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Column, Inset, Row } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Correction } from '@/services/api/schema';
-import { type CalendarDate, getDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { countPunchMinutes } from './wallClock';
 
@@ -17,90 +16,71 @@ export function CorrectionTimes({
 }: {
   correction: Correction;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { type, date, originalInTime, originalOutTime, inTime, outTime } =
-    correction;
-  if (isBreak(correction)) {
-    return (
-      <Inset>
-        <TimeSpan
-          label={t('clock.correction.spans.break')}
-          date={date}
-          start={outTime}
-          end={inTime}
-        />
-      </Inset>
-    );
-  }
+  const { type, originalInTime, originalOutTime, inTime, outTime } = correction;
   return (
     <Inset>
       <Column gap={8}>
         {type === 'change' && (
           <TimeSpan
-            isSuperseded
-            label={t('clock.correction.spans.before')}
-            date={date}
+            kind="before"
             start={originalInTime}
             end={originalOutTime}
           />
         )}
-        <TimeSpan
-          label={t(`clock.correction.spans.${type}`)}
-          date={date}
-          start={inTime ?? originalInTime}
-          end={outTime ?? originalOutTime}
-        />
+        {isBreak(correction) ? (
+          <TimeSpan kind="break" start={outTime} end={inTime} />
+        ) : (
+          <TimeSpan
+            kind={type}
+            start={inTime ?? originalInTime}
+            end={outTime ?? originalOutTime}
+          />
+        )}
       </Column>
     </Inset>
   );
 }
 
 interface TimeSpanProps {
-  label: string;
-  /** The date that the card already shows. */
-  date: CalendarDate;
+  kind: Correction['type'] | 'before' | 'break';
   start: string | null;
   end: string | null;
-  isSuperseded?: boolean;
 }
 
-function TimeSpan({
-  label,
-  date,
-  start,
-  end,
-  isSuperseded,
-}: TimeSpanProps): ReactNode {
+function TimeSpan({ kind, start, end }: TimeSpanProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isOtherDate =
-    !!start && getDate(start, formatter.options.timeZone) !== date;
-  const textProps = isSuperseded
-    ? ({ variant: 'small', color: 'gray' } as const)
-    : ({ variant: 'strong' } as const);
+  const firstTime = start ?? end;
+  if (!firstTime) return null;
 
-  function describeTimes(): string {
-    if (start && end) return formatter.formatTimeRange(start, end);
-    return joinDetails(
-      start &&
-        t('clock.correction.inOnly', { time: formatter.formatTime(start) }),
-      end && t('clock.correction.outOnly', { time: formatter.formatTime(end) }),
-    );
-  }
-
+  const textProps =
+    kind === 'before'
+      ? ({ variant: 'small', color: 'gray' } as const)
+      : ({ variant: 'label' } as const);
   return (
-    <Column gap={0}>
+    <Column gap={2}>
       <AppText variant="caption" color="gray">
-        {joinDetails(label, isOtherDate && formatter.formatDateOf(start))}
+        {joinDetails(
+          t(`clock.correction.spans.${kind}`),
+          formatter.formatDateOf(firstTime),
+        )}
       </AppText>
-      <Row isWrapping justify="space-between" gap={4}>
-        <AppText {...textProps}>{describeTimes()}</AppText>
-        {!!start && !!end && (
+      {start && end ? (
+        <Row isWrapping justify="space-between" gap={4}>
+          <AppText {...textProps}>
+            {formatter.formatTimeRange(start, end)}
+          </AppText>
           <AppText {...textProps}>
             {formatter.formatDuration(countPunchMinutes(start, end))}
           </AppText>
-        )}
-      </Row>
+        </Row>
+      ) : (
+        <AppText {...textProps}>
+          {t(start ? 'clock.correction.inOnly' : 'clock.correction.outOnly', {
+            time: formatter.formatTime(firstTime),
+          })}
+        </AppText>
+      )}
     </Column>
   );
 }

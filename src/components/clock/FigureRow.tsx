@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Column, Row } from '@/components/common';
 
 interface Figure {
@@ -10,6 +11,7 @@ export const missingValue = '—';
 
 /** Labelled figures spread across a card, with the last one aligned to its right edge. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <Row align="flex-start" gap={6}>
       {figures.map(({ label, value }, index) => {
@@ -19,7 +21,11 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
             <AppText variant="caption" color="secondaryText" align={align}>
               {label}
             </AppText>
-            <AppText variant="strong" align={align} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant={isNarrow ? 'label' : 'strong'}
+              align={align}
+              maxFontSizeMultiplier={1.4}
+            >
               {value}
             </AppText>
           </Column>

@@ -33,6 +33,9 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
   const formatter = useFormatter();
   const getRecordName = useRecordName();
   const { id, displayName, phone, status, punchTime, shift } = member;
+  const exceptions = member.exceptions.filter(
+    (exception) => exception !== 'missing out',
+  );
   const period = punchTime
     ? getDate(punchTime, formatter.options.timeZone)
     : undefined;
@@ -70,14 +73,14 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
           navigation.navigate('Timecard', { memberId: id, period })
         }
       />
-      <Row isWrapping gap={6} justify="space-between">
-        <MetaRow icon="clock" text={describeStatus()} />
-        {member.exceptions
-          .filter((exception) => exception !== 'missing out')
-          .map((exception) => (
+      <MetaRow icon="clock" text={describeStatus()} />
+      {exceptions.length > 0 && (
+        <Row isWrapping gap={6}>
+          {exceptions.map((exception) => (
             <Badge key={exception} {...getExceptionBadge(t, exception, 'in')} />
           ))}
-      </Row>
+        </Row>
+      )}
       {!!phone && status !== 'clocked_in' && (
         <CallLink name={displayName} phone={phone} />
       )}

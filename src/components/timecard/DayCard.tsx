@@ -13,6 +13,7 @@ import {
   Row,
   Touchable,
 } from '@/components/common';
+import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { capitalize } from '@/utils/text';
 import { getExceptionTone, listExceptionBadges } from './exceptionBadges';
@@ -40,17 +41,25 @@ export function DayCard({
 }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isApprover = useCurrentMember().role !== 'worker';
   const punches = listPunches(day.pairs);
+  const storedPunches = punches.filter(isStoredPunch);
   const hasDetails = punches.length > 0 || day.replacedPunches.length > 0;
 
   const badges: BadgeProps[] = listExceptionBadges(t, day);
   if (!punches.every(isStoredPunch))
     badges.push({ label: t('clock.queue.notSent'), icon: 'upload-cloud' });
+  if (isApprover && storedPunches.some((punch) => punch.hasClockMismatch))
+    badges.push({
+      label: t('clock.timecard.clockMismatch'),
+      tone: 'amber',
+      icon: 'smartphone',
+    });
   if (hasPendingCorrection)
     badges.push({ label: t('clock.timecard.inReview'), tone: 'blue' });
   if (
     day.replacedPunches.length > 0 ||
-    punches.filter(isStoredPunch).some((punch) => punch.correctionId)
+    storedPunches.some((punch) => punch.correctionId)
   )
     badges.push({ label: t('clock.timecard.corrected'), icon: 'check' });
 

@@ -121,6 +121,17 @@ it('counts the seconds since the "in"', async () => {
   expect(screen.getByText('2:05:03')).toBeOnTheScreen();
 });
 
+it('announces a refusal and gives its reason', async () => {
+  const context = createTestContext();
+  context.server.setError('post', '/punches', 409, 'already_clocked_in');
+  await renderClock(context);
+
+  await pressButton('Clock in');
+
+  expect(screen.getByText(/^A punch was not accepted/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You were already clocked in/)).toBeOnTheScreen();
+});
+
 it('removes a refused punch that the member discards', async () => {
   const context = createTestContext();
   context.server.setError('post', '/punches', 409, 'already_clocked_in');

@@ -83,7 +83,7 @@ export function ClockScreen(): ReactNode {
         ) : (
           <ClockedOutCard state={state} />
         )}
-        <WaitingPunches />
+
         {location && (
           <PositionNotice
             location={location}
@@ -94,6 +94,7 @@ export function ClockScreen(): ReactNode {
           <Notice tone="gray" icon="calendar" text={t('clock.noShiftNotice')} />
         )}
         <ClockLinks state={state} />
+        <WaitingPunches />
         <TimeZoneNote />
       </ScrollContent>
     </Screen>

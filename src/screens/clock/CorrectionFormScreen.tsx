@@ -44,7 +44,7 @@ export function CorrectionFormScreen({
   const queue = usePunchQueue();
   const mutation = useCreateCorrection();
   const { otherMember, pair, refusedPunches = [] } = subject;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, clearErrors, formState } = useForm({
     defaultValues: buildDefaultValues(subject, timeZone, now),
   });
   const mode = useWatch({ control, name: 'mode' });
@@ -137,7 +137,18 @@ export function CorrectionFormScreen({
             name={name}
             validate={(_, values) => validateTime(name, values)}
           >
-            {(field) => <DateTimeFields name={name} {...field} />}
+            {({ value, error, onChange }) => (
+              <DateTimeFields
+                name={name}
+                value={value}
+                error={error}
+                onChange={(newValue) => {
+                  // The error of one time can depend on the other.
+                  clearErrors(timeFields);
+                  onChange(newValue);
+                }}
+              />
+            )}
           </FormField>
         </Card>
       ))}

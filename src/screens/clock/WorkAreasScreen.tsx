@@ -6,6 +6,7 @@ import {
 } from '@/components/clock/locationText';
 import {
   AppText,
+  ErrorNotice,
   IconTile,
   ListGroup,
   ListRow,
@@ -17,7 +18,7 @@ import {
 import { useOrganization } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
-import { useSetLocationRequired } from '@/hooks/useWorkAreas';
+import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
 import type { ScreenProps } from '@/navigation/types';
 import type { Geofence } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';
@@ -29,7 +30,7 @@ export function WorkAreasScreen({
   const formatter = useFormatter();
   const organization = useOrganization();
   const units = useManagedUnits();
-  const mutation = useSetLocationRequired();
+  const mutation = useUpdateOrganization();
 
   function describeGeofence(geofence: Geofence | null): string {
     if (geofence)
@@ -69,9 +70,12 @@ export function WorkAreasScreen({
             subtitle={t('clock.workAreas.requireHint')}
             value={organization.requireLocationForClock}
             isDisabled={mutation.isPending}
-            onChange={mutation.mutate}
+            onChange={(requireLocationForClock) =>
+              mutation.mutate({ requireLocationForClock })
+            }
           />
         </ListGroup>
+        <ErrorNotice error={mutation.error} />
         <SectionHeader title={t('clock.workAreas.defaultArea')} />
         <ListGroup>
           {renderAreaRow(organization.name, organization.geofence)}
