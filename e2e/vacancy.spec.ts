@@ -60,14 +60,14 @@ test('a supervisor goes from a crew member’s shift to an assigned replacement 
   });
 
   await phone.tapButton('Record absence');
-  await phone.tapOption('Sick');
-  await phone.tapButton('Record');
+  await expect(phone.getText('Becomes an open shift')).toBeVisible();
+  await phone.tapButton('Record absence');
   await phone.tapButton('Assign');
   await expect(phone.getText('Assign Theo Marsh?')).toBeVisible();
   await phone.tapButton('Assign');
 
   await expect(phone.getText('Theo Marsh works this shift.')).toBeVisible();
-  expect(await page.evaluate(() => window.tapCount)).toBe(5);
+  expect(await page.evaluate(() => window.tapCount)).toBe(4);
   expect((await supervisor.get(`/shifts/${shift.id}`)).assigneeId).toBe(
     theo.member.id,
   );

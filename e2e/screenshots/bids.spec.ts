@@ -10,6 +10,14 @@ test('open shifts as a worker', async ({ backend, phone, capture, t }) => {
   await phone.tapOption(t('bids.filters.my_bids'));
   await phone.tapButton(t('common.requestActions.withdraw'));
   await capture('bids-withdraw');
+  await phone.tapButton(t('common.close'));
+  await phone.tapButton(/Station 1/);
+  await expect(phone.getText(t('bids.errors.already_bid'))).toBeVisible();
+  await capture('bids-already-bid');
+  await phone.tapButton(t('common.back'));
+  await phone.tapTab(t('common.tabs.requests'));
+  await phone.tapTab(t('requests.inbox.tabs.mine'));
+  await capture('bids-inbox');
 });
 
 test('bids as an approver', async ({ backend, phone, page, capture, t }) => {

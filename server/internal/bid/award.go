@@ -85,7 +85,7 @@ func closeWinningBid(tx *database.Tx, input AwardInput, award model.Award) error
 	// The winner reads the bid's history, and the reason for passing someone over can name another bidder.
 	reason := lo.Ternary(award.IsOutOfOrder, "", award.Reason)
 	return closeBids(tx, api.BidStatusAwarded,
-		closure{bid: *input.Winner.Bid, shift: input.Shift, reason: reason, isSelfDecision: award.IsSelfDecision()})
+		statusChange{bid: *input.Winner.Bid, shift: input.Shift, reason: reason, isSelfDecision: award.IsSelfDecision()})
 }
 
 func recordAward(tx *database.Tx, input AwardInput, award model.Award) error {

@@ -43,7 +43,7 @@ func (s *Service) RejectBid(ctx context.Context, actor authorization.Actor, id u
 // WithdrawBid withdraws the actor's own bid.
 func (s *Service) WithdrawBid(ctx context.Context, actor authorization.Actor, id uuid.UUID, reason string) (api.Bid, error) {
 	return s.runAction(ctx, actor, id, api.BidActionWithdraw, func(tx *database.Tx, r review, bid model.Bid) error {
-		return closeBids(tx, api.BidStatusWithdrawn, closure{bid: bid, shift: r.shiftsByID[bid.ShiftID], reason: reason})
+		return closeBids(tx, api.BidStatusWithdrawn, statusChange{bid: bid, shift: r.shiftsByID[bid.ShiftID], reason: reason})
 	})
 }
 

@@ -13,8 +13,8 @@ import (
 	"turnout/server/internal/notification"
 )
 
-// closure is a pending bid that is being awarded or withdrawn. schedule.RejectBids rejects bids.
-type closure struct {
+// statusChange is a pending bid that is being awarded or withdrawn. schedule.RejectBids rejects bids.
+type statusChange struct {
 	bid            model.Bid
 	shift          model.Shift
 	reason         string
@@ -27,21 +27,21 @@ func WithdrawMemberBids(tx *database.Tx, memberID uuid.UUID) error {
 	if err != nil || len(bids) == 0 {
 		return err
 	}
-	return closeBids(tx, api.BidStatusWithdrawn, lo.Map(bids, func(bid model.Bid, _ int) closure {
-		return closure{bid: bid, shift: shiftsByID[bid.ShiftID]}
+	return closeBids(tx, api.BidStatusWithdrawn, lo.Map(bids, func(bid model.Bid, _ int) statusChange {
+		return statusChange{bid: bid, shift: shiftsByID[bid.ShiftID]}
 	})...)
 }
 
-func closeBids(tx *database.Tx, status api.BidStatus, closures ...closure) error {
+func closeBids(tx *database.Tx, status api.BidStatus, changes ...statusChange) error {
 	var bidIDs, bidderIDs model.IDList
 	var entries []audit.Entry
-	for _, closed := range closures {
-		closed.bid.Status = status
-		entry := buildAuditEntry(string(status), closed.bid, closed.shift)
+	for _, change := range changes {
+		change.bid.Status = status
+		entry := buildAuditEntry(string(status), change.bid, change.shift)
 		entry.OldValues = audit.Values{"status": api.BidStatusPending}
-		entry.Reason, entry.IsSelfDecision = closed.reason, closed.isSelfDecision
+		entry.Reason, entry.IsSelfDecision = change.reason, change.isSelfDecision
 		entries = append(entries, entry)
-		bidIDs, bidderIDs = append(bidIDs, closed.bid.ID), append(bidderIDs, closed.bid.MemberID)
+		bidIDs, bidderIDs = append(bidIDs, change.bid.ID), append(bidderIDs, change.bid.MemberID)
 	}
 	if err := tx.Query().Model(&model.Bid{}).Where("id = ANY(?)", bidIDs).Update("status", status).Error; err != nil {
 		return fmt.Errorf("set status=%s on %d bids: %w", status, len(bidIDs), err)

@@ -9,7 +9,7 @@ import { countMinutesBetween } from '@/utils/dates';
 
 const countdownMinutes = 24 * 60;
 
-export function describeBidCount(
+function describeBidCount(
   t: TFunction,
   { bidCount = 0, myBid }: Shift,
 ): string {

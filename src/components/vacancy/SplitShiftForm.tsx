@@ -12,60 +12,54 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { useOrganization } from '@/contexts/MemberContext';
+import { ShiftInstantField } from '@/components/timeOff/ShiftInstantField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSplitShift } from '@/hooks/useVacancy';
 import type { Shift } from '@/services/api/schema';
-import { PartStartField } from './PartStartField';
-import {
-  buildEvenStarts,
-  buildParts,
-  hasLength,
-  type PartStart,
-} from './shiftParts';
+import { buildEvenStarts, buildParts } from './shiftParts';
 
 const partCounts = [2, 3, 4];
 
 interface SplitShiftFormProps {
-  shift: Shift;
+  initialShift: Shift;
   onSaved: (parts: Shift[]) => void;
 }
 
 export function SplitShiftForm({
-  shift,
+  initialShift,
   onSaved,
 }: SplitShiftFormProps): ReactNode {
   const { t } = useTranslation();
-  const { timeZone } = useOrganization();
+  // The split shortens the shift, and a retry after a lost response must send the same parts.
+  const [shift] = useState(initialShift);
   const { createId } = useServices();
   const [newPartIds] = useState(() => partCounts.map(() => createId()));
   const mutation = useSplitShift(shift.id);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { starts: buildEvenStarts(shift, 2, timeZone) },
+    defaultValues: { starts: buildEvenStarts(shift, 2) },
     mode: 'onChange',
   });
-  const parts = buildParts(
-    shift,
-    useWatch({ control, name: 'starts' }),
-    timeZone,
-  );
+  const starts = useWatch({ control, name: 'starts' });
+  const parts = buildParts(shift, starts);
+  const partCount = starts.length + 1;
   const accent = shift.status === 'open' ? 'violet' : 'blue';
 
-  const validateStarts = (starts: PartStart[]): string | undefined =>
-    buildParts(shift, starts, timeZone).every(hasLength)
+  const validateStarts = (newStarts: string[]): string | undefined =>
+    buildParts(shift, newStarts)
       ? undefined
       : t('vacancy.errors.invalid_split');
   const submitParts = (): void =>
     mutation.mutate({
-      newParts: parts
-        .slice(1)
-        .map(({ start }, index) => ({ id: newPartIds[index], start })),
+      newParts: starts.map((start, index) => ({
+        id: newPartIds[index],
+        start,
+      })),
     });
 
   return (
     <FormScreen
       title={t('vacancy.split.title')}
-      submitLabel={t('vacancy.split.submit', { count: parts.length })}
+      submitLabel={t('vacancy.split.submit', { count: partCount })}
       mutation={mutation}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(submitParts)}
@@ -74,7 +68,7 @@ export function SplitShiftForm({
       <TimeZoneNote />
       <ShiftCard shift={shift} accent={accent} />
       <FormField control={control} name="starts" validate={validateStarts}>
-        {({ value: starts, onChange, error }) => (
+        {({ onChange, error }) => (
           <Card>
             <Field label={t('vacancy.split.partCount')}>
               <SegmentedControl
@@ -82,34 +76,31 @@ export function SplitShiftForm({
                   value: count,
                   label: String(count),
                 }))}
-                value={parts.length}
-                onChange={(count) =>
-                  onChange(buildEvenStarts(shift, count, timeZone))
-                }
+                value={partCount}
+                onChange={(count) => onChange(buildEvenStarts(shift, count))}
               />
             </Field>
             {starts.map((start, index) => (
-              <PartStartField
+              <ShiftInstantField
                 key={index}
+                label={t('vacancy.split.partStart', { number: index + 2 })}
+                dateLabel={t('vacancy.split.partDate', { number: index + 2 })}
                 shift={shift}
-                partNumber={index + 2}
                 value={start}
                 onChange={(newStart) =>
                   onChange(
-                    starts.map((other) => (other === start ? newStart : other)),
+                    starts.map((other, otherIndex) =>
+                      otherIndex === index ? newStart : other,
+                    ),
                   )
-                }
-                error={
-                  parts.slice(index, index + 2).every(hasLength)
-                    ? undefined
-                    : error
                 }
               />
             ))}
+            {!!error && <Notice tone="red" text={error} />}
           </Card>
         )}
       </FormField>
-      {parts.every(hasLength) && (
+      {parts && (
         <>
           <SectionHeader title={t('vacancy.split.preview')} />
           {parts.map((part) => (

@@ -24,7 +24,7 @@ export function SplitShiftScreen({
   }
 
   if (query.data)
-    return <SplitShiftForm shift={query.data} onSaved={leaveForm} />;
+    return <SplitShiftForm initialShift={query.data} onSaved={leaveForm} />;
   return (
     <Screen kind="modal" title={t('vacancy.split.title')}>
       <ScrollContent>
