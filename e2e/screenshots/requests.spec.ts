@@ -1,3 +1,4 @@
+import { parseTime } from '@test/fakeServer/builders';
 import { expect, test } from '../support/fixtures';
 
 test('inbox of a worker', async ({ backend, phone, capture, t }) => {
@@ -116,4 +117,59 @@ test('blocked, denied and empty states', async ({
   await phone.tapButton(t('requests.form.sendTo', { name: 'Maximiliana' }));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('requests-form-blocked');
+});
+
+test('details of a bid, time off and a correction', async ({
+  backend,
+  phone,
+  capture,
+  t,
+}) => {
+  await phone.setClock('01-08 06:00');
+  const organization = await backend.createOrganization();
+  const { admin } = organization;
+  const dana = await organization.createMember('Dana Whitlock');
+  const priya = await organization.createMember('Priya Lund');
+  const marcus = await organization.createMember('Marcus Hale');
+  const openShift = await organization.createShift(
+    null,
+    '01-15 19:00',
+    '01-16 07:00',
+  );
+  await dana.post('/bids', { shiftId: openShift.id });
+  await admin.patch(`/shifts/${openShift.id}`, { status: 'cancelled' });
+  const { id: ptoTypeId } = await admin.post('/pto-types', {
+    name: 'Vacation',
+    unit: 'hours',
+  });
+  await admin.post(`/members/${priya.member.id}/pto-adjustments`, {
+    ptoTypeId,
+    amount: 120,
+    reason: 'Opening balance',
+  });
+  await organization.createShift(priya, '01-20 07:00', '01-21 07:00');
+  await priya.post('/timeoff', {
+    ptoTypeId,
+    startDate: '2027-01-20',
+    endDate: '2027-01-20',
+  });
+  await marcus.post('/corrections', {
+    type: 'add',
+    inTime: parseTime('01-05 07:00'),
+    outTime: parseTime('01-05 15:00'),
+    reason: 'My phone was on the charger.',
+  });
+  await phone.launchAs(admin);
+  await phone.tapTab(t('common.tabs.requests'));
+
+  for (const [kind, memberName] of [
+    ['correction', 'Marcus Hale'],
+    ['time-off', 'Priya Lund'],
+    ['bid', 'Dana Whitlock'],
+  ]) {
+    await phone.tapButton(memberName);
+    await expect(phone.getText(t('requests.detail.history'))).toBeVisible();
+    await capture(`requests-detail-${kind}`);
+    await phone.tapButton(t('common.back'));
+  }
 });

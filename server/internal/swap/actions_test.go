@@ -62,6 +62,15 @@ func (f *fixture) expireRequest(request api.SwapRequest) api.SwapRequest {
 	return request
 }
 
+// listAllowedActions returns none for a client who may not read the request.
+func listAllowedActions(client *testserver.Client, request api.SwapRequest) []api.SwapAction {
+	response := client.Get("/swaps/%s", request.ID)
+	if response.Status == http.StatusNotFound {
+		return nil
+	}
+	return testserver.Decode[api.SwapRequest](response).AllowedActions
+}
+
 // dumpTables returns every row that an action on a request can write.
 func (f *fixture) dumpTables(t *testing.T) map[string][]map[string]any {
 	return lo.SliceToMap([]string{"swap_requests", "shifts", "audit_entries", "notifications"}, func(table string) (string, []map[string]any) {
@@ -89,9 +98,7 @@ func TestSwapActions_RefuseEveryForbiddenTransitionAndChangeNothing(t *testing.T
 			expectedRows := f.dumpTables(t)
 
 			for role, client := range clientsByRole {
-				if response := client.Get("/swaps/%s", request.ID); response.Status != http.StatusNotFound {
-					assert.ElementsMatch(t, testCase.allowedActions[role], testserver.Decode[api.SwapRequest](response).AllowedActions, role)
-				}
+				assert.ElementsMatch(t, testCase.allowedActions[role], listAllowedActions(client, request), role)
 				for _, action := range lo.Without(allActions, testCase.allowedActions[role]...) {
 					expectedStatus := lo.Ternary(slices.Contains(testCase.roleActions[role], action), http.StatusConflict, http.StatusForbidden)
 					assert.Equal(t, expectedStatus, sendAction(client, request, action).Status, "role=%s action=%s", role, action)

@@ -36,7 +36,7 @@ const (
 	firstDate = orgtime.Date("2027-03-09")
 )
 
-// TestMain sets the defaults of rapid's flags. To explore further, pass -rapid.seed=0 -rapid.checks=500.
+// TestMain sets the defaults of rapid's flags. To explore further, pass -rapid.seed=0 -rapid.checks=500 -timeout=0.
 func TestMain(m *testing.M) {
 	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "10", "rapid.nofailfile": "true"} {
 		lo.Must0(flag.Set(name, value))

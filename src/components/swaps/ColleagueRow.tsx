@@ -6,9 +6,8 @@ import {
   ListRow,
   type ListRowProps,
 } from '@/components/common';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useMemberSummary } from '@/components/members/useMemberSummary';
 import type { SwapColleagueOption } from '@/services/api/schema';
-import { joinDetails } from '@/utils/text';
 
 interface ColleagueRowProps extends Pick<
   ListRowProps,
@@ -24,7 +23,7 @@ export function ColleagueRow({
   ...row
 }: ColleagueRowProps): ReactNode {
   const { t } = useTranslation();
-  const getRecordName = useRecordName();
+  const summarizeMember = useMemberSummary();
   if (!colleague)
     return (
       <ListRow
@@ -38,13 +37,7 @@ export function ColleagueRow({
     <ListRow
       leading={<Avatar name={colleague.displayName} size={44} />}
       title={colleague.displayName}
-      subtitle={
-        subtitle ??
-        joinDetails(
-          getRecordName(colleague.positionIds[0]),
-          getRecordName(colleague.unitIds[0]),
-        )
-      }
+      subtitle={subtitle ?? summarizeMember(colleague)}
       {...row}
     />
   );

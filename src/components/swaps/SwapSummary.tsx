@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Column, Icon, Inset, Row } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -7,11 +8,16 @@ import type { ShiftSummary, SwapRequest } from '@/services/api/schema';
 import { countMinutesBetween } from '@/utils/dates';
 import { capitalize, joinDetails } from '@/utils/text';
 
-/** The two parties side by side, each over the shift that they give. */
+const minSideBySideWidth = 380;
+
+/** The two parties, each over the shift that they give. They stack on a narrow screen or with large text. */
 export function SwapSummary({ request }: { request: SwapRequest }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const ownMemberId = useCurrentMember().id;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < minSideBySideWidth * fontScale;
+  const isSwap = request.type === 'swap';
   const getPartyName = (id: string | null, name: string | null): string =>
     id === ownMemberId
       ? t('common.you')
@@ -21,27 +27,40 @@ export function SwapSummary({ request }: { request: SwapRequest }): ReactNode {
       capitalize(formatter.formatDateOf(start)),
       formatter.formatDuration(countMinutesBetween(start, end)),
     );
+  const requester = {
+    name: getPartyName(request.requesterId, request.requesterName),
+    detail: describeShift(request.requesterShift),
+  };
+  const counterpart = {
+    name: getPartyName(request.counterpartId, request.counterpartName),
+    detail: request.counterpartShift && describeShift(request.counterpartShift),
+  };
 
   return (
     <Inset>
-      <Row gap={6}>
-        <Party
-          name={getPartyName(request.requesterId, request.requesterName)}
-          detail={describeShift(request.requesterShift)}
-        />
-        <Icon
-          name={request.type === 'swap' ? 'repeat' : 'arrow-right'}
-          size={18}
-          color="link"
-        />
-        <Party
-          align="right"
-          name={getPartyName(request.counterpartId, request.counterpartName)}
-          detail={
-            request.counterpartShift && describeShift(request.counterpartShift)
-          }
-        />
-      </Row>
+      {isNarrow ? (
+        <Row>
+          <Column gap={8} isFlexible>
+            <Party {...requester} />
+            <Party {...counterpart} />
+          </Column>
+          <Icon
+            name={isSwap ? 'repeat' : 'arrow-down'}
+            size={18}
+            color="link"
+          />
+        </Row>
+      ) : (
+        <Row gap={6}>
+          <Party isFlexible {...requester} />
+          <Icon
+            name={isSwap ? 'repeat' : 'arrow-right'}
+            size={18}
+            color="link"
+          />
+          <Party isFlexible align="right" {...counterpart} />
+        </Row>
+      )}
     </Inset>
   );
 }
@@ -50,11 +69,12 @@ interface PartyProps {
   name: string;
   detail: string | null;
   align?: 'right';
+  isFlexible?: boolean;
 }
 
-function Party({ name, detail, align }: PartyProps): ReactNode {
+function Party({ name, detail, align, isFlexible }: PartyProps): ReactNode {
   return (
-    <Column gap={0} isFlexible>
+    <Column gap={0} isFlexible={isFlexible}>
       <AppText variant="label" align={align}>
         {name}
       </AppText>

@@ -38,13 +38,13 @@ export const requests: typeof english = {
   swap: {
     titles: { swap: 'Intercambio', cover: 'Reemplazo' },
     lastChanges: {
-      pending_counterpart: 'Enviado {{elapsed}}',
-      pending_approval: 'Aceptado {{elapsed}}',
-      approved: 'Decidido {{elapsed}}',
-      denied: 'Decidido {{elapsed}}',
-      declined: 'Respondido {{elapsed}}',
-      cancelled: 'Cerrado {{elapsed}}',
-      expired: 'Cerrado {{elapsed}}',
+      pending_counterpart: 'Enviada {{elapsed}}',
+      pending_approval: 'Aceptada {{elapsed}}',
+      approved: 'Decidida {{elapsed}}',
+      denied: 'Decidida {{elapsed}}',
+      declined: 'Respondida {{elapsed}}',
+      cancelled: 'Cerrada {{elapsed}}',
+      expired: 'Cerrada {{elapsed}}',
     },
     eligible: {
       swap: 'Ambos tienen el puesto. Sin conflictos.',
