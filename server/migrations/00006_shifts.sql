@@ -19,6 +19,7 @@ CREATE TABLE shifts (
     notes text NOT NULL,
     vacated_by_time_off_id uuid REFERENCES time_off_requests,
     crew_membership_id uuid,
+    creation_entry_id uuid,
     is_modified boolean NOT NULL,
     is_discarded boolean NOT NULL CHECK (NOT is_discarded OR status = 'cancelled'),
     CHECK (status <> 'published' OR assignee_id IS NOT NULL),

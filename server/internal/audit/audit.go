@@ -2,6 +2,8 @@
 package audit
 
 import (
+	"cmp"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -15,6 +17,8 @@ type Values = map[string]any
 
 // Entry describes one change. The actor and the time come from the transaction.
 type Entry struct {
+	// ID is optional. A caller sets it when other rows refer to the entry.
+	ID         uuid.UUID
 	RecordType api.RecordType
 	RecordID   uuid.UUID
 	// Verb is a past participle, such as "approved". The stored action is "<RecordType>.<Verb>".
@@ -31,7 +35,7 @@ type Entry struct {
 func Record(tx *database.Tx, entries ...Entry) error {
 	return database.Insert(tx, lo.Map(entries, func(entry Entry, _ int) model.AuditEntry {
 		return model.AuditEntry{
-			ID:             model.NewID(),
+			ID:             cmp.Or(entry.ID, model.NewID()),
 			OrganizationID: tx.Organization.ID,
 			ActorID:        tx.ActorID,
 			Action:         string(entry.RecordType) + "." + entry.Verb,

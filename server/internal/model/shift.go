@@ -38,6 +38,8 @@ type Shift struct {
 	AwardID *uuid.UUID
 	// CrewMembershipID is the crew membership that generated the shift.
 	CrewMembershipID *uuid.UUID
+	// CreationEntryID is the audit entry of the generation or import that created the shift.
+	CreationEntryID *uuid.UUID
 	// IsModified is true once the shift has changed after its creation.
 	IsModified bool
 	// IsDiscarded marks a shift that was cancelled as a draft. Only admins see it.

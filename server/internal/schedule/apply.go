@@ -23,6 +23,9 @@ type Options struct {
 	SkipOpenShiftNotifications bool
 	// SkipCreationAudit is for a generation or import, which writes one entry for all the shifts it creates.
 	SkipCreationAudit bool
+	// CreationEntryID is the ID of the one audit entry that a generation or import writes for all the shifts it
+	// creates. Those shifts refer to it and get no entry of their own.
+	CreationEntryID *uuid.UUID
 }
 
 // ApplyShiftChanges validates and writes changes, or fails with the 409 of their first conflict. It also closes
@@ -42,7 +45,7 @@ func ApplyShiftChanges(tx *database.Tx, changes []Change, options Options) error
 	if err := RequireNoConflicts(tx, changes); err != nil {
 		return err
 	}
-	if err := writeShifts(tx, changes); err != nil {
+	if err := writeShifts(tx, changes, options); err != nil {
 		return err
 	}
 	if err := recordShiftChanges(tx, changes, options); err != nil {
@@ -75,13 +78,16 @@ func ValidateShift(shift model.Shift) error {
 	}
 }
 
-func writeShifts(tx *database.Tx, changes []Change) error {
+func writeShifts(tx *database.Tx, changes []Change, options Options) error {
 	var inserts, updates []model.Shift
 	for _, change := range changes {
 		shift := change.After
 		shift.OrganizationID, shift.IsModified = tx.Organization.ID, change.Before != nil
 		if shift.Status != api.ShiftStatusPublished {
 			shift.CreditedMemberID = nil
+		}
+		if change.Before == nil {
+			shift.CreationEntryID = options.CreationEntryID
 		}
 		if change.isInsert() {
 			inserts = append(inserts, shift)

@@ -17,7 +17,7 @@ var auditVerbsByNewStatus = map[api.ShiftStatus]string{
 func recordShiftChanges(tx *database.Tx, changes []Change, options Options) error {
 	var entries []audit.Entry
 	for _, change := range changes {
-		if change.Before == nil && options.SkipCreationAudit {
+		if change.Before == nil && (options.SkipCreationAudit || options.CreationEntryID != nil) {
 			continue
 		}
 		entry := audit.Entry{
