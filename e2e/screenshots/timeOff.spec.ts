@@ -42,6 +42,9 @@ test('time off as a worker', async ({ backend, phone, capture, t }) => {
   );
   await phone.tapOption(t('timeOff.form.partialDay'));
   await phone.fillField(t('timeOff.form.hoursPerDay'), '6');
+  await expect(
+    phone.getText(t('timeOff.errors.insufficient_balance')),
+  ).toBeHidden();
   await capture('timeOff-form-partial');
 });
 
@@ -120,4 +123,24 @@ test('time off in a new organization', async ({
   await phone.openAdminTile('ptoBalances');
   await phone.tapButton(t('timeOff.accrual.title'));
   await capture('timeOff-policies-empty');
+});
+
+test('all requests', async ({ backend, phone, capture, t }) => {
+  const { admin } = await backend.createOrganization();
+  const { id: ptoTypeId } = await admin.post('/pto-types', {
+    name: 'Personal',
+    unit: 'days',
+  });
+  await admin.post(`/members/${admin.member.id}/pto-adjustments`, {
+    ptoTypeId,
+    amount: 30,
+    reason: 'Opening balance',
+  });
+  for (let dayOffset = 1; dayOffset <= 21; dayOffset++) {
+    const date = getDemoDate(dayOffset);
+    await admin.post('/timeoff', { ptoTypeId, startDate: date, endDate: date });
+  }
+  await openTimeOff({ phone, t }, admin);
+  await phone.tapButton(t('timeOff.allRequests'));
+  await capture('timeOff-all-requests');
 });

@@ -114,3 +114,14 @@ func TestPreviewRequest_ReturnsTotalsForAllDaysAndShiftDays(t *testing.T) {
 	assert.Equal(t, api.TimeOffCost{ExcludedDates: []orgtime.Date{}, DayCount: 7, TotalAmount: 84, BalanceLeft: -44}, preview.AllDays)
 	assert.Equal(t, &api.TimeOffCost{ExcludedDates: expectedExcludedDates, DayCount: 3, TotalAmount: 36, BalanceLeft: 4}, preview.ShiftDaysOnly)
 }
+
+func TestCreateRequest_KeepsTypeAndNoteOutOfNotification(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t, 40)
+
+	f.createRequest("06-14", JSON{"endDate": "2027-06-15", "note": "Surgery"})
+
+	actual := testserver.Decode[api.NotificationList](f.supervisor.Get("/notifications")).Items[0]
+	assert.Equal(t, "Time off to approve", actual.Title)
+	assert.Equal(t, "Dana Whitlock asked for time off: Mon, Jun 14 – Tue, Jun 15.", actual.Body)
+}

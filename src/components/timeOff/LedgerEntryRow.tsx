@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
   Column,
   type IconName,
   IconTile,
+  MetaRow,
   Row,
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -40,6 +42,7 @@ export function LedgerEntryRow({
 
   return (
     <Card
+      style={styles.card}
       onPress={
         requestId
           ? () =>
@@ -57,24 +60,24 @@ export function LedgerEntryRow({
             {t(`timeOff.ledger.causes.${entry.cause}`)}
           </AppText>
           {startDate && endDate && (
-            <AppText variant="small">
+            <AppText variant="small" color="secondaryText">
               {t('timeOff.ledger.forDates', {
                 dates: formatter.formatDateRange({ startDate, endDate }),
               })}
             </AppText>
           )}
-          {entry.reason !== '' && (
-            <AppText variant="small">{entry.reason}</AppText>
-          )}
-          <AppText variant="caption" color="secondaryText">
-            {joinDetails(
-              formatter.formatDateOf(entry.createdAt, 'withYear'),
-              entry.actor?.displayName,
-            )}
-          </AppText>
         </Column>
         <EntryAmount entry={entry} />
       </Row>
+      {entry.reason !== '' && (
+        <MetaRow icon="message-square" color="text" text={entry.reason} />
+      )}
+      <AppText variant="caption" color="secondaryText">
+        {joinDetails(
+          formatter.formatDateOf(entry.createdAt, 'withYear'),
+          entry.actor?.displayName,
+        )}
+      </AppText>
     </Card>
   );
 }
@@ -115,3 +118,5 @@ function EntryAmount({ entry }: { entry: PtoLedgerEntry }): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 8 } });

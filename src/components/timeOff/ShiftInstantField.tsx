@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Column, DateField, TimeField } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import {
@@ -12,47 +13,55 @@ import {
 } from '@/utils/dates';
 
 interface ShiftInstantFieldProps {
-  label: string;
-  dateLabel: string;
+  bound: keyof Interval;
   shift: Interval;
   value: string;
   onChange: (instant: string) => void;
 }
 
-/** Picks an instant of a shift by its time, and also by its date when the shift is longer than a day. */
+/** Picks one bound of a part of a shift by its time, and also by its date when the shift is longer than a day. */
 export function ShiftInstantField({
-  label,
-  dateLabel,
+  bound,
   shift,
   value,
   onChange,
 }: ShiftInstantFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { timeZone } = useOrganization();
   const dates = {
     startDate: getDate(shift.start, timeZone),
     endDate: getDate(shift.end, timeZone),
   };
+  const shiftMinutes = countMinutesBetween(shift.start, shift.end);
   const date = getDate(value, timeZone);
   const time = getTimeOfDay(value, timeZone);
+
+  function isValidBound(instant: string): boolean {
+    const marginMinutes =
+      bound === 'start'
+        ? countMinutesBetween(shift.start, instant)
+        : countMinutesBetween(instant, shift.end);
+    return marginMinutes >= 0 && marginMinutes < shiftMinutes;
+  }
 
   /** Keeps the date when the new time is inside the shift on it. */
   function selectTime(newTime: TimeOfDay): void {
     const instantInShift = [date, ...listDates(dates)]
       .map((candidateDate) => toInstant(candidateDate, newTime, timeZone))
-      .find(
-        (instant) =>
-          countMinutesBetween(shift.start, instant) >= 0 &&
-          countMinutesBetween(instant, shift.end) >= 0,
-      );
+      .find(isValidBound);
     onChange(instantInShift ?? toInstant(date, newTime, timeZone));
   }
 
   return (
     <Column>
-      <TimeField label={label} value={time} onChange={selectTime} />
-      {countMinutesBetween(shift.start, shift.end) > 24 * 60 && (
+      <TimeField
+        label={t(`timeOff.absence.${bound}`)}
+        value={time}
+        onChange={selectTime}
+      />
+      {shiftMinutes > 24 * 60 && (
         <DateField
-          label={dateLabel}
+          label={t(`timeOff.absence.${bound}Date`)}
           minDate={dates.startDate}
           maxDate={dates.endDate}
           value={date}

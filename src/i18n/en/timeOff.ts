@@ -4,10 +4,11 @@ export const timeOff = {
   requests: 'Requests',
   allRequests: 'All requests',
   noRequests: 'No requests yet',
-  noRequestsHint: 'Requests and their answers will show here.',
+  noRequestsHint: 'Requests will show here.',
   noTypes: 'Time off is not set up',
   noTypesHint:
     'An administrator needs to add a PTO type, such as Vacation or Sick.',
+  addType: 'Add a PTO type',
   type: 'Type',
   note: 'Note',
   total: 'Total',
@@ -67,7 +68,6 @@ export const timeOff = {
   form: {
     title: 'Request time off',
     remaining: 'You have {{amount}} left.',
-    dayOff: 'Off',
     dates: 'Dates',
     dayChoice: 'Which days count?',
     shiftDaysOnly: 'Shift days only',
@@ -83,6 +83,7 @@ export const timeOff = {
     sent: 'Request sent for approval',
   },
   card: {
+    datesWithYear: '{{dates}}, {{year}}',
     unpaid: 'Unpaid',
     recordedAbsence: 'Recorded as an absence',
     partialDay: '{{duration}} from {{time}}',
@@ -131,7 +132,7 @@ export const timeOff = {
     add: 'Add',
     subtract: 'Subtract',
     set: 'Set to',
-    current: 'Now, with pending',
+    current: 'Current, pending included',
     result: 'New balance',
     reason: 'Reason',
     reasonHint: 'The member sees it in their balance history.',

@@ -6,10 +6,11 @@ export const timeOff: typeof english = {
   requests: 'Solicitudes',
   allRequests: 'Todas las solicitudes',
   noRequests: 'Aún no hay solicitudes',
-  noRequestsHint: 'Aquí verás las solicitudes y sus respuestas.',
+  noRequestsHint: 'Aquí verás las solicitudes.',
   noTypes: 'El tiempo libre no está configurado',
   noTypesHint:
     'Un administrador debe agregar un tipo de tiempo libre, como Vacaciones o Enfermedad.',
+  addType: 'Agregar un tipo',
   type: 'Tipo',
   note: 'Nota',
   total: 'Total',
@@ -50,7 +51,7 @@ export const timeOff: typeof english = {
     changes: 'Movimientos',
     empty: 'Aún no hay movimientos',
     emptyHint: 'Aquí aparecerá todo lo acumulado, usado o ajustado.',
-    forDates: 'Por {{dates}}',
+    forDates: '{{dates}}',
     balanceAfter: 'Saldo {{amount}}',
     held: 'En espera',
     released: 'Liberado',
@@ -70,7 +71,6 @@ export const timeOff: typeof english = {
   form: {
     title: 'Pedir tiempo libre',
     remaining: 'Tu saldo es de {{amount}}.',
-    dayOff: 'Libre',
     dates: 'Fechas',
     dayChoice: '¿Qué días cuentan?',
     shiftDaysOnly: 'Solo días con turno',
@@ -86,6 +86,7 @@ export const timeOff: typeof english = {
     sent: 'Solicitud enviada para aprobación',
   },
   card: {
+    datesWithYear: '{{dates}} {{year}}',
     unpaid: 'Sin sueldo',
     recordedAbsence: 'Registrado como ausencia',
     partialDay: '{{duration}} desde las {{time}}',

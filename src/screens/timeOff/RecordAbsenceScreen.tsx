@@ -167,8 +167,7 @@ function AbsenceForm({
               <FormField key={name} control={control} name={name}>
                 {({ value, onChange }) => (
                   <ShiftInstantField
-                    label={t(`timeOff.absence.${name}`)}
-                    dateLabel={t(`timeOff.absence.${name}Date`)}
+                    bound={name}
                     {...{ shift, value, onChange }}
                   />
                 )}

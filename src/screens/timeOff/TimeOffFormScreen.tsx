@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -85,6 +85,16 @@ function TimeOffForm({
     allDays: preview.allDays,
     shiftDaysOnly: preview.shiftDaysOnly,
   };
+
+  // A refusal would contradict the live total once the input has changed.
+  const { isError: isRefused, reset: clearRefusal } = creation;
+  useEffect(() => {
+    if (!isRefused) return undefined;
+    return form.subscribe({
+      formState: { values: true },
+      callback: clearRefusal,
+    });
+  }, [form, isRefused, clearRefusal]);
 
   function submitRequest(values: TimeOffFormValues): void {
     const input = toTimeOffInput(values);
