@@ -1,8 +1,33 @@
 import { parseTime } from '@test/fakeServer/builders';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
+import { Phone } from './support/phone';
+
+const startTime = '01-08 12:00';
+
+const test = base.extend({
+  async launchOtherPhone({ browser, t }, provide) {
+    const pages = [];
+    await provide(async (account) => {
+      const phone = new Phone(await browser.newPage(), t);
+      pages.push(phone.page);
+      await phone.setClock(startTime);
+      await phone.launchAs(account);
+      return phone;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});
+
+function getNextShift(phone) {
+  return phone.getControl('button', 'Next shift');
+}
+
+function getReminderBanner(phone) {
+  return phone.page.locator('#reminder-banner');
+}
 
 async function createWorker({ backend, phone }) {
-  await phone.setClock('01-08 12:00');
+  await phone.setClock(startTime);
   const organization = await backend.createOrganization();
   return {
     ...organization,
@@ -51,7 +76,6 @@ test('acceptance check 10: a disallowed event category has no toggle and sends n
 test('acceptance check 11: with an offset of 30, a 07:00 shift reminds at 06:30', async ({
   backend,
   phone,
-  page,
 }) => {
   const { dana, createShift } = await createWorker({ backend, phone });
   await createShift(dana, '01-09 07:00', '01-09 19:00');
@@ -66,15 +90,15 @@ test('acceptance check 11: with an offset of 30, a 07:00 shift reminds at 06:30'
 
   await phone.setClock('01-09 06:29:57');
 
-  const banner = page.locator('#reminder-banner');
+  const banner = getReminderBanner(phone);
   await expect(banner).toContainText('Your shift starts at 07:00');
   await expect(banner).toHaveAttribute('data-fired-at', /^2027-01-09T12:30/);
 });
 
-test('an approved swap changes an open schedule and its reminder without a reload', async ({
+test('two phones show an approved swap without a reload', async ({
   backend,
   phone,
-  page,
+  launchOtherPhone,
 }) => {
   const { admin, dana, createMember, createShift } = await createWorker({
     backend,
@@ -91,15 +115,54 @@ test('an approved swap changes an open schedule and its reminder without a reloa
   });
   await theo.post(`/swaps/${swap.id}/accept`);
   await phone.launchAs(dana);
-  const nextShift = phone.getControl('button', 'Next shift');
-  await expect(nextShift).toContainText('07:00');
+  const theoPhone = await launchOtherPhone(theo);
+  await expect(getNextShift(phone)).toContainText('07:00');
+  await expect(getNextShift(theoPhone)).toContainText('09:00');
 
   await admin.post(`/swaps/${swap.id}/approve`);
 
-  await expect(nextShift).toContainText('09:00');
-  await phone.setClock('01-09 07:59:57');
-  await page.locator('#reminder-banner').click();
-  await expect(phone.getText('Was due at 08:00')).toBeVisible();
+  await expect(getNextShift(phone)).toContainText('09:00');
+  await expect(getNextShift(theoPhone)).toContainText('07:00');
+});
+
+test('a shift covered twice reminds only its last assignee', async ({
+  backend,
+  phone,
+  launchOtherPhone,
+}) => {
+  const { admin, dana, createMember, createShift } = await createWorker({
+    backend,
+    phone,
+  });
+  const theo = await createMember('Theo Marsh');
+  const priya = await createMember('Priya Lund');
+  const shift = await createShift(dana, '01-09 07:00', '01-09 19:00');
+  async function coverShift(requester, counterpart) {
+    const cover = await requester.post('/swaps', {
+      type: 'cover',
+      requesterShiftId: shift.id,
+      counterpartId: counterpart.member.id,
+    });
+    await counterpart.post(`/swaps/${cover.id}/accept`);
+    await admin.post(`/swaps/${cover.id}/approve`);
+  }
+  await phone.launchAs(dana);
+  const theoPhone = await launchOtherPhone(theo);
+  const priyaPhone = await launchOtherPhone(priya);
+  await expect(getNextShift(phone)).toBeVisible();
+
+  await coverShift(dana, theo);
+  await expect(getNextShift(theoPhone)).toBeVisible();
+  await coverShift(theo, priya);
+  await expect(getNextShift(theoPhone)).toBeHidden();
+  await expect(getNextShift(priyaPhone)).toBeVisible();
+  for (const openPhone of [phone, theoPhone, priyaPhone])
+    await openPhone.setClock('01-09 05:59:57');
+
+  await getReminderBanner(priyaPhone).click();
+  await expect(priyaPhone.getText('Was due at 06:00')).toBeVisible();
+  await expect(getReminderBanner(phone)).toBeHidden();
+  await expect(getReminderBanner(theoPhone)).toBeHidden();
 });
 
 test('a notification opens its shift and becomes read', async ({

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Button } from 'react-native';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
+import { buildPage } from '@test/fakeServer/responses';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { ReminderRow } from '@/components/settings/ReminderRow';
 import { useSession } from '@/contexts/SessionContext';
@@ -63,7 +64,7 @@ beforeEach(() => {
 });
 
 describe('reminders', () => {
-  it('follow a covered shift to its new assignee only', async () => {
+  it('follow a live change of the assignee', async () => {
     const context = await renderWithReminder();
     function reassignShift(assigneeId) {
       context.server.shifts = [{ ...shift, assigneeId }];
@@ -185,6 +186,25 @@ describe('live updates', () => {
 
     expect(getSocket(context).isClosed).toBe(true);
     await setAppState('active');
+  });
+
+  it('refetch what changed during its first load', async () => {
+    const context = createContextWithShift();
+    const { server } = context;
+    let finishFirstLoad;
+    server.setHandler(
+      'get',
+      '/shifts',
+      () => new Promise((resolve) => (finishFirstLoad = resolve)),
+    );
+    await renderScreen(context, SubjectScreen);
+    await waitFor(() => expect(finishFirstLoad).toBeDefined());
+
+    server.setHandler('get', '/shifts', () => buildPage([shift]));
+    getSocket(context).receiveMessage({ type: 'ready' });
+    finishFirstLoad(buildPage([]));
+
+    await waitForReminders(context, ['01-09 06:00']);
   });
 
   it('refetch what changed while the socket was down', async () => {

@@ -25,7 +25,7 @@ func TestLiveUpdates_ReachAssigneeOnAnotherServer(t *testing.T) {
 	assert.Subset(t, collectTopics(socket, dana), []api.LiveTopic{api.LiveTopicMemberShifts, api.LiveTopicNotifications})
 }
 
-func TestLiveUpdates_LeaveColleaguesOwnScheduleAlone(t *testing.T) {
+func TestLiveUpdates_SendMemberShiftsOnlyToAssignee(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana, theo := server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh")

@@ -31,7 +31,7 @@ func TestListNotifications_FollowsLaterLanguageChange(t *testing.T) {
 
 	dana.Put("/prefs", testserver.JSON{"language": "es"}).RequireSuccess()
 
-	assert.Contains(t, listNotifications(dana)[0].Body, "lun 11 ene, 07:00")
+	assert.Contains(t, listNotifications(dana)[0].Body, "Lun 11 ene, 07:00")
 }
 
 func TestListNotifications_PagesNewestFirst(t *testing.T) {

@@ -38,7 +38,7 @@ func TestDrainOutbox_PushesInMemberLanguageToTheirDevices(t *testing.T) {
 	messages := drainOutbox(t, server)
 
 	require.Len(t, messages, 1)
-	assert.Contains(t, messages[0].Body, "lun 11 ene, 07:00")
+	assert.Contains(t, messages[0].Body, "Lun 11 ene, 07:00")
 	assert.Equal(t, []push.Device{{Token: "dana-phone", Platform: api.PushPlatformIos}}, messages[0].Devices)
 }
 

@@ -1,6 +1,7 @@
 package notification
 
 import (
+	"strings"
 	"time"
 
 	"turnout/server/internal/api"
@@ -11,12 +12,13 @@ import (
 type renderedText struct{ title, body string }
 
 func renderText(kind string, params model.NotificationParams, language api.Language, location *time.Location) (renderedText, error) {
+	start := localization.FormatInstant(language, params.Start, location)
 	data := map[string]any{
 		"MemberName":   params.MemberName,
 		"UnitName":     params.UnitName,
 		"PositionName": params.PositionName,
 		"Title":        params.Title,
-		"Start":        localization.FormatInstant(language, params.Start, location),
+		"Start":        start,
 		"StartDate":    localization.FormatDate(language, params.StartDate),
 		"EndDate":      localization.FormatDate(language, params.EndDate),
 	}
@@ -26,5 +28,9 @@ func renderText(kind string, params model.NotificationParams, language api.Langu
 	}
 	data["Count"] = params.Count
 	body, err := localization.Translate(language, "notification."+kind+".body", data)
+	// A Spanish weekday is lower case except at the start of a sentence.
+	if strings.HasPrefix(body, start) {
+		body = strings.ToUpper(body[:1]) + body[1:]
+	}
 	return renderedText{title: title, body: body}, err
 }

@@ -28,19 +28,19 @@ export function NotificationCard({
     <Card accent={isUnread ? 'blue' : undefined} onPress={onPress}>
       <Row align="flex-start">
         <IconTile {...categoryTiles[notification.category]} />
-        <Column gap={2} isFlexible>
-          <AppText weight={isUnread ? 'semibold' : 'medium'}>
-            {notification.title}
-          </AppText>
-          <AppText variant="small" color={isUnread ? 'text' : 'secondaryText'}>
-            {notification.body}
-          </AppText>
-          <Row justify="space-between">
-            <AppText variant="caption" color="secondaryText" isTabular>
-              {formatter.formatTime(notification.createdAt)}
+        <Column gap={4} isFlexible>
+          <Row gap={8} align="flex-start" justify="space-between">
+            <AppText weight={isUnread ? 'semibold' : 'medium'}>
+              {notification.title}
             </AppText>
             {isUnread && <Badge tone="blue" label={t('notifications.new')} />}
           </Row>
+          <AppText variant="small" color={isUnread ? 'text' : 'secondaryText'}>
+            {notification.body}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" isTabular>
+            {formatter.formatTime(notification.createdAt)}
+          </AppText>
         </Column>
       </Row>
     </Card>

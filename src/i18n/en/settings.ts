@@ -4,8 +4,7 @@ export const settings = {
   alerts: 'Notifications',
   allCategoriesOff:
     'Your organization has turned off alerts on phones. You still see everything in Notifications.',
-  someCategoriesOff:
-    'Your organization has turned off the other kinds of alert.',
+  someCategoriesOff: 'Your organization turned off the other alerts.',
   calendar: 'Add to my calendar',
   calendarHint: 'Shifts, time off and events',
   display: 'Display',

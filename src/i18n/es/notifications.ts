@@ -25,7 +25,7 @@ export const notifications: typeof english = {
       description: 'Ofertas y decisiones',
     },
     pto: { title: 'Tiempo libre', description: 'Solicitudes y decisiones' },
-    event: { title: 'Eventos', description: 'Nuevos, cambiados o cancelados' },
+    event: { title: 'Eventos', description: 'Novedades y cambios' },
     message: { title: 'Mensajes', description: 'De administración' },
   },
   setup: {

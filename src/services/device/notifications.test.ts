@@ -5,7 +5,6 @@ import { createFakeServices } from '@test/fakes';
 import { FakeServer } from '@test/fakeServer';
 import { createApiClient } from '../api/client';
 import { devicePush } from './push';
-import { deviceReminders } from './reminders';
 
 jest.mock('expo-linking', () => ({ sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
@@ -24,6 +23,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+// The module reads Platform.Version when it loads.
+jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+const { deviceReminders } = jest.requireActual('./reminders');
+
 const isAndroid = Platform.OS === 'android';
 const channelNames = { reminders: 'Reminders', updates: 'Updates' };
 const scheduledRequests = new Map();
@@ -34,7 +37,6 @@ function buildReminder(shiftId) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   scheduledRequests.clear();
   Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
     scheduledRequests.set(request.identifier, request),

@@ -23,6 +23,8 @@ export interface ReminderScheduler extends NotificationCenter {
   openExactAlarmSettings?: () => Promise<void>;
 }
 
+const deniesExactAlarmsByDefault =
+  Platform.OS === 'android' && Platform.Version >= 34;
 const exactAlarmIntent = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
 /** Replaces by identifier instead of cancelling all, so an app that is killed midway keeps its reminders. */
@@ -60,11 +62,7 @@ export const deviceReminders: ReminderScheduler = {
     await replaceAll([]);
     await Notifications.dismissAllNotificationsAsync();
   },
-  get openExactAlarmSettings() {
-    const deniesExactAlarmsByDefault =
-      Platform.OS === 'android' && Platform.Version >= 34;
-    return deniesExactAlarmsByDefault
-      ? () => Linking.sendIntent(exactAlarmIntent)
-      : undefined;
-  },
+  openExactAlarmSettings: deniesExactAlarmsByDefault
+    ? () => Linking.sendIntent(exactAlarmIntent)
+    : undefined,
 };
