@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, DateField, TimeField } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import {
@@ -13,7 +12,10 @@ import {
 } from '@/utils/dates';
 
 interface ShiftInstantFieldProps {
-  bound: keyof Interval;
+  label: string;
+  dateLabel: string;
+  /** The instant ends a part, so it can be the shift's end but not its start. */
+  isEnd?: boolean;
   shift: Interval;
   value: string;
   onChange: (instant: string) => void;
@@ -21,12 +23,13 @@ interface ShiftInstantFieldProps {
 
 /** Picks one bound of a part of a shift by its time, and also by its date when the shift is longer than a day. */
 export function ShiftInstantField({
-  bound,
+  label,
+  dateLabel,
+  isEnd,
   shift,
   value,
   onChange,
 }: ShiftInstantFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { timeZone } = useOrganization();
   const dates = {
     startDate: getDate(shift.start, timeZone),
@@ -37,10 +40,9 @@ export function ShiftInstantField({
   const time = getTimeOfDay(value, timeZone);
 
   function isValidBound(instant: string): boolean {
-    const marginMinutes =
-      bound === 'start'
-        ? countMinutesBetween(shift.start, instant)
-        : countMinutesBetween(instant, shift.end);
+    const marginMinutes = isEnd
+      ? countMinutesBetween(instant, shift.end)
+      : countMinutesBetween(shift.start, instant);
     return marginMinutes >= 0 && marginMinutes < shiftMinutes;
   }
 
@@ -54,14 +56,10 @@ export function ShiftInstantField({
 
   return (
     <Column>
-      <TimeField
-        label={t(`timeOff.absence.${bound}`)}
-        value={time}
-        onChange={selectTime}
-      />
+      <TimeField label={label} value={time} onChange={selectTime} />
       {shiftMinutes > 24 * 60 && (
         <DateField
-          label={t(`timeOff.absence.${bound}Date`)}
+          label={dateLabel}
           minDate={dates.startDate}
           maxDate={dates.endDate}
           value={date}

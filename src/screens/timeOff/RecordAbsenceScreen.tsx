@@ -167,7 +167,9 @@ function AbsenceForm({
               <FormField key={name} control={control} name={name}>
                 {({ value, onChange }) => (
                   <ShiftInstantField
-                    bound={name}
+                    label={t(`timeOff.absence.${name}`)}
+                    dateLabel={t(`timeOff.absence.${name}Date`)}
+                    isEnd={name === 'end'}
                     {...{ shift, value, onChange }}
                   />
                 )}
