@@ -86,11 +86,7 @@ func (a Availability) FindConflict(member model.Member, shift model.Shift, relea
 		conflict.ShiftID, conflict.UnitID, conflict.Start, conflict.End = &other.ID, &other.UnitID, &other.StartAt, &other.EndAt
 		return &conflict
 	}
-	if day, found := a.findCoveringTimeOff(member.ID, shift); found {
-		conflict.Code, conflict.Date = api.ConflictCodeTimeOffOverlap, &day.Date
-		return &conflict
-	}
-	return nil
+	return a.findTimeOffConflict(member, shift)
 }
 
 func (a Availability) findOverlappingShift(memberID uuid.UUID, shift model.Shift, releasedShiftIDs model.IDList) (model.Shift, bool) {
@@ -103,10 +99,12 @@ func (a Availability) findOverlappingShift(memberID uuid.UUID, shift model.Shift
 	})
 }
 
-func (a Availability) findCoveringTimeOff(memberID uuid.UUID, shift model.Shift) (model.TimeOffDay, bool) {
-	isMandatory := shift.AssignmentKind == api.AssignmentKindMandatory && shift.IsWorkedBy(memberID)
-	return lo.Find(a.timeOffByMember[memberID], func(day model.TimeOffDay) bool {
-		_, isCovered := day.FindCoveredPart(shift, a.location)
-		return isCovered && (!day.IsExcluded || isMandatory)
-	})
+func (a Availability) findTimeOffConflict(member model.Member, shift model.Shift) *api.Conflict {
+	isMandatory := shift.AssignmentKind == api.AssignmentKindMandatory && shift.IsWorkedBy(member.ID)
+	for _, day := range a.timeOffByMember[member.ID] {
+		if _, isCovered := day.FindCoveredPart(shift, a.location); isCovered && (!day.IsExcluded || isMandatory) {
+			return &api.Conflict{Code: api.ConflictCodeTimeOffOverlap, MemberID: member.ID, MemberName: member.DisplayName, Date: new(day.Date)}
+		}
+	}
+	return nil
 }

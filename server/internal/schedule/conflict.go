@@ -20,12 +20,14 @@ type ShiftConflict struct {
 // conflict for each change, in their order.
 func FindConflicts(tx *database.Tx, changes []Change) ([]ShiftConflict, error) {
 	shifts := lo.FilterMap(changes, func(change Change, _ int) (model.Shift, bool) { return change.After, change.AddsWork() })
-	assigneeIDs := lo.Map(shifts, func(shift model.Shift, _ int) uuid.UUID { return *shift.AssigneeID })
-	members, err := database.GetByIDs[model.Member](tx, assigneeIDs)
+	memberIDs := lo.FlatMap(shifts, func(shift model.Shift, _ int) []uuid.UUID {
+		return model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID)
+	})
+	members, err := database.GetByIDs[model.Member](tx, memberIDs)
 	if err != nil {
 		return nil, err
 	}
-	availability, err := LoadAvailability(tx, assigneeIDs, shifts)
+	availability, err := LoadAvailability(tx, memberIDs, shifts)
 	if err != nil {
 		return nil, err
 	}
@@ -34,7 +36,12 @@ func FindConflicts(tx *database.Tx, changes []Change) ([]ShiftConflict, error) {
 	membersByID := lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })
 	var conflicts []ShiftConflict
 	for _, shift := range shifts {
-		if conflict := availability.FindConflict(membersByID[*shift.AssigneeID], shift); conflict != nil {
+		conflict := availability.FindConflict(membersByID[*shift.AssigneeID], shift)
+		if conflict == nil && shift.CreditedMemberID != nil {
+			// The credited member would be paid for the shift and for the time off.
+			conflict = availability.findTimeOffConflict(membersByID[*shift.CreditedMemberID], shift)
+		}
+		if conflict != nil {
 			conflicts = append(conflicts, ShiftConflict{Shift: shift, Conflict: *conflict})
 		}
 	}

@@ -1,6 +1,7 @@
 package swap_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/samber/lo"
@@ -100,4 +101,20 @@ func TestSwap_NamesSameCreditedMembersFromPreviewToApproval(t *testing.T) {
 	assert.Equal(t, []string{"Dana Whitlock", "Theo Marsh"}, listCreditedNames(preview.Credits))
 	assert.Equal(t, preview.Credits, accepted.Credits)
 	assert.Equal(t, preview.Credits, approved.Credits)
+}
+
+func TestUpdateShift_RefusesMoveOntoCreditedMembersTimeOff(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.setCreditRules(api.CreditRuleFirstScheduled, api.CreditRuleAssignee)
+	applyAction(f.supervisor, f.createAcceptedSwap(), api.SwapActionApprove)
+	vacation := f.CreatePtoType("Vacation", api.PtoUnitHours)
+	f.Admin.Post("/members/"+f.requester.ID.String()+"/pto-adjustments", api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 8, Reason: "Opening"}).RequireSuccess()
+	timeOff := testserver.Decode[api.TimeOffRequest](f.requester.Post("/timeoff", api.TimeOffInput{PtoTypeID: vacation.ID, StartDate: "2027-01-20", EndDate: "2027-01-20"}))
+	f.supervisor.PostAction("/timeoff/%s/approve", timeOff.ID).RequireSuccess()
+
+	response := f.Admin.Patch("/shifts/"+f.requesterShift.ID.String(),
+		testserver.JSON{"start": testserver.ParseTime("01-20 07:00"), "end": testserver.ParseTime("01-20 15:00")})
+
+	assert.Equal(t, "Dana Whitlock", response.RequireError(http.StatusConflict, "time_off_overlap").Params["memberName"])
 }
