@@ -14,18 +14,23 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
+	"turnout/server/internal/rotation"
 	"turnout/server/internal/schedule"
 	"turnout/server/internal/swap"
 	"turnout/server/internal/timeoff"
 )
 
-// releaseCommitments ends the pending requests of deactivated members and takes them off the schedule from now on.
+// releaseCommitments ends the pending requests and crew memberships of deactivated members,
+// and takes them off the schedule from now on.
 func releaseCommitments(tx *database.Tx, members []model.Member) error {
 	if len(members) == 0 {
 		return nil
 	}
 	memberIDs := model.ListMemberIDs(members)
 	if err := cancelPendingRequests(tx, memberIDs); err != nil {
+		return err
+	}
+	if err := rotation.EndMemberships(tx, memberIDs); err != nil {
 		return err
 	}
 	shifts, err := loadUnfinishedShifts(tx, memberIDs)
