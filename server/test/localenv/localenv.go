@@ -4,12 +4,18 @@ package localenv
 import (
 	"cmp"
 	"context"
+	"crypto/sha256"
 	"errors"
 	"fmt"
+	"io/fs"
 	"net/url"
 	"os"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+
+	"turnout/server/internal/clock"
+	"turnout/server/internal/database"
 )
 
 // GetDatabaseURL returns DATABASE_URL. The default is PostgreSQL's local socket as the current user.
@@ -26,6 +32,26 @@ func BuildDatabaseURL(databaseName string) (string, error) {
 	}
 	address.Path = "/" + databaseName
 	return address.String(), nil
+}
+
+// HashScripts returns a short hash of the SQL files in directories, for the name of the template that they build.
+func HashScripts(directories ...fs.FS) string {
+	hash := sha256.New()
+	for _, directory := range directories {
+		for _, path := range lo.Must(fs.Glob(directory, "*.sql")) {
+			hash.Write(lo.Must(fs.ReadFile(directory, path)))
+		}
+	}
+	return fmt.Sprintf("%x", hash.Sum(nil)[:6])
+}
+
+// MigrateDatabase applies the pending migrations to the database at databaseURL.
+func MigrateDatabase(ctx context.Context, databaseURL string) error {
+	store, err := database.Open(databaseURL, 2, clock.System{})
+	if err != nil {
+		return err
+	}
+	return errors.Join(store.Migrate(ctx), store.Pool.Close())
 }
 
 // Cluster is a connection to the maintenance database, from which others are created and dropped.

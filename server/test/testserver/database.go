@@ -3,10 +3,6 @@ package testserver
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"errors"
-	"fmt"
-	"io/fs"
 	"strings"
 	"sync"
 	"testing"
@@ -14,29 +10,16 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
-	"turnout/server/internal/clock"
-	"turnout/server/internal/database"
 	"turnout/server/migrations"
 	"turnout/server/test/localenv"
 )
 
 // ensureTemplate returns the name of a migrated, empty database. The name changes with the migrations.
 var ensureTemplate = sync.OnceValues(func() (string, error) {
-	hash := sha256.New()
-	for _, path := range lo.Must(fs.Glob(migrations.Files, "*.sql")) {
-		hash.Write(lo.Must(migrations.Files.ReadFile(path)))
-	}
-	name := fmt.Sprintf("turnout_template_%x", hash.Sum(nil)[:6])
-
+	name := "turnout_template_" + localenv.HashScripts(migrations.Files)
 	ctx := context.Background()
 	return name, localenv.UseCluster(ctx, func(cluster localenv.Cluster) error {
-		return cluster.EnsureDatabase(ctx, name, func(databaseURL string) error {
-			store, err := database.Open(databaseURL, 2, clock.System{})
-			if err != nil {
-				return err
-			}
-			return errors.Join(store.Migrate(ctx), store.Pool.Close())
-		})
+		return cluster.EnsureDatabase(ctx, name, func(databaseURL string) error { return localenv.MigrateDatabase(ctx, databaseURL) })
 	})
 })
 
