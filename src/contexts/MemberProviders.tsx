@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -6,8 +5,7 @@ import {
   useMemo,
 } from 'react';
 import { LaunchState } from '@/components/common/LaunchState';
-import { useApi } from '@/hooks/useApi';
-import { type ApiQuery, toQueryOptions } from '@/hooks/useApiQuery';
+import { type ApiQuery, useGlobalApiQuery } from '@/hooks/useApiQuery';
 import { organizationQuery } from '@/hooks/useOrganizationSettings';
 import { unwrapResponse } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
@@ -25,18 +23,17 @@ const currentMemberQuery: ApiQuery<Member> = {
 
 /** The contexts of a signed-in member. Children render once the member and organization are cached or loaded. */
 export function MemberProviders({ children }: PropsWithChildren): ReactNode {
-  const api = useApi();
   const { discardSession } = useSession();
   const {
     data: member,
     error: memberError,
     refetch: refetchMember,
-  } = useQuery(toQueryOptions(api, currentMemberQuery));
+  } = useGlobalApiQuery(currentMemberQuery);
   const {
     data: organization,
     error: organizationError,
     refetch: refetchOrganization,
-  } = useQuery(toQueryOptions(api, organizationQuery));
+  } = useGlobalApiQuery(organizationQuery);
   const value = useMemo(
     () => (member && organization ? { member, organization } : null),
     [member, organization],

@@ -37,21 +37,13 @@ export function PunchQueueProvider({ children }: PropsWithChildren): ReactNode {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  const queue = useMemo(() => {
-    async function refreshTimecards(): Promise<void> {
-      // An invalidation does not restart a first load, whose response may predate the punch.
-      await queryClient.cancelQueries({
-        queryKey: ['timecard'],
-        type: 'active',
-      });
-      await invalidateTopics(queryClient, ['timecard']);
-    }
-    return new PunchQueue(
-      new EntryStore(storage, memberId),
-      api,
-      refreshTimecards,
-    );
-  }, [storage, memberId, api, queryClient]);
+  const queue = useMemo(
+    () =>
+      new PunchQueue(new EntryStore(storage, memberId), api, () =>
+        invalidateTopics(queryClient, ['timecard']),
+      ),
+    [storage, memberId, api, queryClient],
+  );
   const contents = useSyncExternalStore(queue.subscribe, queue.getContents);
   useRefusalToast(contents);
 

@@ -37,10 +37,7 @@ export function useApiMutation<Data, Variables = void>(
   const { describeError } = useProblemText();
 
   function refreshQueries(): void {
-    const topics = mutation.invalidatedTopics;
-    void (topics
-      ? invalidateTopics(queryClient, topics)
-      : queryClient.invalidateQueries());
+    void invalidateTopics(queryClient, mutation.invalidatedTopics ?? 'all');
   }
 
   return useMutation({

@@ -25,6 +25,8 @@ interface QueryDefinition {
   isEnabled?: boolean;
   /** Shows the previous key's data while a new search or preview loads. */
   keepsPreviousData?: boolean;
+  /** For data that changes with time alone, which no live update announces. */
+  pollIntervalMs?: number;
 }
 
 export interface ApiQuery<Data> extends QueryDefinition {
@@ -44,12 +46,14 @@ function toSharedOptions({
   isPersisted,
   isEnabled = true,
   keepsPreviousData,
+  pollIntervalMs,
 }: QueryDefinition) {
   return {
     queryKey,
     meta: { topics, isPersisted },
     enabled: isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    refetchInterval: pollIntervalMs,
   };
 }
 
@@ -86,6 +90,13 @@ export function useApiQuery<Data>(query: ApiQuery<Data>): QueryResult<Data> {
     ...toQueryOptions(useApi(), query),
     subscribed: useIsFocused(),
   });
+}
+
+/** `useApiQuery` for data that must stay current whichever screen is visible. */
+export function useGlobalApiQuery<Data>(
+  query: ApiQuery<Data>,
+): QueryResult<Data> {
+  return useQuery(toQueryOptions(useApi(), query));
 }
 
 /** `useApiQuery` for a paged list. `data` holds the items of all loaded pages. */

@@ -1,6 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { QueryState } from '@/components/common';
+import {
+  applyCachedFallback,
+  type QueryState,
+} from '@/components/common/queryState';
 import { unwrapResponse } from '@/services/api/client';
 import type { Event, EventInput } from '@/services/api/schema';
 import { type MutationResult, useApiMutation } from './useApiMutation';
@@ -35,15 +38,13 @@ export function useEvent(id: string): QueryResult<Event> {
 
 /** `useEvent` that falls back on a schedule's copy of the event while its own request is pending or has failed. */
 export function useEventWithFallback(id: string): QueryState<Event> {
-  const { data, error, dataUpdatedAt, refetch } = useEvent(id);
   const queryClient = useQueryClient();
   const scope = useScheduleScope();
-  const fallback = data
-    ? undefined
-    : findInCachedSchedules(queryClient, scope, ({ events }) =>
-        events.find((event) => event.id === id),
-      );
-  return { data, error, dataUpdatedAt, refetch, ...fallback };
+  return applyCachedFallback(useEvent(id), () =>
+    findInCachedSchedules(queryClient, scope, ({ events }) =>
+      events.find((event) => event.id === id),
+    ),
+  );
 }
 
 /** Edits the event with the given id, or creates one when there is none. */

@@ -1,18 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
 import {
-  type InfiniteData,
-  type QueryClient,
-  useQueryClient,
-} from '@tanstack/react-query';
-import type { QueryState } from '@/components/common';
+  applyCachedFallback,
+  type QueryState,
+} from '@/components/common/queryState';
 import { unwrapResponse } from '@/services/api/client';
 import type {
   HistoryEntry,
   InboxItem,
-  InboxItemList,
   InboxTab,
   RequestKind,
   Role,
 } from '@/services/api/schema';
+import { findCachedItem } from '@/services/cachedRecord';
 import {
   type PagedApiQuery,
   type PagedQueryResult,
@@ -20,10 +19,10 @@ import {
   usePagedApiQuery,
 } from './useApiQuery';
 
-type RequestDetailState = QueryState<{
+interface RequestWithHistory {
   item: InboxItem;
   history?: HistoryEntry[];
-}>;
+}
 
 const workerTabs: InboxTab[] = ['mine', 'to_me'];
 const allTabs: InboxTab[] = [...workerTabs, 'to_approve'];
@@ -53,9 +52,9 @@ export function useInbox(tab: InboxTab): PagedQueryResult<InboxItem> {
 export function useRequestDetail(
   kind: RequestKind,
   id: string,
-): RequestDetailState {
+): QueryState<RequestWithHistory> {
   const queryClient = useQueryClient();
-  const { data, error, dataUpdatedAt, refetch } = useApiQuery({
+  const query = useApiQuery({
     queryKey: ['request', kind, id],
     topics: ['requests', 'organization_shifts'],
     load: (api) =>
@@ -65,24 +64,12 @@ export function useRequestDetail(
         }),
       ),
   });
-  const fallback = data ? undefined : findCachedItem(queryClient, kind, id);
-  return { data, error, dataUpdatedAt, refetch, ...fallback };
-}
-
-function findCachedItem(
-  queryClient: QueryClient,
-  kind: RequestKind,
-  id: string,
-): Pick<RequestDetailState, 'data' | 'dataUpdatedAt'> | undefined {
-  for (const tab of allTabs) {
-    const state = queryClient.getQueryState<InfiniteData<InboxItemList>>(
-      buildInboxQuery(tab).queryKey,
+  return applyCachedFallback<RequestWithHistory>(query, () => {
+    const cached = findCachedItem<InboxItem>(
+      queryClient,
+      ['inbox'],
+      (item) => item.kind === kind && item.id === id,
     );
-    const item = state?.data?.pages
-      .flatMap((page) => page.items)
-      .find((cached) => cached.kind === kind && cached.id === id);
-    if (state && item)
-      return { data: { item }, dataUpdatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
+    return cached && { ...cached, data: { item: cached.data } };
+  });
 }

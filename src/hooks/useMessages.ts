@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryState } from '@/components/common';
+import {
+  applyCachedFallback,
+  type QueryState,
+} from '@/components/common/queryState';
 import { unwrapResponse } from '@/services/api/client';
 import type {
   Audience,
@@ -66,7 +69,7 @@ export function useMessage(id: string): QueryResult<Message> {
 
 /** `useMessage` for reading: it falls back on the list's copy, and marks the message read once the server is reachable. */
 export function useOpenedMessage(id: string): QueryState<Message> {
-  const { data, error, dataUpdatedAt, refetch } = useMessage(id);
+  const query = useMessage(id);
   const received = useReceivedMessages();
   const { mutate: markRead } = useApiMutation({
     send: (api) =>
@@ -77,17 +80,15 @@ export function useOpenedMessage(id: string): QueryState<Message> {
   });
 
   const shouldMarkRead =
-    useIsOnline() && data?.allowedActions.includes('mark_read');
+    useIsOnline() && query.data?.allowedActions.includes('mark_read');
   useEffect(() => {
     if (shouldMarkRead) markRead();
   }, [id, shouldMarkRead, markRead]);
 
-  return {
-    data: data ?? received.data?.find((message) => message.id === id),
-    dataUpdatedAt: data ? dataUpdatedAt : received.dataUpdatedAt,
-    error,
-    refetch,
-  };
+  return applyCachedFallback(query, () => {
+    const data = received.data?.find((message) => message.id === id);
+    return data && { data, dataUpdatedAt: received.dataUpdatedAt };
+  });
 }
 
 export function useMessageRecipients(

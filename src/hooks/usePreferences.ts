@@ -1,11 +1,15 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDisplaySettings } from '@/contexts/DisplaySettingsContext';
 import { unwrapResponse } from '@/services/api/client';
 import type { Preferences, PreferencesInput } from '@/services/api/schema';
 import { useApi } from './useApi';
 import { type MutationResult, useApiMutation } from './useApiMutation';
-import { type ApiQuery, type QueryResult, toQueryOptions } from './useApiQuery';
+import {
+  type ApiQuery,
+  type QueryResult,
+  useGlobalApiQuery,
+} from './useApiQuery';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 
@@ -18,7 +22,7 @@ const preferencesQuery: ApiQuery<Preferences> = {
 
 /** Stays current whichever screen is open, because reminders depend on it. */
 export function usePreferences(): QueryResult<Preferences> {
-  return useQuery(toQueryOptions(useApi(), preferencesQuery));
+  return useGlobalApiQuery(preferencesQuery);
 }
 
 export function useUpdatePreferences(): MutationResult<void, PreferencesInput> {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
@@ -10,8 +9,7 @@ import type { ReminderOffset, Shift } from '@/services/api/schema';
 import { planReminders, type ReminderOverrides } from '@/services/reminders';
 import { addDays, type CalendarDate, toQueryRange } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
-import { useApi } from './useApi';
-import { toQueryOptions } from './useApiQuery';
+import { useGlobalApiQuery } from './useApiQuery';
 import { useFormatter } from './useFormatter';
 import { useIsForeground } from './useIsForeground';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -61,27 +59,25 @@ export function useReminderOverrides(): {
 }
 
 /** Always subscribed, so it is one small request that only the member's own shifts make stale. */
-function useUpcomingShifts(today: CalendarDate): Shift[] | undefined {
+function useReminderShifts(today: CalendarDate): Shift[] | undefined {
   const assigneeId = useCurrentMember().id;
   const range = toQueryRange(
     { startDate: today, endDate: addDays(today, cachedDayCount) },
     useOrganization().timeZone,
   );
-  return useQuery(
-    toQueryOptions(useApi(), {
-      queryKey: ['reminderShifts'],
-      topics: ['member_shifts'],
-      isPersisted: true,
-      load: (api) =>
-        loadAllPages((cursor) =>
-          unwrapResponse(
-            api.GET('/shifts', {
-              params: { query: { ...range, assigneeId, cursor } },
-            }),
-          ),
+  return useGlobalApiQuery({
+    queryKey: ['reminderShifts'],
+    topics: ['member_shifts'],
+    isPersisted: true,
+    load: (api) =>
+      loadAllPages((cursor) =>
+        unwrapResponse(
+          api.GET('/shifts', {
+            params: { query: { ...range, assigneeId, cursor } },
+          }),
         ),
-    }),
-  ).data;
+      ),
+  }).data;
 }
 
 /** Rebuilds the phone's reminders when anything that they depend on changes, and on each return to the foreground. */
@@ -93,7 +89,7 @@ export function useReminderScheduling(): void {
   const getRecordName = useRecordName();
   const today = useToday();
   const isForeground = useIsForeground();
-  const shifts = useUpcomingShifts(today);
+  const shifts = useReminderShifts(today);
   const defaultOffsetMin = usePreferences().data?.reminderOffsetMin;
   const { overrides } = useReminderOverrides();
   const { permission } = useNotificationPermission();

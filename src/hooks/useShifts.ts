@@ -1,8 +1,11 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import type { QueryState } from '@/components/common';
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  applyCachedFallback,
+  type QueryState,
+} from '@/components/common/queryState';
 import { unwrapResponse } from '@/services/api/client';
-import type { Shift, ShiftList } from '@/services/api/schema';
-import { findCachedRecord } from '@/services/cachedRecord';
+import type { Shift } from '@/services/api/schema';
+import { findCachedItem } from '@/services/cachedRecord';
 import { type QueryResult, useApiQuery } from './useApiQuery';
 import {
   findInCachedSchedules,
@@ -24,25 +27,19 @@ export function useShift(shiftId: string): QueryResult<Shift> {
 
 /** `useShift` that falls back on a list's copy of the shift while its own request is pending or has failed. */
 export function useShiftWithFallback(shiftId: string): QueryState<Shift> {
-  const { data, error, dataUpdatedAt, refetch } = useShift(shiftId);
+  const query = useShift(shiftId);
   const queryClient = useQueryClient();
   const scope = useScheduleScope();
   // A reminder can open the shift from a cold start, before any screen has restored the stored schedules.
-  useScheduleQueries(error && !data ? listOfflineScheduleQueries(scope) : []);
-  const state = { data, error, dataUpdatedAt, refetch };
-  if (data) return state;
-
-  const findShift = (shifts: Shift[]): Shift | undefined =>
-    shifts.find(({ id }) => id === shiftId);
-  const fallback =
-    findInCachedSchedules(queryClient, scope, ({ shifts }) =>
-      findShift(shifts),
-    ) ??
-    findCachedRecord(
-      queryClient,
-      ['openShifts'],
-      ({ pages }: InfiniteData<ShiftList>) =>
-        findShift(pages.flatMap((page) => page.items)),
-    );
-  return { ...state, ...fallback };
+  useScheduleQueries(
+    query.isLoadingError ? listOfflineScheduleQueries(scope) : [],
+  );
+  const isMatch = ({ id }: Shift): boolean => id === shiftId;
+  return applyCachedFallback(
+    query,
+    () =>
+      findInCachedSchedules(queryClient, scope, ({ shifts }) =>
+        shifts.find(isMatch),
+      ) ?? findCachedItem(queryClient, ['openShifts'], isMatch),
+  );
 }

@@ -1,4 +1,9 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+} from '@tanstack/react-query';
+import type { Page } from './api/pages';
 
 export interface CachedRecord<Data> {
   data: Data;
@@ -21,4 +26,18 @@ export function findCachedRecord<QueryData, Data>(
         : [];
     });
   return records.sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
+}
+
+/** `findCachedRecord` for an item of a paged list. */
+export function findCachedItem<Item>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  isMatch: (item: Item) => boolean,
+): CachedRecord<Item> | undefined {
+  return findCachedRecord(
+    queryClient,
+    keyPrefix,
+    ({ pages }: InfiniteData<Page<Item>>) =>
+      pages.flatMap((page) => page.items).find(isMatch),
+  );
 }

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import type { LiveTopic } from './api/schema';
 import { createBoundedStorage } from './boundedStorage';
 import type { KeyValueStorage } from './device/storage';
@@ -47,14 +47,33 @@ export function createQueryClient(
   });
 }
 
+/** Marks the queries of `topics` as stale, and refetches those that a visible screen reads. */
 export function invalidateTopics(
   queryClient: QueryClient,
-  topics: LiveTopic[],
+  topics: LiveTopic[] | 'all',
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) =>
-      topics.some((topic) => query.meta?.topics.includes(topic)),
-  });
+  const predicate = ({ meta }: Query): boolean =>
+    topics === 'all' || topics.some((topic) => meta?.topics.includes(topic));
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined || !query.isActive())
+    .forEach((query) => invalidateAfterFetch(queryClient, query));
+  return queryClient.invalidateQueries({ predicate });
+}
+
+/**
+ * Invalidation does not restart a first load or a hidden screen's request, and their
+ * response then counts as fresh although it may predate the change.
+ */
+function invalidateAfterFetch(
+  queryClient: QueryClient,
+  { promise, queryKey }: Query,
+): void {
+  void Promise.allSettled([promise]).then(() =>
+    // The timeout lets the query store its response first.
+    setTimeout(() => queryClient.invalidateQueries({ queryKey, exact: true })),
+  );
 }
 
 export async function removePersistedQueries(

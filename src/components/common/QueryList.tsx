@@ -46,6 +46,13 @@ export function QueryList<Item>({
   const hasData = getVisibleData(query) !== undefined;
   const isStale = useIsStale(query) && hasData;
 
+  /** Waits for a refetch in progress, because cancelling it would leave the loaded pages stale. */
+  async function loadNextPage(): Promise<void> {
+    const options = { cancelRefetch: false };
+    if (query.isFetching) await query.fetchNextPage?.(options);
+    await query.fetchNextPage?.(options);
+  }
+
   return (
     <FlashList
       tabIndex={0}
@@ -77,7 +84,7 @@ export function QueryList<Item>({
           )}
         </Column>
       }
-      onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+      onEndReached={() => query.hasNextPage && loadNextPage()}
       refreshControl={useRefreshControl(query.refetch)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { ApiError } from '@/services/api/errors';
+import type { CachedRecord } from '@/services/cachedRecord';
 
 /** The part of a query result that the loading, failed and offline states need. */
 export interface QueryState<Data> {
@@ -8,7 +9,7 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   isFetching?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 /** Returns the data to show: none once the server says that the record is gone or no longer the user's to see. */
@@ -19,4 +20,13 @@ export function getVisibleData<Data>({
   return error instanceof ApiError && [403, 404].includes(error.status)
     ? undefined
     : data;
+}
+
+/** Substitutes a list's copy of a record while the record's own request is pending or has failed. */
+export function applyCachedFallback<Data>(
+  { data, error, dataUpdatedAt, refetch }: QueryState<Data>,
+  findFallback: () => CachedRecord<Data> | undefined,
+): QueryState<Data> {
+  const fallback = data === undefined ? findFallback() : undefined;
+  return { data, error, dataUpdatedAt, refetch, ...fallback };
 }
