@@ -32,19 +32,11 @@ test('ical.js reads shifts, time off and events from the link on screen', async 
   request,
 }) => {
   await phone.setClock('11-01 06:00');
-  const { admin, createMember, createShift } =
+  const { admin, createMember, createShift, createBalance } =
     await backend.createOrganization();
   const dana = await createMember('Dana Whitlock');
   await createShift(dana, '11-06 19:00', '11-07 07:00');
-  const { id: ptoTypeId } = await admin.post('/pto-types', {
-    name: 'Vacation',
-    unit: 'hours',
-  });
-  await admin.post(`/members/${dana.member.id}/pto-adjustments`, {
-    ptoTypeId,
-    amount: 40,
-    reason: 'Opening balance',
-  });
+  const ptoTypeId = await createBalance(dana, 'Vacation', 40);
   const timeOff = await dana.post('/timeoff', {
     ptoTypeId,
     startDate: '2027-12-30',

@@ -1,5 +1,5 @@
-import { parseTime } from '@test/fakeServer/builders';
 import { expect, test } from './support/fixtures';
+import { createPunch } from './support/punches';
 
 async function createMemberWithRecords(backend) {
   const organization = await backend.createOrganization();
@@ -10,17 +10,9 @@ async function createMemberWithRecords(backend) {
     notes: 'Rig check at 07:15',
   });
   await organization.createShift(theo, '01-09 07:00', '01-09 19:00');
-  const vacation = await admin.post('/pto-types', {
-    name: 'Vacation',
-    unit: 'hours',
-  });
-  await admin.post(`/members/${dana.member.id}/pto-adjustments`, {
-    ptoTypeId: vacation.id,
-    amount: 120,
-    reason: 'Opening balance',
-  });
+  const ptoTypeId = await organization.createBalance(dana, 'Vacation', 120);
   await dana.post('/timeoff', {
-    ptoTypeId: vacation.id,
+    ptoTypeId,
     startDate: '2027-02-04',
     endDate: '2027-02-04',
     hoursPerDay: 8,
@@ -30,16 +22,8 @@ async function createMemberWithRecords(backend) {
     subject: 'Hydrant testing',
     body: 'Starts on Monday.',
   });
-  for (const [kind, time] of [
-    ['in', '01-02 07:00'],
-    ['out', '01-02 15:30'],
-  ]) {
-    await dana.post('/punches', {
-      clientId: crypto.randomUUID(),
-      kind,
-      deviceTime: parseTime(time),
-    });
-  }
+  await createPunch(dana, 'in', '01-02 07:00');
+  await createPunch(dana, 'out', '01-02 15:30');
   return { dana, theo };
 }
 

@@ -9,20 +9,8 @@ async function createStation({ backend, phone }, availableHours) {
     role: 'supervisor',
   });
 
-  async function createBalance(name, amount) {
-    const { id: ptoTypeId } = await organization.admin.post('/pto-types', {
-      name,
-      unit: 'hours',
-    });
-    await organization.admin.post(
-      `/members/${dana.member.id}/pto-adjustments`,
-      { ptoTypeId, amount, reason: 'Opening balance' },
-    );
-    return ptoTypeId;
-  }
-
-  await createBalance('Vacation', availableHours);
-  return { ...organization, dana, supervisor, createBalance };
+  await organization.createBalance(dana, 'Vacation', availableHours);
+  return { ...organization, dana, supervisor };
 }
 
 async function openTimeOff(phone, account) {
@@ -108,7 +96,7 @@ test('one tap records a sick call and leads to its vacancy', async ({
 }) => {
   const { dana, supervisor, createShift, createBalance, createMember } =
     await createStation({ backend, phone }, 40);
-  const sickTypeId = await createBalance('Sick', 48);
+  const sickTypeId = await createBalance(dana, 'Sick', 48);
   await createMember('Theo Marsh');
   await createShift(dana, '01-08 07:00', '01-09 07:00');
   await phone.launchAs(supervisor);

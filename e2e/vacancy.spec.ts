@@ -33,18 +33,10 @@ test('a supervisor goes from a crew member’s shift to an assigned replacement 
 }) => {
   const { organization, supervisor, theo } = await createCrew(backend, phone);
   const dana = await organization.createMember('Dana Whitlock');
-  const sickType = await organization.admin.post('/pto-types', {
-    name: 'Sick',
-    unit: 'hours',
-  });
+  await organization.createBalance(dana, 'Sick', 96);
   await organization.admin.post('/pto-types', {
     name: 'Annual',
     unit: 'hours',
-  });
-  await organization.admin.post(`/members/${dana.member.id}/pto-adjustments`, {
-    ptoTypeId: sickType.id,
-    amount: 96,
-    reason: 'Opening balance',
   });
   const shift = await organization.createShift(
     dana,

@@ -91,6 +91,19 @@ export class Backend {
         });
         return this.signIn(admin.organizationCode, email);
       },
+      /** Creates a PTO type counted in hours, gives `account` an opening balance of it, and returns the type's id. */
+      createBalance: async (account: Account, name: string, amount: number) => {
+        const { id: ptoTypeId } = await admin.post('/pto-types', {
+          name,
+          unit: 'hours',
+        });
+        await admin.post(`/members/${account.member.id}/pto-adjustments`, {
+          ptoTypeId,
+          amount,
+          reason: 'Opening balance',
+        });
+        return ptoTypeId;
+      },
       /** `start` and `end` are `parseTime` times. A null assignee makes an open shift. */
       createShift: (
         assignee: Account | null,
