@@ -1,3 +1,4 @@
+import { quitApp } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Button } from 'react-native';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
@@ -111,8 +112,7 @@ describe('reminders', () => {
       }),
     );
     await renderWithReminder(context);
-    await act(() => jest.advanceTimersByTimeAsync(10));
-    await screen.unmountAsync();
+    await quitApp();
     context.services.network.setOnline(false);
     jest.setSystemTime(new Date(parseTime('01-15 12:00')));
 

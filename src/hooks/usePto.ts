@@ -46,7 +46,7 @@ export function usePtoLedger(balance: {
 }
 
 export function useMemberBalances(
-  search: string,
+  search: string | undefined,
 ): PagedQueryResult<MemberBalances> {
   return usePagedApiQuery({
     queryKey: ['memberBalances', search],
@@ -55,7 +55,7 @@ export function useMemberBalances(
     loadPage: (api, cursor) =>
       unwrapResponse(
         api.GET('/pto/balances', {
-          params: { query: { search: search || undefined, cursor } },
+          params: { query: { search, cursor } },
         }),
       ),
   });

@@ -17,9 +17,9 @@ const candidatePageSize = 25;
 export function useVacancyCandidates(
   shiftId: string,
   kind: VacancyAssignmentKind,
-  search: string,
+  search: string | undefined,
 ): PagedQueryResult<VacancyCandidate> {
-  const query = { kind, search: search || undefined, limit: candidatePageSize };
+  const query = { kind, search, limit: candidatePageSize };
   return usePagedApiQuery({
     queryKey: ['vacancyCandidates', shiftId, query],
     topics: ['requests', 'organization_shifts', 'members', 'organization'],

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Notice, WarningNotice } from '@/components/common';
+import { NoteInset, Notice, WarningNotice } from '@/components/common';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Bid } from '@/services/api/schema';
 import { BidActions } from './BidActions';
-import { NoteInset } from './NoteInset';
 
 /** The lower part of a bid's card: its note, conflict, warnings and actions. */
 export function BidDetails({ bid }: { bid: Bid }): ReactNode {

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, Divider, TextField } from '@/components/common';
+import {
+  ConfirmSheet,
+  Divider,
+  NoteInset,
+  TextField,
+} from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useCreateBid } from '@/hooks/useBids';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import type { Shift } from '@/services/api/schema';
 import { BiddingSummary } from './BiddingSummary';
-import { NoteInset } from './NoteInset';
 import { RankCriterionRow } from './RankCriterionRow';
 
 interface BidSheetProps {

@@ -36,9 +36,12 @@ it.each([
   ['02-08 06:55', '02-08 23:30', { canReportOut: false, isMissingOut: false }],
   ['02-08 06:55', '02-09 09:01', { canReportOut: true, isMissingOut: true }],
   ['02-04 07:00', '02-08 08:00', { block: undefined, isMissingOut: true }],
-])('judges an unsent "in" of %s at %s', (inTime, now, expectedState) => {
-  expect(deriveAt(now, [buildQueuedIn(inTime)])).toMatchObject(expectedState);
-});
+])(
+  'derives the state from an unsent "in" of %s at %s',
+  (inTime, now, expectedState) => {
+    expect(deriveAt(now, [buildQueuedIn(inTime)])).toMatchObject(expectedState);
+  },
+);
 
 it('stays clocked in while the cached status predates the sent punch', () => {
   expect(

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
@@ -60,11 +61,9 @@ export function Notice({
 /** Shows the server's refusal of a write. Other failures already gave a toast. */
 export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   const { describeError } = useProblemText();
-  return (
-    error instanceof ApiError && (
-      <Notice tone="red" text={describeError(error)} />
-    )
-  );
+  const text = error instanceof ApiError ? describeError(error) : undefined;
+  useAnnouncement(text);
+  return text !== undefined && <Notice tone="red" text={text} />;
 }
 
 /** Shows an approver the consequences of a decision. */

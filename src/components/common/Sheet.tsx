@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -7,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -19,6 +21,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { ScrollContent } from './ScrollContent';
+import { recordSheetDismissal } from './sheetDismissal';
 import { ToastHost } from './ToastHost';
 
 interface SheetProps extends PropsWithChildren {
@@ -29,7 +32,7 @@ interface SheetProps extends PropsWithChildren {
   hasList?: boolean;
 }
 
-/** A bottom sheet. It is open while it is mounted. */
+/** A bottom sheet. It is open while it is mounted and its screen is focused. */
 export function Sheet({
   title,
   onClose,
@@ -40,6 +43,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // A tapped notification can open another screen, which a native modal would cover.
+  const isFocused = useIsFocused();
   const [translateY] = useState(() => new Animated.Value(80));
 
   useEffect(() => {
@@ -52,8 +57,21 @@ export function Sheet({
     return () => animation.stop();
   }, [translateY]);
 
+  useEffect(() => {
+    // KeyboardAvoidingView does not see a keyboard that opened before it mounted.
+    Keyboard.dismiss();
+    return recordSheetDismissal;
+  }, []);
+
+  /** A tap that hides the keyboard must not also discard the typed text. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -66,12 +84,13 @@ export function Sheet({
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <ToastHost />
         </View>
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             hasList && styles.fullHeight,

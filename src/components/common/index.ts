@@ -4,6 +4,7 @@ export { type BadgeProps, Badge, CountBadge } from './Badge';
 export { type ButtonProps, Button, ButtonRow } from './Button';
 export { Card, Inset } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { ConfirmButton } from './ConfirmButton';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateBlock } from './DateBlock';
 export {
@@ -12,6 +13,7 @@ export {
   ErrorState,
   useNoResultsState,
 } from './EmptyState';
+export { FilterChip } from './FilterChip';
 export { type IconName, Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
@@ -20,6 +22,7 @@ export { type ListRowProps, ListRow, ListGroup } from './ListRow';
 export { Logo } from './Logo';
 export { MetaRow } from './MetaRow';
 export { type DayMark, MonthCalendar } from './MonthCalendar';
+export { NoteInset } from './NoteInset';
 export { Notice, ErrorNotice, WarningNotice } from './Notice';
 export { PeriodStepper } from './PeriodStepper';
 export { ProgressBar } from './ProgressBar';
@@ -28,6 +31,7 @@ export { QueryList } from './QueryList';
 export { ScreenFrame, Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { ScrollContent } from './ScrollContent';
+export { SearchSheet } from './SearchSheet';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
@@ -42,8 +46,9 @@ export { DateField, DateRangeField } from './form/DateField';
 export { DiscardGuard } from './form/DiscardGuard';
 export { type FieldProps, Field, PickerField } from './form/Field';
 export { FieldRow } from './form/FieldRow';
+export { FormFallbackScreen } from './form/FormFallbackScreen';
 export { FormField } from './form/FormField';
-export { FormScreen } from './form/FormScreen';
+export { type FormMutation, FormScreen } from './form/FormScreen';
 export { type Option, OptionSheet } from './form/OptionSheet';
 export { SelectField, MultiSelectField } from './form/SelectField';
 export { StepperField } from './form/StepperField';

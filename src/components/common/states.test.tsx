@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, quitApp } from '@test/interactions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
@@ -7,10 +8,12 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { unwrapResponse } from '@/services/api/client';
 import {
   AppText,
+  Button,
   FormField,
   FormScreen,
   QueryContent,
   Screen,
+  Sheet,
   TextField,
 } from '.';
 
@@ -45,6 +48,7 @@ function NameFormScreen() {
       title="Unit"
       submitLabel="Save"
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) => mutation.mutate(values))}
     >
@@ -60,8 +64,7 @@ async function renderCachedNotes() {
   context.server.shifts = [buildShift({ id: 'shift', notes: 'Rig check' })];
   await renderScreen(context, NotesScreen);
   await screen.findByText('Rig check');
-  await act(() => jest.advanceTimersByTimeAsync(10));
-  await screen.unmountAsync();
+  await quitApp();
   return context;
 }
 
@@ -145,6 +148,27 @@ describe('FormScreen', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Station 9');
   });
 
+  it('clears a refusal when the input changes', async () => {
+    const context = createTestContext();
+    context.server.setError('post', '/units', 403, 'forbidden');
+    await submitName(context);
+    const refusal = await screen.findByText(/don't have permission/);
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Station 10');
+
+    await waitFor(() => expect(refusal).not.toBeOnTheScreen());
+  });
+
+  it('closes when discarding the input is confirmed', async () => {
+    await renderScreen(createTestContext(), NameFormScreen);
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Station 9');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Previous screen')).toBeVisible();
+  });
+
   it('asks before discarding input', async () => {
     await renderScreen(createTestContext(), NameFormScreen);
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Station 9');
@@ -185,4 +209,21 @@ describe('a corrupt cache entry', () => {
     expect(await screen.findByText('Rig check')).toBeVisible();
     expect(await services.storage.getItem('unrelatedKey')).toBe('kept');
   });
+});
+
+it('hides a sheet while another screen covers its own', async () => {
+  function SheetScreen({ navigation }) {
+    return (
+      <Sheet title="Options" onClose={jest.fn()}>
+        <Button label="Open" onPress={() => navigation.push('Previous')} />
+      </Sheet>
+    );
+  }
+  await renderScreen(createTestContext(), SheetScreen);
+
+  await pressButton('Open');
+
+  expect(
+    screen.queryByText('Options', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/common';
-import { FilterChip } from '@/components/schedule/FilterChip';
+import { Chip, ChipRow, FilterChip } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import type { MemberFilter } from '@/hooks/useMemberList';
 

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   Avatar,
   Button,
@@ -8,14 +7,12 @@ import {
   ListRow,
   PickerField,
   QueryList,
-  SearchField,
-  Sheet,
+  SearchSheet,
   useNoResultsState,
 } from '@/components/common';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type MemberFilter, useMemberList } from '@/hooks/useMemberList';
+import { useSearch } from '@/hooks/useSearch';
 import type { Member } from '@/services/api/schema';
-import { spacing } from '@/theme';
 import { useMemberSummary } from './useMemberSummary';
 
 interface MemberPickerProps {
@@ -73,10 +70,10 @@ export function MemberPickerSheet({
 }: MemberPickerProps & { title: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const getMemberSummary = useMemberSummary();
-  const [search, setSearch] = useState('');
+  const search = useSearch();
   const members = useMemberList({
     ...filter,
-    search: useDebouncedValue(search) || undefined,
+    search: search.term,
   });
   const isSelected = (member: Member): boolean =>
     value.some(({ id }) => id === member.id);
@@ -95,21 +92,14 @@ export function MemberPickerSheet({
   }
 
   return (
-    <Sheet
-      hasList
+    <SearchSheet
+      searchField={search.field}
       title={title}
       onClose={onClose}
       footer={
         isMultiple && <Button label={t('common.done')} onPress={onClose} />
       }
     >
-      <View style={{ paddingHorizontal: spacing.gutter }}>
-        <SearchField
-          label={t('common.search')}
-          value={search}
-          onChange={setSearch}
-        />
-      </View>
       <QueryList
         query={members}
         items={members.data}
@@ -129,6 +119,6 @@ export function MemberPickerSheet({
           />
         )}
       />
-    </Sheet>
+    </SearchSheet>
   );
 }

@@ -1,7 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, CalendarSheet, Chip, ChipRow } from '@/components/common';
+import {
+  Button,
+  CalendarSheet,
+  Chip,
+  ChipRow,
+  FilterChip,
+} from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
@@ -9,7 +15,6 @@ import { spacing } from '@/theme';
 import { type CalendarDate, getDateRange } from '@/utils/dates';
 import type { ScheduleFilter } from '@/utils/organizationRows';
 import { capitalize } from '@/utils/text';
-import { FilterChip } from './FilterChip';
 import { WeekStrip } from './WeekStrip';
 
 export interface DayControlsProps {

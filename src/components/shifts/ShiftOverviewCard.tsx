@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { NoteInset } from '@/components/bids/NoteInset';
 import {
   AppText,
   Badge,
@@ -11,6 +10,7 @@ import {
   Column,
   Divider,
   MetaRow,
+  NoteInset,
   Row,
   TimeZoneNote,
 } from '@/components/common';

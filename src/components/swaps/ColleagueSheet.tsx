@@ -1,19 +1,16 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Notice,
   QueryList,
-  SearchField,
+  SearchSheet,
   SectionHeader,
-  Sheet,
   useNoResultsState,
 } from '@/components/common';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useSearch } from '@/hooks/useSearch';
 import { useSwapColleagueOptions } from '@/hooks/useSwaps';
 import type { SwapColleagueOption } from '@/services/api/schema';
-import { spacing } from '@/theme';
 import { ColleagueRow } from './ColleagueRow';
 
 export interface ColleaguePickerProps {
@@ -33,10 +30,10 @@ export function ColleagueSheet({
 }: ColleaguePickerProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { describeConflict } = useProblemText();
-  const [search, setSearch] = useState('');
+  const search = useSearch();
   const options = useSwapColleagueOptions({
     requesterShiftId,
-    search: useDebouncedValue(search) || undefined,
+    search: search.term,
   });
   const firstWithConflict = options.data?.items.find(
     ({ conflict }) => conflict,
@@ -55,20 +52,17 @@ export function ColleagueSheet({
   );
 
   return (
-    <Sheet hasList title={t('requests.form.chooseColleague')} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('common.search')}
-          value={search}
-          onChange={setSearch}
-        />
-      </View>
+    <SearchSheet
+      searchField={search.field}
+      title={t('requests.form.chooseColleague')}
+      onClose={onClose}
+    >
       <QueryList
         query={options}
         items={options.data?.items}
         getKey={(colleague) => colleague.id}
         gap={0}
-        header={allowsAnyone && search === '' && renderOption(null)}
+        header={allowsAnyone && !search.term && renderOption(null)}
         footer={
           options.data?.isTruncated && (
             <Notice tone="gray" text={t('requests.form.moreColleagues')} />
@@ -86,10 +80,6 @@ export function ColleagueSheet({
           </>
         )}
       />
-    </Sheet>
+    </SearchSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter },
-});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoteInset } from '@/components/bids/NoteInset';
 import { RankCriterionRow } from '@/components/bids/RankCriterionRow';
 import { RankedMemberRow } from '@/components/bids/RankedMemberRow';
 import {
@@ -10,6 +9,7 @@ import {
   Divider,
   ListRow,
   MetaRow,
+  NoteInset,
   QueryFallback,
   SectionHeader,
 } from '@/components/common';

@@ -9,7 +9,7 @@ import {
   TimeZoneNote,
   useNoResultsState,
 } from '@/components/common';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearch } from '@/hooks/useSearch';
 import { useVacancyCandidates } from '@/hooks/useVacancy';
 import type { Shift, VacancyAssignmentKind } from '@/services/api/schema';
 import { AssignmentSheet } from './AssignmentSheet';
@@ -22,14 +22,13 @@ const kinds: VacancyAssignmentKind[] = ['volunteer', 'mandatory'];
 export function CandidateList({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const [kind, setKind] = useState<VacancyAssignmentKind>('volunteer');
-  const [searchText, setSearchText] = useState('');
   const [selectedMemberId, setSelectedMemberId] = useState<string>();
-  const search = useDebouncedValue(searchText.trim());
-  const query = useVacancyCandidates(shift.id, kind, search);
+  const search = useSearch();
+  const query = useVacancyCandidates(shift.id, kind, search.term);
   const selectedCandidate = query.data?.find(
     ({ memberId }) => memberId === selectedMemberId,
   );
-  const isEmpty = search === '' && query.data?.length === 0;
+  const isEmpty = !search.term && query.data?.length === 0;
   const noResultsState = useNoResultsState();
   const noCandidatesState: EmptyStateProps = {
     icon: 'users',
@@ -51,11 +50,7 @@ export function CandidateList({ shift }: { shift: Shift }): ReactNode {
         onChange={setKind}
       />
       {!isEmpty && (
-        <SearchField
-          label={t('vacancy.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label={t('vacancy.search')} {...search.field} />
       )}
       <RankCriterionRow
         criterion={kind === 'mandatory' ? 'longest_since_mandatory' : undefined}

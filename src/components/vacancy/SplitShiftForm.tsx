@@ -12,7 +12,7 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { ShiftInstantField } from '@/components/timeOff/ShiftInstantField';
+import { ShiftInstantField } from '@/components/shifts/ShiftInstantField';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSplitShift } from '@/hooks/useVacancy';
 import type { Shift } from '@/services/api/schema';
@@ -61,6 +61,7 @@ export function SplitShiftForm({
       title={t('vacancy.split.title')}
       submitLabel={t('vacancy.split.submit', { count: partCount })}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(submitParts)}
       onSaved={() => onSaved(mutation.data?.items ?? [])}

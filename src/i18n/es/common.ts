@@ -94,7 +94,7 @@ export const common: typeof english = {
     cancel: 'Cancelar solicitud',
     award: 'Adjudicar',
     reject: 'Rechazar',
-    withdraw: 'Retirar postulación',
+    withdraw: 'Retirarme',
   },
   requestConfirmations: {
     decline: '¿Rechazar esta solicitud?',

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton } from '@test/interactions';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { OpenShiftsScreen } from './OpenShiftsScreen';
@@ -21,20 +22,16 @@ async function renderOpenShift(overrides = {}) {
   return context;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function enterNote(note) {
-  pressButton('Bid');
+async function enterNote(note) {
+  await pressButton('Bid');
   fireEvent.changeText(screen.getByLabelText('Note'), note);
 }
 
 it('sends the note with the bid', async () => {
   const { server } = await renderOpenShift();
-  enterNote('Can start early');
+  await enterNote('Can start early');
 
-  pressButton('Place bid');
+  await pressButton('Place bid');
 
   await screen.findByText('Pending');
   expect(server.listRequests('post', '/bids')[0].body).toMatchObject({
@@ -46,9 +43,9 @@ it('sends the note with the bid', async () => {
 it('keeps the note when the bid is refused', async () => {
   const { server } = await renderOpenShift();
   server.setError('post', '/bids', 409, 'bidding_closed');
-  enterNote('Can start early');
+  await enterNote('Can start early');
 
-  pressButton('Place bid');
+  await pressButton('Place bid');
 
   await screen.findAllByText('Bidding has closed.');
   expect(screen.getByDisplayValue('Can start early')).toBeOnTheScreen();
@@ -56,10 +53,10 @@ it('keeps the note when the bid is refused', async () => {
 
 it('keeps the note when the sheet is closed and reopened', async () => {
   await renderOpenShift();
-  enterNote('Can start early');
+  await enterNote('Can start early');
 
-  pressButton('Cancel');
-  pressButton('Bid');
+  await pressButton('Cancel');
+  await pressButton('Bid');
 
   expect(screen.getByDisplayValue('Can start early')).toBeOnTheScreen();
 });
@@ -95,7 +92,7 @@ it('counts down to bidCloseAt', async () => {
   await renderOpenShift({ bidCloseAt: parseTime('01-08 06:01') });
   expect(screen.getByText('Closes in 1m')).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
 
   expect(screen.getByText('Closed')).toBeOnTheScreen();
 });

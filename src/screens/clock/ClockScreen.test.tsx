@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton } from '@test/interactions';
+import { act, screen } from '@testing-library/react-native';
 import { buildOrganization, parseTime } from '@test/fakeServer/builders';
 import {
   buildBlock,
@@ -9,8 +10,6 @@ import {
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { ClockScreen } from './ClockScreen';
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const returnToForeground = () =>
   act(async () =>
     [false, true].forEach((isFocused) => focusManager.setFocused(isFocused)),
@@ -25,8 +24,8 @@ async function renderClock(context) {
   await advanceTime(10);
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(getButton(name));
+async function pressAndFlush(name) {
+  await pressButton(name);
   await advanceTime(10);
 }
 
@@ -50,9 +49,9 @@ it('makes one "in" and no "out" from two taps one second apart', async () => {
   const context = createTestContext();
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
   await advanceTime(1000);
-  await pressButton('Clock out');
+  await pressAndFlush('Clock out');
 
   expect(listSentBodies(context)).toMatchObject([{ kind: 'in' }]);
 });
@@ -63,7 +62,7 @@ it('clocks in when no status has ever been loaded', async () => {
   context.server.setError('post', '/punches', 503, 'unavailable');
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(screen.getByText('On duty')).toBeOnTheScreen();
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
@@ -76,7 +75,7 @@ it('does not confirm a punch that could not be stored', async () => {
     .spyOn(context.services.storage, 'setItem')
     .mockRejectedValueOnce(new Error('storage is full'));
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(screen.getByText(/^Your punch was not saved/)).toBeOnTheScreen();
   expect(getButton('Clock in')).toBeEnabled();
@@ -87,7 +86,7 @@ it('sends a waiting punch on return to the foreground', async () => {
   const context = createTestContext();
   context.server.setError('post', '/punches', 503, 'unavailable');
   await renderClock(context);
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   await returnToForeground();
   await advanceTime(10);
@@ -100,7 +99,7 @@ it('asks before a clock-in ahead of the grace window', async () => {
   setShift(context);
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(
     screen.getByText(/A punch before 06:50 is marked early/),
@@ -126,7 +125,7 @@ it('announces a refusal and gives its reason', async () => {
   context.server.setError('post', '/punches', 409, 'already_clocked_in');
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(screen.getByText(/^A punch was not accepted/)).toBeOnTheScreen();
   expect(screen.getByText(/^You were already clocked in/)).toBeOnTheScreen();
@@ -136,10 +135,10 @@ it('removes a refused punch that the member discards', async () => {
   const context = createTestContext();
   context.server.setError('post', '/punches', 409, 'already_clocked_in');
   await renderClock(context);
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
-  await pressButton('Discard');
-  await pressButton('Discard punch');
+  await pressAndFlush('Discard');
+  await pressAndFlush('Discard punch');
 
   expect(screen.queryByText('Clock-in not accepted')).toBeNull();
 });
@@ -148,7 +147,7 @@ it('reads no location unless the organization requires it', async () => {
   const context = createTestContext();
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(context.services.location.getPermission).not.toHaveBeenCalled();
   expect(context.services.location.readPosition).not.toHaveBeenCalled();
@@ -168,7 +167,7 @@ it('enables the button once the prompt is accepted', async () => {
   await renderClock(context);
   context.services.location.getPermission.mockResolvedValue('granted');
 
-  await pressButton('Allow location');
+  await pressAndFlush('Allow location');
 
   expect(getButton('Clock in')).toBeEnabled();
 });
@@ -177,7 +176,7 @@ it('links to the settings after a denial', async () => {
   const context = createLocationContext('denied');
   await renderClock(context);
 
-  await pressButton('Open settings');
+  await pressAndFlush('Open settings');
 
   expect(context.services.links.openSettings).toHaveBeenCalled();
 });
@@ -199,7 +198,7 @@ it('sends a punch without coordinates when no position is found', async () => {
   context.services.location.readPosition.mockResolvedValue(null);
   await renderClock(context);
 
-  await pressButton('Clock in');
+  await pressAndFlush('Clock in');
 
   expect(listSentBodies(context)).toEqual([
     expect.not.objectContaining({ lat: expect.anything() }),

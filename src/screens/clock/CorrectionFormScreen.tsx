@@ -98,6 +98,7 @@ export function CorrectionFormScreen({
       )}
       onSubmit={handleSubmit(sendCorrection)}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
     >
       {pair && (

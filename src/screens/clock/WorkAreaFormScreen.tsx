@@ -1,12 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CurrentPositionButton } from '@/components/clock/CurrentPositionButton';
 import {
   AppText,
-  Button,
   Card,
-  ConfirmSheet,
+  ConfirmButton,
   FieldRow,
   FormField,
   FormScreen,
@@ -35,7 +34,6 @@ export function WorkAreaFormScreen({
   const unit = organization.units.find(({ id }) => id === params.unitId);
   const { name, geofence } = unit ?? organization;
   const mutation = useSaveGeofence(params.unitId);
-  const [isRemoving, setIsRemoving] = useState(false);
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: {
       lat: String(geofence?.lat ?? ''),
@@ -50,11 +48,6 @@ export function WorkAreaFormScreen({
         shouldDirty: true,
         shouldValidate: true,
       });
-  }
-
-  function removeGeofence(): void {
-    setIsRemoving(false);
-    mutation.mutate(null);
   }
 
   function renderNumberField(
@@ -103,6 +96,7 @@ export function WorkAreaFormScreen({
         }),
       )}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
     >
       <Card>
@@ -117,16 +111,10 @@ export function WorkAreaFormScreen({
         {renderNumberField('radiusM', t('clock.workAreas.radiusHint'))}
       </Card>
       {geofence && (
-        <Button
-          variant="dangerLink"
+        <ConfirmButton
+          isDestructive
           icon="trash-2"
           label={t('clock.workAreas.remove')}
-          onPress={() => setIsRemoving(true)}
-        />
-      )}
-      {isRemoving && (
-        <ConfirmSheet
-          isDestructive
           title={t('clock.workAreas.removeTitle')}
           message={t(
             unit
@@ -135,8 +123,7 @@ export function WorkAreaFormScreen({
             { name },
           )}
           confirmLabel={t('common.remove')}
-          onConfirm={removeGeofence}
-          onClose={() => setIsRemoving(false)}
+          onConfirm={() => mutation.mutate(null)}
         />
       )}
     </FormScreen>

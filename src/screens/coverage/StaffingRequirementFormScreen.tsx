@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Button,
   Card,
-  ConfirmSheet,
+  ConfirmButton,
   FieldRow,
   FormField,
   FormScreen,
@@ -44,7 +43,10 @@ export function StaffingRequirementFormScreen({
   const deleteRequirement = useDeleteStaffingRequirement(
     requirement?.id ?? newId,
   );
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const latestMutation =
+    deleteRequirement.submittedAt > saveRequirement.submittedAt
+      ? deleteRequirement
+      : saveRequirement;
   const { control, handleSubmit, formState } =
     useForm<StaffingRequirementInput>({
       defaultValues: requirement ?? newRequirement,
@@ -58,7 +60,8 @@ export function StaffingRequirementFormScreen({
           : 'coverage.requirements.add',
       )}
       submitLabel={t('common.save')}
-      mutation={isConfirmingRemoval ? deleteRequirement : saveRequirement}
+      mutation={latestMutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) => saveRequirement.mutate(values))}
     >
@@ -68,7 +71,7 @@ export function StaffingRequirementFormScreen({
             <SelectField
               label={t('coverage.requirements.unit')}
               icon="map-pin"
-              options={toRecordOptions(units)}
+              options={toRecordOptions(units, [field.value])}
               {...field}
             />
           )}
@@ -78,7 +81,7 @@ export function StaffingRequirementFormScreen({
             <SelectField
               label={t('coverage.requirements.position')}
               icon="award"
-              options={toRecordOptions(positions)}
+              options={toRecordOptions(positions, [field.value])}
               {...field}
             />
           )}
@@ -128,22 +131,14 @@ export function StaffingRequirementFormScreen({
         </AppText>
       </Card>
       {requirement && (
-        <Button
-          variant="dangerLink"
+        <ConfirmButton
+          isDestructive
           icon="trash-2"
           label={t('coverage.requirements.remove')}
-          onPress={() => setIsConfirmingRemoval(true)}
-        />
-      )}
-      {isConfirmingRemoval && (
-        <ConfirmSheet
-          isDestructive
           title={t('coverage.requirements.removeTitle')}
           message={t('coverage.requirements.removeMessage')}
           confirmLabel={t('common.remove')}
-          mutation={deleteRequirement}
           onConfirm={deleteRequirement.mutate}
-          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
     </FormScreen>

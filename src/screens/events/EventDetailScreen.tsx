@@ -5,8 +5,8 @@ import {
   Card,
   Column,
   Divider,
-  Inset,
   MetaRow,
+  NoteInset,
   Notice,
   QueryContent,
   Row,
@@ -79,13 +79,7 @@ function EventSummary({ event }: { event: Event }): ReactNode {
       )}
       <MetaRow icon="users" text={unitsText} />
       <TimeZoneNote />
-      {event.notes !== '' && (
-        <Inset>
-          <AppText variant="small" color="gray" selectable>
-            {event.notes}
-          </AppText>
-        </Inset>
-      )}
+      <NoteInset text={event.notes} />
     </Card>
   );
 }

@@ -3,12 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  FormFallbackScreen,
   FormField,
   FormScreen,
   MultiSelectField,
-  QueryFallback,
-  Screen,
-  ScrollContent,
   TextField,
   toRecordOptions,
 } from '@/components/common';
@@ -35,13 +33,7 @@ function EventEditor({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useEvent(eventId);
   if (query.data) return <EventForm event={query.data} />;
-  return (
-    <Screen kind="modal" title={t('events.edit')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <FormFallbackScreen title={t('events.edit')} query={query} />;
 }
 
 function EventForm({ event }: { event?: Event }): ReactNode {
@@ -60,6 +52,7 @@ function EventForm({ event }: { event?: Event }): ReactNode {
       title={t(event ? 'events.edit' : 'events.form.newEvent')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         mutation.mutate(toEventInput(values, timeZone)),

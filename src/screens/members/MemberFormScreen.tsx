@@ -3,10 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  FormFallbackScreen,
   FormScreen,
-  QueryFallback,
-  Screen,
-  ScrollContent,
   SwitchRow,
 } from '@/components/common';
 import { MemberFields } from '@/components/members/MemberFields';
@@ -39,6 +37,7 @@ function CreateForm(): ReactNode {
       title={t('members.form.createTitle')}
       submitLabel={t('members.add')}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         mutation.mutate({ ...values, sendInvitation }),
@@ -63,14 +62,11 @@ function EditFormLoader({ memberId }: { memberId: string }): ReactNode {
   const query = useMember(memberId);
   if (query.data) return <EditForm member={query.data} />;
   return (
-    <Screen kind="modal" title={t('members.form.editTitle')}>
-      <ScrollContent>
-        <QueryFallback
-          query={query}
-          skeleton={{ blockHeights: [280, 280], rowCount: 0 }}
-        />
-      </ScrollContent>
-    </Screen>
+    <FormFallbackScreen
+      title={t('members.form.editTitle')}
+      query={query}
+      skeleton={{ blockHeights: [280, 280], rowCount: 0 }}
+    />
   );
 }
 
@@ -88,6 +84,7 @@ function EditForm({ member }: { member: Member }): ReactNode {
       title={t('members.form.editTitle')}
       submitLabel={t('common.save')}
       mutation={mutation}
+      control={control}
       isDirty={Object.keys(formState.dirtyFields).length > 0}
       onSubmit={handleSubmit((values) => mutation.mutate(values))}
     >

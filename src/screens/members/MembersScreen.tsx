@@ -18,8 +18,8 @@ import { MemberFilters } from '@/components/members/MemberFilters';
 import { RoleBadge } from '@/components/members/RoleBadge';
 import { useMemberSummary } from '@/components/members/useMemberSummary';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type MemberFilter, useMemberList } from '@/hooks/useMemberList';
+import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -30,14 +30,13 @@ export function MembersScreen({
   const isAdmin = useCurrentMember().role === 'admin';
   const getMemberSummary = useMemberSummary();
   const noResultsState = useNoResultsState();
-  const [searchText, setSearchText] = useState('');
+  const search = useSearch();
   const [filter, setFilter] = useState<MemberFilter>({ active: true });
-  const search = useDebouncedValue(searchText) || undefined;
-  const members = useMemberList({ ...filter, search });
+  const members = useMemberList({ ...filter, search: search.term });
 
   const isFiltered =
     !filter.active ||
-    [search, filter.unitId, filter.positionId, filter.role].some(Boolean);
+    [search.term, filter.unitId, filter.positionId, filter.role].some(Boolean);
   const isOnlyMember =
     !isFiltered && !members.isPlaceholderData && members.data?.length === 1;
   const importAction = {
@@ -61,11 +60,7 @@ export function MembersScreen({
       }
     >
       <Column style={styles.controls}>
-        <SearchField
-          label={t('members.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label={t('members.search')} {...search.field} />
         <MemberFilters filter={filter} onChange={setFilter} />
       </Column>
       <QueryList

@@ -1,9 +1,5 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { ComposeMessageScreen } from './ComposeMessageScreen';
 
@@ -29,17 +25,13 @@ async function renderFilledForm() {
   return context;
 }
 
-async function tapButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 function attachFile({ services }, sizeBytes = 2048) {
   services.files.pickFile.mockResolvedValue({
     name: 'Detour.pdf',
     sizeBytes,
     content: new Blob(['%PDF-1.4']),
   });
-  return tapButton('Attach a file');
+  return pressButton('Attach a file');
 }
 
 it('does not send while a file is uploading', async () => {
@@ -51,7 +43,7 @@ it('does not send while a file is uploading', async () => {
   );
   await attachFile(context);
 
-  await tapButton('Send to 12 people');
+  await pressButton('Send to 12 people');
 
   expect(
     await screen.findByText(/A file has not been uploaded/),
@@ -75,9 +67,9 @@ it('sends a file whose failed upload was retried', async () => {
   await screen.findByText('Retry');
   context.server.setHandler('post', '/attachments', () => attachment);
 
-  await tapButton('Retry');
+  await pressButton('Retry');
   await screen.findByText('PDF · 2 KB');
-  await tapButton('Send to 12 people');
+  await pressButton('Send to 12 people');
 
   await waitFor(() =>
     expect(context.server.listRequests('post', '/messages')).toMatchObject([
@@ -100,10 +92,10 @@ it('disables attaching at five files', async () => {
 it('repeats the same id and text after a failed send', async () => {
   const { server } = await renderFilledForm();
   server.setError('post', '/messages', 503, 'unavailable');
-  await tapButton('Send to 12 people');
+  await pressButton('Send to 12 people');
   await screen.findByText(/server is unavailable/);
 
-  await tapButton('Send to 12 people');
+  await pressButton('Send to 12 people');
 
   await waitFor(() =>
     expect(server.listRequests('post', '/messages')).toHaveLength(2),

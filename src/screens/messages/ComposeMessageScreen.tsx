@@ -49,6 +49,7 @@ export function ComposeMessageScreen({
           : t('messages.compose.send')
       }
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty || attachments.uploads.length > 0}
       onSubmit={handleSubmit(sendMessage)}
       onSaved={() => navigation.replace('MessageDetail', { messageId: id })}

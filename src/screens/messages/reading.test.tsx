@@ -1,3 +1,4 @@
+import { quitApp } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   addMessageRoutes,
@@ -32,8 +33,7 @@ async function createContextWithStoredList() {
   const context = createContextWithMessage();
   await renderScreen(context, MessagesScreen);
   await screen.findByText('Bridge closed');
-  await act(() => jest.advanceTimersByTimeAsync(10));
-  await screen.unmountAsync();
+  await quitApp();
   return context;
 }
 

@@ -29,6 +29,7 @@ export function NotificationConfigScreen(): ReactNode {
       title={t('notifications.config.title')}
       submitLabel={t('common.save')}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         mutation.mutate({

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, FormScreen, Notice } from '@/components/common';
+import { Button, ConfirmButton, FormScreen, Notice } from '@/components/common';
 import { CatalogFields } from '@/components/organization/CatalogFields';
 import {
   type CatalogKind,
@@ -31,16 +31,32 @@ export function CatalogFormScreen({
   const { kind, recordId } = route.params;
   const record = useCatalog(kind).find(({ id }) => id === recordId);
   const mutation = useChangeCatalog(kind);
-  const [removal, setRemoval] = useState<'archive' | 'delete'>();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: toCatalogValues(kind, record),
   });
+
+  function renderRemovalButton(
+    action: 'archive' | 'delete',
+    { id, name }: CatalogRecord,
+  ): ReactNode {
+    return (
+      <ConfirmButton
+        isDestructive={action === 'delete'}
+        icon={action === 'delete' ? 'trash-2' : 'archive'}
+        label={t(`organization.catalog.${action}.action`)}
+        title={t(`organization.catalog.${action}.title`, { name })}
+        message={t(`organization.catalog.${action}.message`)}
+        onConfirm={() => mutation.mutate({ action, id })}
+      />
+    );
+  }
 
   return (
     <FormScreen
       title={t(`organization.${kind}.${recordId ? 'edit' : 'add'}`)}
       submitLabel={t('common.save')}
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         mutation.mutate(
@@ -70,35 +86,10 @@ export function CatalogFormScreen({
               }
             />
           ) : (
-            <Button
-              variant="secondary"
-              icon="archive"
-              label={t('organization.catalog.archive.action')}
-              onPress={() => setRemoval('archive')}
-            />
+            renderRemovalButton('archive', record)
           )}
-          <Button
-            variant="dangerLink"
-            icon="trash-2"
-            label={t('organization.catalog.delete.action')}
-            onPress={() => setRemoval('delete')}
-          />
+          {renderRemovalButton('delete', record)}
         </>
-      )}
-      {record && removal && (
-        <ConfirmSheet
-          isDestructive={removal === 'delete'}
-          title={t(`organization.catalog.${removal}.title`, {
-            name: record.name,
-          })}
-          message={t(`organization.catalog.${removal}.message`)}
-          confirmLabel={t(`organization.catalog.${removal}.action`)}
-          onConfirm={() => {
-            setRemoval(undefined);
-            mutation.mutate({ action: removal, id: record.id });
-          }}
-          onClose={() => setRemoval(undefined)}
-        />
       )}
     </FormScreen>
   );

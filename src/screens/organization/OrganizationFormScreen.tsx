@@ -37,6 +37,7 @@ export function OrganizationFormScreen({
       title={t(`organization.settings.sections.${section}`)}
       submitLabel={t('common.save')}
       mutation={mutation}
+      control={form.control}
       isDirty={isDirty}
       onSubmit={form.handleSubmit(({ settings }) => mutation.mutate(settings))}
     >

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, pressButton } from '@test/interactions';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { CatalogFormScreen } from './CatalogFormScreen';
 import { OrganizationFormScreen } from './OrganizationFormScreen';
 import { OrganizationSetupScreen } from './OrganizationSetupScreen';
 
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function advanceSteps(stepCount) {
-  for (let index = 0; index < stepCount; index++) await pressControl('Next');
+  for (let index = 0; index < stepCount; index++) await pressButton('Next');
 }
 
 async function openUnitsStep(sectorName) {
@@ -27,20 +23,20 @@ async function openUnitsStep(sectorName) {
     'Cedar Falls',
   );
   await advanceSteps(1);
-  await pressControl(sectorName, 'radio');
+  await pressControl('radio', sectorName);
   await advanceSteps(1);
   return context;
 }
 
 describe('setup', () => {
-  it("sends the sector's starting values as edited, without blank rows", async () => {
+  it("sends the sector's default values as edited, without blank rows", async () => {
     const { server } = await openUnitsStep('Hospital');
     fireEvent.changeText(screen.getByLabelText('Unit 1'), 'Ward 4');
-    await pressControl('Remove ICU');
-    await pressControl('Add unit');
+    await pressButton('Remove ICU');
+    await pressButton('Add unit');
     await advanceSteps(4);
 
-    await pressControl('Finish setup');
+    await pressButton('Finish setup');
 
     await screen.findByText(/is ready/);
     expect(
@@ -54,7 +50,7 @@ describe('setup', () => {
 
   it('requires a unit', async () => {
     await openUnitsStep('Dispatch');
-    await pressControl('Remove Communications Center');
+    await pressButton('Remove Communications Center');
 
     await advanceSteps(1);
 
@@ -64,9 +60,9 @@ describe('setup', () => {
   it('keeps an edited list when the sector changes', async () => {
     await openUnitsStep('Hospital');
     fireEvent.changeText(screen.getByLabelText('Unit 1'), 'Ward 4');
-    await pressControl('Back');
+    await pressButton('Back');
 
-    await pressControl('Police', 'radio');
+    await pressControl('radio', 'Police');
     await advanceSteps(1);
 
     expect(screen.getByLabelText('Unit 1')).toHaveDisplayValue('Ward 4');
@@ -85,8 +81,8 @@ it('resets the credit rules when the organization stops being a public agency', 
     params: { section: 'swapCredit' },
   });
 
-  await pressControl(/public agency/, 'switch');
-  await pressControl('Save');
+  await pressControl('switch', /public agency/);
+  await pressButton('Save');
 
   await screen.findByText('Previous screen');
   expect(server.listRequests('patch', '/organization')[0].body).toMatchObject({
@@ -110,7 +106,7 @@ it('sends null for a position limit that was emptied', async () => {
     await screen.findByLabelText('Minimum hours of rest'),
     '',
   );
-  await pressControl('Save');
+  await pressButton('Save');
 
   await screen.findByText('Previous screen');
   expect(

@@ -1,4 +1,3 @@
-import { hashKey } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,9 +50,6 @@ export function SwapFormScreen({ route }: ScreenProps<'SwapForm'>): ReactNode {
     counterpartShiftId: type === 'swap' ? counterpartShiftId : undefined,
   };
   const preview = useSwapPreview(input);
-  const body = { id, ...input };
-  // A refusal describes the choices that were sent, so it shows only while they stand.
-  const isBodySent = hashKey([body]) === hashKey([createSwap.variables]);
 
   function getSubmitLabel(): string {
     if (counterpart)
@@ -67,9 +63,10 @@ export function SwapFormScreen({ route }: ScreenProps<'SwapForm'>): ReactNode {
     <FormScreen
       title={t(`requests.form.titles.${type}`)}
       submitLabel={getSubmitLabel()}
-      mutation={{ ...createSwap, error: isBodySent ? createSwap.error : null }}
+      mutation={createSwap}
+      control={control}
       isDirty={formState.isDirty}
-      onSubmit={handleSubmit(() => createSwap.mutate(body))}
+      onSubmit={handleSubmit(() => createSwap.mutate({ id, ...input }))}
     >
       <SegmentedControl
         options={swapTypes.map((value) => ({

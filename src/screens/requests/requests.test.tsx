@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, pressButton } from '@test/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
 import { buildPage } from '@test/fakeServer/responses';
 import { buildSwapRequest } from '@test/fakeServer/routes/swapRoutes';
@@ -6,10 +7,6 @@ import { createTestContext, renderScreen } from '@test/renderScreen';
 import { RequestDetailScreen } from './RequestDetailScreen';
 import { RequestsScreen } from './RequestsScreen';
 import { SwapFormScreen } from './SwapFormScreen';
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 describe('RequestsScreen', () => {
   function setRequestsToApprove(server, swaps) {
@@ -57,7 +54,7 @@ describe('RequestsScreen', () => {
     server.setHandler('post', '/swaps/{id}/approve', () => request);
     setRequestsToApprove(server, []);
 
-    await pressControl('button', 'Approve');
+    await pressButton('Approve');
 
     await screen.findByText('1 is waiting for you');
     expect(await screen.findByText('Nothing to approve')).toBeVisible();
@@ -85,7 +82,7 @@ describe('RequestsScreen', () => {
     const { server } = await renderAsSupervisor();
     server.setError('post', '/swaps/{id}/approve', 409, 'swap_status_changed');
 
-    await pressControl('button', 'Approve');
+    await pressButton('Approve');
 
     expect(
       await screen.findByText('Someone has already acted on this request.'),
@@ -122,7 +119,7 @@ describe('SwapFormScreen', () => {
     await renderScreen(context, SwapFormScreen, {
       params: { type: 'swap', shiftId: 'own-shift' },
     });
-    await pressControl('button', /Choose a colleague/);
+    await pressButton(/Choose a colleague/);
     await pressControl('radio', /Theo Marsh/);
     await pressControl('radio', /Station 2/);
     return context;
@@ -130,10 +127,10 @@ describe('SwapFormScreen', () => {
 
   it('asks for a shift again after the colleague changes', async () => {
     const { server } = await renderFormWithColleague();
-    await pressControl('button', /Theo Marsh/);
+    await pressButton(/Theo Marsh/);
     await pressControl('radio', /Nia Coleman/);
 
-    await pressControl('button', 'Send to Nia');
+    await pressButton('Send to Nia');
 
     expect(
       await screen.findByText('Choose the shift that you would take.'),
@@ -145,7 +142,7 @@ describe('SwapFormScreen', () => {
     const { server } = await renderFormWithColleague();
     await pressControl('radio', 'Cover');
 
-    await pressControl('button', 'Send to Theo');
+    await pressButton('Send to Theo');
 
     await screen.findByText('Previous screen');
     expect(server.listRequests('post', '/swaps')[0].body).toEqual({
@@ -159,12 +156,16 @@ describe('SwapFormScreen', () => {
   it('removes a refusal when a choice changes', async () => {
     const { server } = await renderFormWithColleague();
     server.setError('post', '/swaps', 409, 'not_counterpart_shift');
-    await pressControl('button', 'Send to Theo');
+    await pressButton('Send to Theo');
     await screen.findByText(/no longer works that shift/);
 
     await pressControl('radio', 'Cover');
 
-    expect(screen.queryByText(/no longer works that shift/)).toBeNull();
+    await waitFor(() =>
+      expect(
+        screen.queryByText(/no longer works that shift/),
+      ).not.toBeOnTheScreen(),
+    );
   });
 });
 

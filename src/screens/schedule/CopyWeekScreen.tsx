@@ -59,6 +59,7 @@ export function CopyWeekScreen({
           : 'schedule.copyWeek.submitDrafts',
       )}
       mutation={copy}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) => copy.mutate(values))}
       onSaved={publish ? undefined : () => navigation.popTo('Drafts')}

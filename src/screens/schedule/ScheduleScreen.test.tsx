@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl, quitApp } from '@test/interactions';
+import { act, screen } from '@testing-library/react-native';
 import moment from 'moment-timezone';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
 import { buildPage } from '@test/fakeServer/responses';
@@ -27,10 +28,6 @@ function createContext(localTime, shifts) {
   const context = createTestContext(localTime);
   context.server.shifts = shifts;
   return context;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe('My Schedule', () => {
@@ -114,7 +111,7 @@ describe('Org Schedule', () => {
       await screen.findByText('You');
       act(() => context.services.network.setOnline(false));
 
-      await pressControl('button', filterName);
+      await pressButton(filterName);
       await pressControl('radio', optionName);
 
       expect(screen.getByText('Theo Marsh')).toBeVisible();
@@ -204,8 +201,7 @@ describe('after the offline queries were loaded once', () => {
     ]);
     await renderScreen(context, Prefetcher);
     await screen.findByText('Loaded');
-    await act(() => jest.advanceTimersByTimeAsync(10));
-    await screen.unmountAsync();
+    await quitApp();
     jest.setSystemTime(new Date(parseTime(coldStartTime)));
     context.services.network.setOnline(false);
     return context;

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback, Screen, ScrollContent } from '@/components/common';
+import { FormFallbackScreen } from '@/components/common';
 import { ShiftForm } from '@/components/shifts/form/ShiftForm';
 import {
   buildNewShiftValues,
@@ -63,11 +63,7 @@ function ShiftLoader({ shiftId }: { shiftId: string }): ReactNode {
   const query = useShift(shiftId);
   if (query.data) return <EditShiftForm shift={query.data} />;
   return (
-    <Screen kind="modal" title={t('schedule.actions.edit')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
-    </Screen>
+    <FormFallbackScreen title={t('schedule.actions.edit')} query={query} />
   );
 }
 

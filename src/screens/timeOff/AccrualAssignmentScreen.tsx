@@ -55,6 +55,7 @@ export function AccrualAssignmentScreen({
       subtitle={policy.name}
       submitLabel={t('timeOff.accrual.submitAssignment')}
       mutation={assignment}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         assignment.mutate(toAssignmentInput(values)),

@@ -55,6 +55,7 @@ export function AccrualPolicyFormScreen({
       subtitle={policy && ptoTypeName}
       submitLabel={t('common.save')}
       mutation={saving}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
         saving.mutate({

@@ -103,6 +103,7 @@ function AdjustmentForm({
       subtitle={memberName}
       submitLabel={t('common.save')}
       mutation={adjustment}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(({ reason }) =>
         adjustment.mutate({ id, ptoTypeId, mode, amount, reason }),

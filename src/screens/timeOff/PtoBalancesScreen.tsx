@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   IconTile,
@@ -12,16 +12,16 @@ import {
 import { MemberBalancesCard } from '@/components/timeOff/MemberBalancesCard';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useMemberBalances } from '@/hooks/usePto';
+import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PtoBalancesScreen({
   navigation,
 }: ScreenProps<'PtoBalances'>): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const members = useMemberBalances(useDebouncedValue(search));
+  const search = useSearch();
+  const members = useMemberBalances(search.term);
   const noResultsState = useNoResultsState();
   const hasPtoTypes = useOrganization().ptoTypes.length > 0;
 
@@ -42,11 +42,7 @@ export function PtoBalancesScreen({
                   onPress={() => navigation.navigate('AccrualPolicies')}
                 />
               </ListGroup>
-              <SearchField
-                label={t('common.search')}
-                value={search}
-                onChange={setSearch}
-              />
+              <SearchField label={t('common.search')} {...search.field} />
             </>
           }
           renderItem={(member) => (

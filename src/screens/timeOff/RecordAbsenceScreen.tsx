@@ -16,10 +16,10 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
+import { ShiftInstantField } from '@/components/shifts/ShiftInstantField';
 import { AbsenceSummary } from '@/components/timeOff/AbsenceSummary';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { PtoTypeField } from '@/components/timeOff/PtoTypeField';
-import { ShiftInstantField } from '@/components/timeOff/ShiftInstantField';
 import { useAbsencePreview, useRecordAbsence } from '@/hooks/useAbsence';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useNow } from '@/hooks/useNow';
@@ -131,6 +131,7 @@ function AbsenceForm({
         isUnpaid ? 'timeOff.absence.submitUnpaid' : 'timeOff.absence.title',
       )}
       mutation={recording}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(({ note }) =>
         recording.mutate({ ...input, id, note, isUnpaid }),

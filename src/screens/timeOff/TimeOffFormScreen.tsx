@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -86,16 +86,6 @@ function TimeOffForm({
     shiftDaysOnly: preview.shiftDaysOnly,
   };
 
-  // A refusal would contradict the live total once the input has changed.
-  const { isError: isRefused, reset: clearRefusal } = creation;
-  useEffect(() => {
-    if (!isRefused) return undefined;
-    return form.subscribe({
-      formState: { values: true },
-      callback: clearRefusal,
-    });
-  }, [form, isRefused, clearRefusal]);
-
   function submitRequest(values: TimeOffFormValues): void {
     const input = toTimeOffInput(values);
     if (input)
@@ -115,6 +105,7 @@ function TimeOffForm({
         cost && formatAmount(cost.totalAmount),
       )}
       mutation={creation}
+      control={control}
       isDirty={form.formState.isDirty}
       onSubmit={form.handleSubmit(submitRequest)}
     >

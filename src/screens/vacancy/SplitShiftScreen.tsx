@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback, Screen, ScrollContent } from '@/components/common';
+import { FormFallbackScreen } from '@/components/common';
 import { SplitShiftForm } from '@/components/vacancy/SplitShiftForm';
 import { useShift } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
@@ -25,11 +25,5 @@ export function SplitShiftScreen({
 
   if (query.data)
     return <SplitShiftForm initialShift={query.data} onSaved={leaveForm} />;
-  return (
-    <Screen kind="modal" title={t('vacancy.split.title')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <FormFallbackScreen title={t('vacancy.split.title')} query={query} />;
 }

@@ -3,9 +3,10 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { runAfterSheetDismissal } from '../sheetDismissal';
 
 /** Asks before the close button, Android back or an iOS swipe leaves a screen with unsaved input. */
 export function DiscardGuard({
@@ -18,11 +19,18 @@ export function DiscardGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    setIsConfirmed(false);
+  });
 
-  if (!blockedAction) return null;
+  useEffect(() => {
+    if (!blockedAction || !isConfirmed) return;
+    return runAfterSheetDismissal(() => navigation.dispatch(blockedAction));
+  }, [blockedAction, isConfirmed, navigation]);
+
+  if (!blockedAction || isConfirmed) return null;
   return (
     <ConfirmSheet
       isDestructive
@@ -30,10 +38,7 @@ export function DiscardGuard({
       message={t('common.form.discardMessage')}
       confirmLabel={t('common.form.discard')}
       cancelLabel={t('common.form.keepEditing')}
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
+      onConfirm={() => setIsConfirmed(true)}
       onClose={() => setBlockedAction(null)}
     />
   );

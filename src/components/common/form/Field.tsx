@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, type Theme, useStyles } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -24,6 +25,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>): ReactNode {
   const { t } = useTranslation();
   const note = error || hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap={6}>
       <AppText variant="label">
@@ -63,16 +65,12 @@ export function PickerField({
   const styles = useStyles(createStyles);
   const displayedText = text || (placeholder ?? t('common.choose'));
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${displayedText}`}
-        onPress={openPicker}
+        accessibilityHint={field.error}
+        onPress={onPress}
         style={[styles.control, !!field.error && styles.invalid]}
       >
         {icon && <Icon name={icon} size={18} />}

@@ -2,14 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { spacing } from '@/theme';
 import { joinDetails, matchesSearch } from '@/utils/text';
 import { Button } from '../Button';
 import { EmptyState, useNoResultsState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { contentPadding } from '../ScrollContent';
+import { SearchSheet } from '../SearchSheet';
 import { Sheet } from '../Sheet';
-import { SearchField } from './TextField';
 
 export interface Option<Value> {
   value: Value;
@@ -40,7 +39,11 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const noResultsState = useNoResultsState();
   const [search, setSearch] = useState('');
-  const isSearchable = options.length > maxOptionCountWithoutSearch;
+  const sheetProps = {
+    title,
+    onClose,
+    footer: isMultiple && <Button label={t('common.done')} onPress={onClose} />,
+  };
 
   const renderOption = ({
     value,
@@ -62,41 +65,31 @@ export function OptionSheet<Value>({
     />
   );
 
+  if (options.length > maxOptionCountWithoutSearch)
+    return (
+      <SearchSheet
+        searchField={{ value: search, onChange: setSearch }}
+        {...sheetProps}
+      >
+        <FlashList
+          data={options.filter((option) =>
+            matchesSearch(
+              joinDetails(option.label, option.description),
+              search,
+            ),
+          )}
+          renderItem={({ item }) => renderOption(item)}
+          ListEmptyComponent={<EmptyState {...noResultsState} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentPadding}
+        />
+      </SearchSheet>
+    );
+
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      hasList={isSearchable}
-      footer={
-        isMultiple && <Button label={t('common.done')} onPress={onClose} />
-      }
-    >
-      {isSearchable ? (
-        <>
-          <View style={{ paddingHorizontal: spacing.gutter }}>
-            <SearchField
-              label={t('common.search')}
-              value={search}
-              onChange={setSearch}
-            />
-          </View>
-          <FlashList
-            data={options.filter((option) =>
-              matchesSearch(
-                joinDetails(option.label, option.description),
-                search,
-              ),
-            )}
-            renderItem={({ item }) => renderOption(item)}
-            ListEmptyComponent={<EmptyState {...noResultsState} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={contentPadding}
-          />
-        </>
-      ) : (
-        <View>{options.map(renderOption)}</View>
-      )}
+    <Sheet {...sheetProps}>
+      <View>{options.map(renderOption)}</View>
       {options.length === 0 && (
         <EmptyState
           icon="inbox"

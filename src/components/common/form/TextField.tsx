@@ -36,17 +36,20 @@ function Input({
   label,
   onChange,
   icon,
-  hasError,
+  error,
   ...props
-}: InputProps & { hasError?: boolean }): ReactNode {
+}: InputProps & Pick<FieldProps, 'error'>): ReactNode {
   const { colors } = useTheme();
   return (
     <View>
       <TextInput
         mode="outlined"
         aria-label={label}
-        error={hasError}
+        accessibilityHint={error}
+        error={!!error}
         onChangeText={onChange}
+        // iOS scrolls a multiline input clear of the keyboard only when the input itself does not scroll.
+        scrollEnabled={props.multiline ? false : undefined}
         placeholderTextColor={colors.secondaryText}
         outlineStyle={styles.outline}
         contentStyle={[
@@ -81,7 +84,7 @@ export function TextField({
       error={error}
       isOptional={isOptional}
     >
-      <Input hasError={!!error} {...input} />
+      <Input error={error} {...input} />
     </Field>
   );
 }

@@ -1,25 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Badge,
   Button,
   ListRow,
   QueryList,
-  SearchField,
-  Sheet,
+  SearchSheet,
   useNoResultsState,
 } from '@/components/common';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useRecordName } from '@/hooks/useRecordName';
+import { useSearch } from '@/hooks/useSearch';
 import {
   type AssigneeFilter,
   useAssigneeOptions,
 } from '@/hooks/useShiftEditing';
 import type { MemberRef } from '@/services/api/schema';
-import { spacing } from '@/theme';
 
 interface AssigneeSheetProps {
   filter: AssigneeFilter;
@@ -40,10 +37,10 @@ export function AssigneeSheet({
   const { t } = useTranslation();
   const getRecordName = useRecordName();
   const { describeConflict } = useProblemText();
-  const [search, setSearch] = useState('');
+  const search = useSearch();
   const options = useAssigneeOptions({
     ...filter,
-    search: useDebouncedValue(search) || undefined,
+    search: search.term,
   });
 
   function selectMember(member: MemberRef | null): void {
@@ -52,8 +49,8 @@ export function AssigneeSheet({
   }
 
   return (
-    <Sheet
-      hasList
+    <SearchSheet
+      searchField={search.field}
       title={t('schedule.form.assignee')}
       onClose={onClose}
       footer={
@@ -67,13 +64,6 @@ export function AssigneeSheet({
         )
       }
     >
-      <View style={styles.search}>
-        <SearchField
-          label={t('common.search')}
-          value={search}
-          onChange={setSearch}
-        />
-      </View>
       <QueryList
         query={options}
         items={options.data}
@@ -100,10 +90,6 @@ export function AssigneeSheet({
           />
         )}
       />
-    </Sheet>
+    </SearchSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter },
-});

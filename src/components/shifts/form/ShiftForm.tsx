@@ -6,6 +6,7 @@ import {
   Card,
   ErrorNotice,
   FormField,
+  type FormMutation,
   FormScreen,
   Notice,
   SegmentedControl,
@@ -30,7 +31,7 @@ interface ShiftFormProps {
   /** The shift that is being edited. */
   shift?: Shift;
   initialValues: ShiftFormValues;
-  mutation: { isPending: boolean; isSuccess: boolean; error: unknown };
+  mutation: FormMutation;
   onSubmit: (
     values: ShiftFormValues,
     preview: ShiftSeriesPreview | undefined,
@@ -79,6 +80,7 @@ export function ShiftForm({
             })
       }
       mutation={mutation}
+      control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(
         (submitted) => onSubmit(submitted, preview.data),

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Chip, OptionSheet, toRecordOptions } from '@/components/common';
 import type { Position, Unit } from '@/services/api/schema';
+import { Chip } from './Chip';
+import { OptionSheet } from './form/OptionSheet';
+import { toRecordOptions } from './form/recordOptions';
 
 interface FilterChipProps {
   label: string;
