@@ -62,6 +62,9 @@ func runServer(ctx context.Context, environment map[string]string, logger *slog.
 	if err != nil {
 		return err
 	}
+	if err := os.MkdirAll(settings.AttachmentDirectory, 0o750); err != nil {
+		return fmt.Errorf("create ATTACHMENT_DIRECTORY: %w", err)
+	}
 	if err := runMigrations(ctx, environment, logger); err != nil {
 		return err
 	}

@@ -17,6 +17,7 @@ import (
 	"turnout/server/internal/jobs"
 	"turnout/server/internal/liveupdate"
 	"turnout/server/internal/mail"
+	"turnout/server/internal/metrics"
 	"turnout/server/internal/push"
 )
 
@@ -35,6 +36,7 @@ type Dependencies struct {
 type App struct {
 	Store    *database.Store
 	Services httpapi.Services
+	Metrics  *metrics.Registry
 	// Handler is what Serve serves. An entry point may wrap it first.
 	Handler http.Handler
 
@@ -59,13 +61,26 @@ func New(config config.Config, dependencies Dependencies) (*App, error) {
 	}
 
 	a := &App{Store: store, config: config, logger: dependencies.Logger, redisClient: redis.NewClient(redisOptions)}
+	a.Metrics = metrics.NewRegistry(store.Pool)
+	dependencies.Mailer = metrics.InstrumentSender(a.Metrics, "mail", dependencies.Mailer)
+	dependencies.PushSender = metrics.InstrumentSender(a.Metrics, "push", dependencies.PushSender)
 	a.Services = newServices(config, store, dependencies)
 	a.liveUpdates = liveupdate.NewHub(a.redisClient, config.RedisNamespace, a.Services.Auth.Authenticate, a.logger)
 	a.outboxQueue = jobs.NewOutboxQueue(a.redisClient, config.RedisNamespace, a.Services.Notification, a.logger)
 	store.AddCommitListener(a.liveUpdates.PublishUpdates)
 	store.AddCommitListener(a.outboxQueue.HandleCommit)
+	a.Metrics.RegisterSocketGauge(a.liveUpdates.CountSockets)
+	a.Metrics.RegisterOutboxGauge("push", a.Services.Notification.CountUnclaimedNotifications)
+	a.Metrics.RegisterOutboxGauge("invitation", a.Services.Member.CountUnsentInvitations)
 
-	a.Handler, err = httpapi.NewRouter(httpapi.Options{Services: a.Services, Config: config, Store: store, LiveUpdates: a.liveUpdates, Logger: a.logger})
+	a.Handler, err = httpapi.NewRouter(httpapi.Options{
+		Services:    a.Services,
+		Config:      config,
+		Store:       store,
+		LiveUpdates: a.liveUpdates,
+		Metrics:     a.Metrics,
+		Logger:      a.logger,
+	})
 	if err != nil {
 		return nil, errors.Join(err, a.Close())
 	}

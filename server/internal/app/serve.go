@@ -18,14 +18,13 @@ const shutdownTimeout = 20 * time.Second
 // Serve answers requests and runs the background jobs until ctx is done.
 // It then gives the work in progress up to shutdownTimeout to finish.
 func (a *App) Serve(ctx context.Context) error {
-	listener, err := net.Listen("tcp", a.config.ListenAddress)
-	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
-	}
-	a.logger.Info("server listening", "address", listener.Addr().String())
-
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.serveRequests(ctx, listener) })
+	group.Go(func() error { return a.serveRequests(ctx, "LISTEN_ADDRESS", a.config.ListenAddress, a.Handler) })
+	if a.config.MetricsAddress != "" {
+		group.Go(func() error {
+			return a.serveRequests(ctx, "METRICS_ADDRESS", a.config.MetricsAddress, a.Metrics.NewHandler())
+		})
+	}
 	group.Go(func() error { return a.outboxQueue.Run(ctx) })
 	group.Go(func() error { return jobs.RunRecurringJobs(ctx, a.Services, a.logger) })
 	result := make(chan error, 1)
@@ -41,9 +40,15 @@ func (a *App) Serve(ctx context.Context) error {
 	}
 }
 
-func (a *App) serveRequests(ctx context.Context, listener net.Listener) error {
+func (a *App) serveRequests(ctx context.Context, settingName, address string, handler http.Handler) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on %s: %w", settingName, err)
+	}
+	a.logger.Info("server listening", "setting", settingName, "address", listener.Addr().String())
+
 	server := &http.Server{
-		Handler:           a.Handler,
+		Handler:           handler,
 		ReadHeaderTimeout: 10 * time.Second,
 		ReadTimeout:       2 * time.Minute,
 		WriteTimeout:      3 * time.Minute,

@@ -1,7 +1,13 @@
 // Package config reads the server's settings from the environment.
 package config
 
-import "github.com/caarlos0/env/v11"
+import (
+	"errors"
+	"fmt"
+	"net/url"
+
+	"github.com/caarlos0/env/v11"
+)
 
 // Config holds every setting. docs/operations.md describes each one.
 type Config struct {
@@ -43,6 +49,12 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	if err := validateSecret(config.JWTSecret); err != nil {
 		return Config{}, err
+	}
+	if config.DatabaseMaxConnections < 1 {
+		return Config{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d, minimum is 1", config.DatabaseMaxConnections)
+	}
+	if address, err := url.Parse(config.PublicURL); err != nil || (address.Scheme != "http" && address.Scheme != "https") {
+		return Config{}, errors.New("PUBLIC_URL is not an http:// or https:// URL")
 	}
 	return config, nil
 }

@@ -11,14 +11,29 @@ import (
 
 const randomSecret = "9f2c41d7b08e6a35c7d1e94b20f8a6c3"
 
-func loadWithSecret(secret string) (config.Config, error) {
-	return config.Load(map[string]string{
+func loadWithSetting(name, value string) (config.Config, error) {
+	environment := map[string]string{
 		"DATABASE_URL":         "postgres:///turnout",
 		"REDIS_URL":            "redis://127.0.0.1:6379",
 		"PUBLIC_URL":           "https://turnout.example.org",
 		"ATTACHMENT_DIRECTORY": "attachments",
-		"JWT_SECRET":           secret,
-	})
+		"JWT_SECRET":           randomSecret,
+	}
+	environment[name] = value
+	return config.Load(environment)
+}
+
+func loadWithSecret(secret string) (config.Config, error) {
+	return loadWithSetting("JWT_SECRET", secret)
+}
+
+func TestLoad_NamesInvalidSetting(t *testing.T) {
+	t.Parallel()
+	for name, value := range map[string]string{"PUBLIC_URL": "turnout.example.org", "DATABASE_MAX_CONNECTIONS": "0"} {
+		_, err := loadWithSetting(name, value)
+
+		assert.ErrorContains(t, err, name)
+	}
 }
 
 func TestLoad_RefusesWeakSecret(t *testing.T) {

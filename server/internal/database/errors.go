@@ -36,14 +36,15 @@ func TranslateError(err error) error {
 	}
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is down, restarting or out of resources.
+// IsUnavailable reports whether err means that PostgreSQL is down, restarting, read-only or out of resources, or ended the session.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		code := postgresError.Code
-		return pgerrcode.IsConnectionException(code) || pgerrcode.IsOperatorIntervention(code) || pgerrcode.IsInsufficientResources(code)
+		return pgerrcode.IsConnectionException(code) || pgerrcode.IsOperatorIntervention(code) || pgerrcode.IsInsufficientResources(code) ||
+			code == pgerrcode.IdleInTransactionSessionTimeout || code == pgerrcode.ReadOnlySQLTransaction
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)

@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"fmt"
@@ -25,6 +26,9 @@ const (
 	insertBatchSize = 1000
 	// lockTimeout is below the app's 15-second request timeout, so that a blocked write gets an answer.
 	lockTimeout = "10s"
+	// idleTransactionTimeout releases the locks of a server that is suspended or has lost its network.
+	idleTransactionTimeout = "30s"
+	defaultConnectTimeout  = 10 * time.Second
 )
 
 // Store is the connection pool together with the clock that timestamps its transactions.
@@ -44,6 +48,8 @@ func Open(databaseURL string, maxConnections int, clock clock.Clock) (*Store, er
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.RuntimeParams["lock_timeout"] = lockTimeout
+	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
+	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, defaultConnectTimeout)
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
 	pool.SetMaxOpenConns(maxConnections)

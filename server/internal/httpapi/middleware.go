@@ -19,20 +19,25 @@ const (
 	// maxUploadBytes is the limit of one uploaded file; its multipart body may be maxJSONBodyBytes larger.
 	maxUploadBytes = 10 << 20
 
+	// databaseTimeout is below the app's 15-second request timeout, so that a database that does not answer gives a 503.
+	databaseTimeout = 10 * time.Second
+
 	actorKey = "actor"
 )
 
-// logRequest logs the route pattern and never the URL, which can hold tokens and addresses.
-func (h *handler) logRequest(c *gin.Context) {
+// recordRequest logs and counts a request by its route pattern and never by its URL, which can hold tokens and addresses.
+func (h *handler) recordRequest(c *gin.Context) {
 	startTime := time.Now()
 	c.Next()
+	duration := time.Since(startTime)
+	h.Metrics.ObserveRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), duration)
 
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
 		slog.String("method", c.Request.Method),
 		slog.String("route", c.FullPath()),
 		slog.Int("status", c.Writer.Status()),
-		slog.Int64("durationMs", time.Since(startTime).Milliseconds()),
+		slog.Int64("durationMs", duration.Milliseconds()),
 	}
 	if lastError := c.Errors.Last(); lastError != nil {
 		level = slog.LevelError
@@ -58,11 +63,24 @@ func limitBody(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
 }
 
+// limitPublicRequestDuration applies databaseTimeout to the operations that skip authenticate. None does bulk work.
+func limitPublicRequestDuration(c *gin.Context) {
+	if !getOperation(c).isPublic {
+		return
+	}
+	ctx, cancel := context.WithTimeout(c.Request.Context(), databaseTimeout)
+	defer cancel()
+	c.Request = c.Request.WithContext(ctx)
+	c.Next()
+}
+
 func (h *handler) authenticate(c *gin.Context) {
 	if getOperation(c).isPublic {
 		return
 	}
-	actor, err := h.Auth.Authenticate(c.Request.Context(), strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+	ctx, cancel := context.WithTimeout(c.Request.Context(), databaseTimeout)
+	defer cancel()
+	actor, err := h.Auth.Authenticate(ctx, strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 	if apperror.HasCode(err, auth.CodeNotEnrolled) && c.FullPath() == "/me" {
 		err = apperror.New(http.StatusNotFound, auth.CodeNotEnrolled, "the session's address has no active member")
 	}

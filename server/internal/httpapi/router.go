@@ -13,6 +13,7 @@ import (
 	"turnout/server/internal/config"
 	"turnout/server/internal/database"
 	"turnout/server/internal/liveupdate"
+	"turnout/server/internal/metrics"
 )
 
 // Options are what the router is built from.
@@ -21,6 +22,7 @@ type Options struct {
 	Config      config.Config
 	Store       *database.Store
 	LiveUpdates *liveupdate.Hub
+	Metrics     *metrics.Registry
 	Logger      *slog.Logger
 }
 
@@ -40,10 +42,10 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	// Gin's own panic log would include the request line, which can hold a calendar token.
-	router.Use(h.logRequest, gin.CustomRecoveryWithWriter(io.Discard, abortWithPanic), setSecurityHeaders)
+	router.Use(h.recordRequest, gin.CustomRecoveryWithWriter(io.Discard, abortWithPanic), setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.NotFound("no operation matches the method and path")) })
 
-	operations := router.Group("", limitBody, h.authenticate, validateRequest)
+	operations := router.Group("", limitBody, limitPublicRequestDuration, h.authenticate, validateRequest)
 	h.registerGeneratedRoutes(operations)
 	h.registerSignInPageRoutes(operations)
 	h.registerLiveUpdateRoutes(operations)

@@ -49,6 +49,9 @@ func NewHub(client *redis.Client, namespace string, authenticate Authenticator, 
 // PublishUpdates is a database.CommitListener. It never waits for Redis.
 func (h *Hub) PublishUpdates(updates []database.LiveUpdate) { h.publisher.enqueueUpdates(updates) }
 
+// CountSockets returns the number of authenticated sockets.
+func (h *Hub) CountSockets() int { return h.registry.countSockets() }
+
 // AcceptConnection takes over an upgraded connection and returns at once.
 func (h *Hub) AcceptConnection(connection *websocket.Conn) {
 	socket := newSocket(connection, h.authenticate)

@@ -50,6 +50,18 @@ func (r *registry) removeSocket(member model.Member, socket *socket) {
 	}
 }
 
+func (r *registry) countSockets() int {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	socketCount := 0
+	for _, sockets := range r.organizations {
+		for _, memberSockets := range sockets {
+			socketCount += len(memberSockets)
+		}
+	}
+	return socketCount
+}
+
 func (r *registry) deliverUpdates(updates []database.LiveUpdate) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
@@ -85,11 +86,19 @@ func (s *Service) SendInvitations(ctx context.Context) error {
 	}
 }
 
+// CountUnsentInvitations returns the size of the outbox, over all organizations.
+func (s *Service) CountUnsentInvitations(ctx context.Context) (int, error) {
+	return database.Count(queryUnsentInvitations(s.store.DB.WithContext(ctx), s.store.Now()))
+}
+
+func queryUnsentInvitations(db *gorm.DB, now time.Time) *gorm.DB {
+	return db.Model(&model.Invitation{}).Where("next_attempt_at IS NOT NULL AND queued_at > ?", now.Add(-invitationLifetime))
+}
+
 // claimInvitation postpones and returns one invitation that is due, or returns nil.
 func (s *Service) claimInvitation(ctx context.Context) (*model.Invitation, error) {
 	db, now := s.store.DB.WithContext(ctx), s.store.Now()
-	dueMemberID := db.Model(&model.Invitation{}).Select("member_id").
-		Where("next_attempt_at <= ? AND queued_at > ?", now, now.Add(-invitationLifetime)).Order("next_attempt_at").Limit(1).
+	dueMemberID := queryUnsentInvitations(db, now).Select("member_id").Where("next_attempt_at <= ?", now).Order("next_attempt_at").Limit(1).
 		Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked})
 
 	var invitation model.Invitation

@@ -49,6 +49,11 @@ func (s *Service) DrainOutbox(ctx context.Context) error {
 	return nil
 }
 
+// CountUnclaimedNotifications returns the size of the push outbox, over all organizations.
+func (s *Service) CountUnclaimedNotifications(ctx context.Context) (int, error) {
+	return database.Count(s.store.DB.WithContext(ctx).Model(&model.Notification{}).Where("push_claimed_at IS NULL"))
+}
+
 func (s *Service) claimBatch(tx *database.Tx) (outboxBatch, error) {
 	rows, err := database.FindAll[model.Notification](tx.Query().
 		Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).

@@ -23,6 +23,7 @@ import (
 	"turnout/server/internal/httpapi"
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
+	"turnout/server/test/invariant"
 	"turnout/server/test/testserver"
 )
 
@@ -47,7 +48,7 @@ func TestMain(m *testing.M) {
 // simulation is one organization that a sequence of steps changes.
 type simulation struct {
 	httpapi.Services
-	state
+	invariant.State
 	ctx          context.Context
 	server       *testserver.Server
 	organization *testserver.Organization
@@ -81,7 +82,7 @@ func TestRandomSequences_KeepScheduleAndBalanceInvariants(t *testing.T) {
 
 // runStep reports whether the step succeeded. A step that is refused must change nothing.
 func (s *simulation) runStep(t *rapid.T, nextStep step) bool {
-	previousState := s.state
+	previousState := s.State
 	err := nextStep.run(s, t)
 	t.Logf("%s: error=%v", nextStep.name, err)
 	if errors.Is(err, errNoCandidate) {
@@ -91,7 +92,7 @@ func (s *simulation) runStep(t *rapid.T, nextStep step) bool {
 	if err != nil {
 		refusal, isRefusal := errors.AsType[*apperror.Error](err)
 		require.True(t, isRefusal && refusal.Status < http.StatusInternalServerError, "step %q failed: %v", nextStep.name, err)
-		require.Equal(t, previousState, s.state, "refused step %q changed the state", nextStep.name)
+		require.Equal(t, previousState, s.State, "refused step %q changed the state", nextStep.name)
 	}
 	return err == nil
 }

@@ -44,8 +44,8 @@ func (s *simulation) postOpenShift(t *rapid.T) error {
 }
 
 func (s *simulation) placeBid(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listUpcomingShifts(api.ShiftStatusOpen), func(shift model.Shift) error {
-		return applyToRandomCandidate(t, s.listWorkerIDs(true), func(bidderID uuid.UUID) error {
+	return applyToRandomCandidate(t, s.ListUpcomingShifts(api.ShiftStatusOpen), func(shift model.Shift) error {
+		return applyToRandomCandidate(t, s.ListWorkerIDs(true), func(bidderID uuid.UUID) error {
 			bid, err := s.Bid.CreateBid(s.ctx, s.getActor(bidderID), api.BidInput{ShiftID: shift.ID})
 			s.shiftsByRequestID[bid.ID] = []model.Shift{shift}
 			return err
@@ -54,14 +54,14 @@ func (s *simulation) placeBid(t *rapid.T) error {
 }
 
 func (s *simulation) awardBid(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listPendingBids(), func(bid model.Bid) error {
+	return applyToRandomCandidate(t, s.ListPendingBids(), func(bid model.Bid) error {
 		_, err := s.Bid.AwardBid(s.ctx, s.admin, bid.ID, "Random choice")
 		return err
 	})
 }
 
 func (s *simulation) offerSwap(t *rapid.T) error {
-	shifts := s.listUpcomingShifts(api.ShiftStatusPublished)
+	shifts := s.ListUpcomingShifts(api.ShiftStatusPublished)
 	return applyToRandomCandidate(t, shifts, func(ownShift model.Shift) error {
 		otherShifts := lo.Reject(shifts, func(shift model.Shift, _ int) bool { return shift.IsWorkedBy(*ownShift.AssigneeID) })
 		return applyToRandomCandidate(t, otherShifts, func(otherShift model.Shift) error {
@@ -71,8 +71,8 @@ func (s *simulation) offerSwap(t *rapid.T) error {
 }
 
 func (s *simulation) requestCover(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listUpcomingShifts(api.ShiftStatusPublished), func(shift model.Shift) error {
-		counterpartIDs := append(lo.ToSlicePtr(lo.Without(model.ListMemberIDs(s.workers), *shift.AssigneeID)), nil)
+	return applyToRandomCandidate(t, s.ListUpcomingShifts(api.ShiftStatusPublished), func(shift model.Shift) error {
+		counterpartIDs := append(lo.ToSlicePtr(lo.Without(model.ListMemberIDs(s.Workers), *shift.AssigneeID)), nil)
 		return s.createSwap(api.SwapInput{Type: api.SwapTypeCover, CounterpartID: drawUniformly(t, counterpartIDs)}, shift)
 	})
 }
@@ -86,8 +86,8 @@ func (s *simulation) createSwap(input api.SwapInput, shifts ...model.Shift) erro
 }
 
 func (s *simulation) acceptSwap(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listSwaps(api.SwapStatusPendingCounterpart), func(request model.SwapRequest) error {
-		acceptorIDs := lo.CoalesceSliceOrEmpty(model.CollectIDs(request.CounterpartID), s.listWorkerIDs(true))
+	return applyToRandomCandidate(t, s.ListSwaps(api.SwapStatusPendingCounterpart), func(request model.SwapRequest) error {
+		acceptorIDs := lo.CoalesceSliceOrEmpty(model.CollectIDs(request.CounterpartID), s.ListWorkerIDs(true))
 		return applyToRandomCandidate(t, acceptorIDs, func(acceptorID uuid.UUID) error {
 			_, err := s.Swap.ApplyAction(s.ctx, s.getActor(acceptorID), request.ID, api.SwapActionAccept, "")
 			return err
@@ -96,14 +96,14 @@ func (s *simulation) acceptSwap(t *rapid.T) error {
 }
 
 func (s *simulation) approveSwap(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listSwaps(api.SwapStatusPendingApproval), func(request model.SwapRequest) error {
+	return applyToRandomCandidate(t, s.ListSwaps(api.SwapStatusPendingApproval), func(request model.SwapRequest) error {
 		_, err := s.Swap.ApplyAction(s.ctx, s.admin, request.ID, api.SwapActionApprove, "")
 		return err
 	})
 }
 
 func (s *simulation) cancelSwap(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listSwaps(model.PendingSwapStatuses...), func(request model.SwapRequest) error {
+	return applyToRandomCandidate(t, s.ListSwaps(model.PendingSwapStatuses...), func(request model.SwapRequest) error {
 		_, err := s.Swap.ApplyAction(s.ctx, s.getActor(request.RequesterID), request.ID, api.SwapActionCancel, "")
 		return err
 	})
@@ -113,15 +113,15 @@ func (s *simulation) editShift(t *rapid.T) error {
 	interval := drawInterval(t, drawDate(t))
 	patch := drawUniformly(t, []api.ShiftPatch{
 		{Start: &interval.Start, End: &interval.End},
-		{AssigneeID: nullable.NewNullableWithValue(drawUniformly(t, s.workers).ID)},
+		{AssigneeID: nullable.NewNullableWithValue(drawUniformly(t, s.Workers).ID)},
 		{Status: new(drawUniformly(t, []api.ShiftStatus{api.ShiftStatusOpen, api.ShiftStatusCancelled, api.ShiftStatusDraft, api.ShiftStatusPublished}))},
 	})
-	_, err := s.Shift.UpdateShift(s.ctx, s.admin, drawUniformly(t, s.shifts).ID, patch)
+	_, err := s.Shift.UpdateShift(s.ctx, s.admin, drawUniformly(t, s.Shifts).ID, patch)
 	return err
 }
 
 func (s *simulation) requestTimeOff(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listUpcomingShifts(api.ShiftStatusPublished, api.ShiftStatusOpen), func(shift model.Shift) error {
+	return applyToRandomCandidate(t, s.ListUpcomingShifts(api.ShiftStatusPublished, api.ShiftStatusOpen), func(shift model.Shift) error {
 		date := orgtime.DateOf(shift.StartAt, testserver.Location)
 		input := drawUniformly(t, []api.TimeOffInput{
 			{EndDate: date},
@@ -130,7 +130,7 @@ func (s *simulation) requestTimeOff(t *rapid.T) error {
 			{EndDate: date, HoursPerDay: new(4.0), StartTime: new(orgtime.TimeOfDay("17:00"))},
 		})
 		input.PtoTypeID, input.StartDate = s.ptoTypeID, date
-		memberIDs := lo.CoalesceSliceOrEmpty(model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID), s.listWorkerIDs(true))
+		memberIDs := lo.CoalesceSliceOrEmpty(model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID), s.ListWorkerIDs(true))
 		return applyToRandomCandidate(t, memberIDs, func(memberID uuid.UUID) error {
 			_, err := s.TimeOff.CreateRequest(s.ctx, s.getActor(memberID), input)
 			return err
@@ -139,14 +139,14 @@ func (s *simulation) requestTimeOff(t *rapid.T) error {
 }
 
 func (s *simulation) approveTimeOff(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listTimeOffRequests(api.TimeOffStatusPending), func(request model.TimeOffRequest) error {
+	return applyToRandomCandidate(t, s.ListTimeOffRequests(api.TimeOffStatusPending), func(request model.TimeOffRequest) error {
 		_, err := s.TimeOff.ApplyAction(s.ctx, s.admin, request.ID, api.TimeOffActionApprove, "")
 		return err
 	})
 }
 
 func (s *simulation) closeTimeOff(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listTimeOffRequests(api.TimeOffStatusPending, api.TimeOffStatusApproved), func(request model.TimeOffRequest) error {
+	return applyToRandomCandidate(t, s.ListTimeOffRequests(api.TimeOffStatusPending, api.TimeOffStatusApproved), func(request model.TimeOffRequest) error {
 		action := lo.Ternary(request.Status == api.TimeOffStatusPending, api.TimeOffActionDeny, api.TimeOffActionCancel)
 		_, err := s.TimeOff.ApplyAction(s.ctx, s.admin, request.ID, action, "")
 		return err
@@ -154,7 +154,7 @@ func (s *simulation) closeTimeOff(t *rapid.T) error {
 }
 
 func (s *simulation) recordAbsence(t *rapid.T) error {
-	return applyToRandomCandidate(t, s.listPublishedShifts(), func(shift model.Shift) error {
+	return applyToRandomCandidate(t, s.ListPublishedShifts(), func(shift model.Shift) error {
 		input := api.AbsenceInput{ShiftID: shift.ID, PtoTypeID: s.ptoTypeID, IsUnpaid: new(rapid.Bool().Draw(t, "isUnpaid"))}
 		_, err := s.TimeOff.RecordAbsence(s.ctx, s.admin, input)
 		return err
@@ -162,7 +162,7 @@ func (s *simulation) recordAbsence(t *rapid.T) error {
 }
 
 func (s *simulation) setMemberActive(t *rapid.T, isActive bool) error {
-	return applyToRandomCandidate(t, s.listWorkerIDs(!isActive), func(memberID uuid.UUID) error {
+	return applyToRandomCandidate(t, s.ListWorkerIDs(!isActive), func(memberID uuid.UUID) error {
 		_, err := s.Member.UpdateMember(s.ctx, s.admin, memberID, api.MemberPatch{Active: &isActive})
 		return err
 	})
