@@ -14,6 +14,20 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
+  locales: {
+    es: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          'Tu organización registra dónde estás al marcar entrada o salida.',
+      },
+    },
   },
   android: {
     package: applicationId,

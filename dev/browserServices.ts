@@ -18,6 +18,7 @@ export function addBrowserFakes(services: Services): Services {
         hour: 'numeric',
       }).resolvedOptions().hour12,
     }),
+    setNativeAppearance: () => undefined,
     authBrowser: createBrowserAuth(),
     files: browserFiles,
     haptics: { signalSuccess: () => undefined },

@@ -10,12 +10,13 @@ import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { createI18n } from '@/i18n';
 import type { Language } from '@/services/api/schema';
+import type { AppearanceChoice } from '@/services/device/appearance';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface DisplayChoices {
   language: Language | 'system';
-  appearance: 'light' | 'dark' | 'system';
+  appearance: AppearanceChoice;
 }
 
 interface DisplaySettings {

@@ -48,9 +48,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const state = useMemo((): SessionState => {
     async function clearSession(): Promise<void> {
       setSession(null);
-      await removeSession(services);
-      await removePersistedQueries(services.storage);
-      await services.reminders.cancelAll();
+      // One failed step must not leave the others' data on a shared phone.
+      await Promise.allSettled([
+        removeSession(services),
+        removePersistedQueries(services.storage),
+        services.reminders.cancelAll(),
+      ]);
     }
 
     return {

@@ -1,12 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+} from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { darkTheme, lightTheme, ThemeContext } from '@/theme';
 import { buildPaperTheme } from '@/theme/libraryThemes';
 import { useDisplaySettings } from './DisplaySettingsContext';
+import { useServices } from './ServicesContext';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { setNativeAppearance } = useServices();
   const systemAppearance = useColorScheme();
   const { appearance } = useDisplaySettings().choices;
   const theme =
@@ -14,6 +21,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       ? darkTheme
       : lightTheme;
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePunchQueue } from '@/contexts/PunchQueueContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { unwrapResponse } from '@/services/api/client';
 import type { ClockStatus, PunchKind } from '@/services/api/schema';
 import type { DevicePosition } from '@/services/device/location';
@@ -82,4 +84,15 @@ export function usePunchRecorder(
   }
 
   return { recordPunch, recentPunch, hasFailed };
+}
+
+/** Returns the function that removes refused or unreadable punches from this phone. */
+export function useDiscardPunches(): (clientIds: string[]) => Promise<void> {
+  const { t } = useTranslation();
+  const queue = usePunchQueue();
+  const showToast = useShowToast();
+  return (clientIds) =>
+    queue
+      .removeEntries(clientIds)
+      .catch(() => showToast('failure', t('common.errors.internal')));
 }

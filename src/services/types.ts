@@ -1,3 +1,4 @@
+import type { AppearanceChoice } from './device/appearance';
 import type { AuthBrowser } from './device/authBrowser';
 import type { FileService } from './device/files';
 import type { Haptics } from './device/haptics';
@@ -19,6 +20,7 @@ export interface Services {
   createId: () => string;
   createSocket: SocketFactory;
   getLocale: () => DeviceLocale;
+  setNativeAppearance: (choice: AppearanceChoice) => void;
   authBrowser: AuthBrowser;
   files: FileService;
   haptics: Haptics;

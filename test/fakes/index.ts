@@ -26,6 +26,7 @@ export function createFakeServices(server: FakeServer) {
       timeZone: 'America/Chicago',
       uses24HourClock: true,
     }),
+    setNativeAppearance: jest.fn(),
     authBrowser: createFakeAuthBrowser(),
     files: {
       pickFile: jest.fn().mockResolvedValue(null),

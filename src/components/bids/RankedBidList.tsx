@@ -23,7 +23,11 @@ export function RankedBidList({ shift }: { shift: Shift }): ReactNode {
     label: t('bids.review.showCandidates'),
     icon: 'users',
     onPress: () =>
-      navigation.navigate('FillVacancy', { shiftId: shift.id }, { pop: true }),
+      navigation.navigate(
+        'FillVacancy',
+        { shiftId: shift.id },
+        { pop: true, merge: true },
+      ),
   };
 
   const header = (

@@ -7,7 +7,8 @@ import {
   ListRow,
   Notice,
 } from '@/components/common';
-import { usePunchQueue, useQueueContents } from '@/contexts/PunchQueueContext';
+import { useQueueContents } from '@/contexts/PunchQueueContext';
+import { useDiscardPunches } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isWaiting } from '@/services/punchQueue/entryStore';
 import { RefusedPunchCard } from './RefusedPunchCard';
@@ -15,7 +16,7 @@ import { RefusedPunchCard } from './RefusedPunchCard';
 /** The punches that need the member's attention, because they cannot be sent as they are. */
 export function FailedPunches(): ReactNode {
   const { t } = useTranslation();
-  const queue = usePunchQueue();
+  const discardPunches = useDiscardPunches();
   const { entries, unreadableClientIds } = useQueueContents();
   const refusedEntries = entries.filter((entry) => entry.state === 'refused');
   return (
@@ -28,7 +29,7 @@ export function FailedPunches(): ReactNode {
           })}
           action={{
             label: t('clock.queue.dismiss'),
-            onPress: () => queue.removeEntries(unreadableClientIds),
+            onPress: () => discardPunches(unreadableClientIds),
           }}
         />
       )}

@@ -11,7 +11,7 @@ import {
   ListRow,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { usePunchQueue } from '@/contexts/PunchQueueContext';
+import { useDiscardPunches } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useTimecard } from '@/hooks/useTimecard';
@@ -33,7 +33,7 @@ export function RefusedPunchCard({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const organization = useOrganization();
-  const queue = usePunchQueue();
+  const discardPunches = useDiscardPunches();
   const { describeBlockedReason } = useProblemText();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const date = getDate(entry.deviceTime, organization.timeZone);
@@ -83,7 +83,7 @@ export function RefusedPunchCard({
           title={t('clock.queue.discardTitle')}
           message={t('clock.queue.discardMessage', { time })}
           confirmLabel={t('clock.queue.discardConfirm')}
-          onConfirm={() => queue.removeEntries([entry.clientId])}
+          onConfirm={() => discardPunches([entry.clientId])}
           onClose={() => setIsDiscarding(false)}
         />
       )}

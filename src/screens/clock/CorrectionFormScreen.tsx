@@ -24,7 +24,7 @@ import {
   TextField,
   TimeZoneNote,
 } from '@/components/common';
-import { usePunchQueue } from '@/contexts/PunchQueueContext';
+import { useDiscardPunches } from '@/hooks/useClock';
 import { useCreateCorrection } from '@/hooks/useCorrections';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
@@ -41,7 +41,7 @@ export function CorrectionFormScreen({
   const { timeZone } = formatter.options;
   const now = useNow();
   const id = useNewRecordId();
-  const queue = usePunchQueue();
+  const discardPunches = useDiscardPunches();
   const mutation = useCreateCorrection();
   const { otherMember, pair, refusedPunches = [] } = subject;
   const { control, handleSubmit, clearErrors, formState } = useForm({
@@ -80,7 +80,7 @@ export function CorrectionFormScreen({
       { id, ...toCorrectionInput(values, subject, timeZone) },
       {
         onSuccess: () =>
-          queue.removeEntries(refusedPunches.map((punch) => punch.clientId)),
+          discardPunches(refusedPunches.map((punch) => punch.clientId)),
       },
     );
   }

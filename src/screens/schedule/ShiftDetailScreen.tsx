@@ -33,6 +33,8 @@ export function ShiftDetailScreen({
   return (
     <Screen title={t('schedule.detail.title')}>
       <QueryContent
+        // A tapped reminder changes the params, and an open sheet must not move to that shift.
+        key={route.params.shiftId}
         query={query}
         skeleton={{ blockHeights: [240], rowCount: 3 }}
       >

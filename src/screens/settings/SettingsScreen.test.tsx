@@ -1,3 +1,4 @@
+import { pressButton, pressControl } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -58,4 +59,14 @@ it('leads to the exact-alarm setting once, after permission is granted', async (
     expect(screen.queryByText('Allow on-time reminders')).not.toBeOnTheScreen(),
   );
   expect(reminders.openExactAlarmSettings).toHaveBeenCalledTimes(1);
+});
+
+it('applies the chosen appearance to the native interface', async () => {
+  const context = createTestContext();
+  await renderScreen(context, SettingsScreen);
+
+  await pressButton(/Appearance/);
+  await pressControl('radio', 'Dark');
+
+  expect(context.services.setNativeAppearance).toHaveBeenLastCalledWith('dark');
 });

@@ -11,7 +11,11 @@ export function FillVacancyScreen({
   navigation,
 }: ScreenProps<'FillVacancy'>): ReactNode {
   const { t } = useTranslation();
-  const { shiftId, partIds = [] } = route.params;
+  const { shiftId } = route.params;
+  // Merged params can hold the parts of another shift.
+  const partIds = route.params.partIds?.includes(shiftId)
+    ? route.params.partIds
+    : [];
   const query = useShift(shiftId);
   const openShift = query.data?.allowedActions.includes('assign')
     ? query.data

@@ -5,5 +5,8 @@ export interface Haptics {
 }
 
 export const deviceHaptics: Haptics = {
-  signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+  signalSuccess: () =>
+    void Promise.allSettled([
+      notificationAsync(NotificationFeedbackType.Success),
+    ]),
 };

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../types';
+import { setNativeAppearance } from './appearance';
 import { createAuthBrowser } from './authBrowser';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
@@ -15,12 +16,13 @@ import { deviceStorage } from './storage';
 import { deviceTokenStore } from './tokenStore';
 
 export function createDeviceServices(): Services {
-  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') {
+  const configuredUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof configuredUrl !== 'string') {
     throw new Error(
       'extra.apiUrl is missing; set API_URL when building the app',
     );
   }
+  const apiUrl = configuredUrl.replace(/\/$/, '');
   return {
     apiUrl,
     appVersion: Constants.expoConfig?.version ?? '',
@@ -28,6 +30,7 @@ export function createDeviceServices(): Services {
     createId: randomUUID,
     createSocket: createDeviceSocket,
     getLocale: getDeviceLocale,
+    setNativeAppearance,
     authBrowser: createAuthBrowser(),
     files: deviceFiles,
     haptics: deviceHaptics,

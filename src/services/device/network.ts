@@ -8,8 +8,10 @@ export interface NetworkMonitor {
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   return {
     subscribe(listener) {
-      // The default reachability check on iOS polls a third party.
+      // The default reachability check on iOS polls a third party, and Android's reports
+      // a station network without internet access as offline although it reaches the server.
       NetInfo.configure({
+        useNativeReachability: false,
         reachabilityUrl: `${apiUrl}/healthz`,
         reachabilityMethod: 'GET',
         reachabilityTest: (response) =>

@@ -27,6 +27,14 @@ function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
 }
 
+function clampDate(
+  date: CalendarDate,
+  { minDate = date, maxDate = date }: CalendarOptions,
+): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 export function CalendarSheet({
   title,
   onClose,
@@ -34,7 +42,9 @@ export function CalendarSheet({
   ...calendar
 }: CalendarSheetProps): ReactNode {
   const today = useToday();
-  const [month, setMonth] = useState(calendar.selection?.startDate ?? today);
+  const [month, setMonth] = useState(
+    clampDate(calendar.selection?.startDate ?? today, calendar),
+  );
   const [isChoosingYear, setIsChoosingYear] = useState(false);
   const firstYear = calendar.minDate
     ? getYear(calendar.minDate)
