@@ -1,5 +1,6 @@
 import { use, useCallback } from 'react';
 import { MemberContext } from '@/contexts/MemberContext';
+import { joinDetails } from '@/utils/text';
 
 /** Returns the function that names a unit, position or PTO type by its id. */
 export function useRecordName(): (id: string | undefined) => string {
@@ -15,5 +16,18 @@ export function useRecordName(): (id: string | undefined) => string {
       return records.find((record) => record.id === id)?.name ?? '';
     },
     [organization],
+  );
+}
+
+/** Returns the function that formats a shift's unit and position: "Station 1 · Paramedic". */
+export function useUnitPositionText(): (shift: {
+  unitId: string;
+  positionId: string;
+}) => string {
+  const getRecordName = useRecordName();
+  return useCallback(
+    ({ unitId, positionId }) =>
+      joinDetails(getRecordName(unitId), getRecordName(positionId)),
+    [getRecordName],
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import { unwrapResponse } from '@/services/api/client';
 import { loadAllPages } from '@/services/api/pages';
 import type { ReminderOffset, Shift } from '@/services/api/schema';
@@ -15,7 +16,6 @@ import { useIsForeground } from './useIsForeground';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useToday } from './useNow';
 import { usePreferences } from './usePreferences';
-import { useRecordName } from './useRecordName';
 import { useStoredValue } from './useStoredValue';
 
 /** Twice the reminder window, so that a phone that stays offline can still fill it. */
@@ -86,7 +86,7 @@ export function useReminderScheduling(): void {
   const { reminders: scheduler } = useServices();
   const showToast = useShowToast();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const today = useToday();
   const isForeground = useIsForeground();
   const shifts = useReminderShifts(today);
@@ -112,8 +112,7 @@ export function useReminderScheduling(): void {
       }),
       body: joinDetails(
         formatter.formatDateOf(shift.start),
-        getRecordName(shift.unitId),
-        getRecordName(shift.positionId),
+        formatUnitPosition(shift),
       ),
     }));
     scheduler
@@ -129,7 +128,7 @@ export function useReminderScheduling(): void {
     isForeground,
     scheduler,
     formatter,
-    getRecordName,
+    formatUnitPosition,
     showToast,
     t,
   ]);

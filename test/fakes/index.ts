@@ -5,8 +5,8 @@ import type { FakeServer } from '../fakeServer';
 import { createFakeAuthBrowser } from './authBrowser';
 import { createFakeLocation } from './location';
 import { FakeNetwork } from './network';
-import { createFakePush } from './push';
-import { createFakeReminders } from './reminders';
+import { FakePush } from './push';
+import { FakeReminders } from './reminders';
 import { createFakeSocketFactory } from './socket';
 import { createFakeStorage, createFakeTokenStore } from './storage';
 
@@ -39,8 +39,8 @@ export function createFakeServices(server: FakeServer) {
     },
     location: createFakeLocation(),
     network,
-    push: createFakePush(),
-    reminders: createFakeReminders(),
+    push: new FakePush(),
+    reminders: new FakeReminders(),
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
   } satisfies Services;

@@ -1,7 +1,7 @@
 import type { PushService } from '@/services/device/push';
 import type { PushGateway } from '@/services/pushGateway';
 
-class FakePush implements PushService {
+export class FakePush implements PushService {
   /** The tokens that the gateway has registered and not unregistered. */
   readonly registeredTokens = new Set<string>();
   isTokenRevoked = false;
@@ -32,8 +32,4 @@ class FakePush implements PushService {
     this.deviceToken = token;
     this.listeners.forEach((listener) => listener(token));
   }
-}
-
-export function createFakePush() {
-  return new FakePush();
 }

@@ -4,7 +4,7 @@ import type {
 } from '@/services/device/notificationCenter';
 import type { Reminder, ReminderScheduler } from '@/services/device/reminders';
 
-class FakeReminders implements ReminderScheduler {
+export class FakeReminders implements ReminderScheduler {
   scheduled: Reminder[] = [];
   permission: NotificationPermission = 'granted';
   /** The data of the notification whose tap launched the app. */
@@ -35,8 +35,4 @@ class FakeReminders implements ReminderScheduler {
   async cancelAll() {
     this.scheduled = [];
   }
-}
-
-export function createFakeReminders() {
-  return new FakeReminders();
 }

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useNow';
 import type { ScheduleStatus } from '@/services/api/schema';
 import { addDays } from '@/utils/dates';
 
-const warningDays = 28;
+const warningDayCount = 28;
 
 export function ScheduleNotices({
   status: { lastPublishedDate, draftCount },
@@ -21,7 +21,7 @@ export function ScheduleNotices({
   return (
     <>
       {lastPublishedDate !== null &&
-        lastPublishedDate <= addDays(today, warningDays) && (
+        lastPublishedDate <= addDays(today, warningDayCount) && (
           <Notice
             tone="amber"
             text={t(

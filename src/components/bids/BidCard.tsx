@@ -6,7 +6,7 @@ import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRankReasonText } from '@/hooks/useRankReasonText';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { Bid } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';
 import { BidDetails } from './BidDetails';
@@ -20,7 +20,7 @@ interface BidCardProps {
 export function BidCard({ bid, onPress }: BidCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const describeRankReason = useRankReasonText();
   const elapsed = formatter.formatElapsed(bid.createdAt, useNow());
   const isOwn = bid.memberId === useCurrentMember().id;
@@ -47,10 +47,7 @@ export function BidCard({ bid, onPress }: BidCardProps): ReactNode {
           {formatter.formatDateTimeRange(shift.start, shift.end)}
         </AppText>
         <AppText variant="small" color="gray">
-          {joinDetails(
-            getRecordName(shift.unitId),
-            getRecordName(shift.positionId),
-          )}
+          {formatUnitPosition(shift)}
         </AppText>
       </Inset>
       {rankReason && (

@@ -5,7 +5,7 @@ import { Badge, IconTile, ListGroup, ListRow } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import { getDate } from '@/utils/dates';
 import { findPayPeriod } from '@/utils/payPeriod';
 import { joinDetails } from '@/utils/text';
@@ -16,7 +16,7 @@ export function ClockLinks({ state }: { state: ClockState }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const now = useNow();
   const organization = useOrganization();
   const shifts = state.block?.shifts ?? [];
@@ -33,10 +33,7 @@ export function ClockLinks({ state }: { state: ClockState }): ReactNode {
       {shift && (
         <ListRow
           leading={<IconTile icon="map-pin" />}
-          title={joinDetails(
-            getRecordName(shift.unitId),
-            getRecordName(shift.positionId),
-          )}
+          title={formatUnitPosition(shift)}
           subtitle={joinDetails(
             formatter.formatDateOf(shift.start),
             formatter.formatTimeRange(shift.start, shift.end),

@@ -20,7 +20,7 @@ export function ClockedInCard({ state }: { state: ClockedInState }): ReactNode {
   const today = useToday();
   const periodMinutes = usePeriodMinutes(state);
 
-  function formatNearbyTime(instant: string): string {
+  function formatTimeWithWeekday(instant: string): string {
     const isToday = getDate(instant, formatter.options.timeZone) === today;
     const time = formatter.formatTime(instant);
     return isToday
@@ -36,12 +36,12 @@ export function ClockedInCard({ state }: { state: ClockedInState }): ReactNode {
         figures={[
           {
             label: t('clock.dial.clockedInAt'),
-            value: formatNearbyTime(state.inTime),
+            value: formatTimeWithWeekday(state.inTime),
           },
           {
             label: t('clock.dial.shiftEnd'),
             value: state.block
-              ? formatNearbyTime(state.block.end)
+              ? formatTimeWithWeekday(state.block.end)
               : missingValue,
           },
           {

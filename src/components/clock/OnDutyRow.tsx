@@ -12,11 +12,10 @@ import {
 import { getExceptionBadge } from '@/components/timecard/exceptionBadges';
 import { CallLink } from '@/components/vacancy/CallLink';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { DutyStatus, OnDutyMember } from '@/services/api/schema';
 import type { ToneName } from '@/theme';
 import { getDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 const statusTones: Record<DutyStatus, ToneName> = {
   missing_out: 'red',
@@ -31,7 +30,7 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const { id, displayName, phone, status, punchTime, shift } = member;
   const exceptions = member.exceptions.filter(
     (exception) => exception !== 'missing out',
@@ -61,14 +60,7 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
         isCompact
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={
-          shift
-            ? joinDetails(
-                getRecordName(shift.unitId),
-                getRecordName(shift.positionId),
-              )
-            : ''
-        }
+        subtitle={shift ? formatUnitPosition(shift) : ''}
         onPress={() =>
           navigation.navigate('Timecard', { memberId: id, period })
         }

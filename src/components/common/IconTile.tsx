@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { radii, type ToneName, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
+export interface IconAppearance {
+  icon: IconName;
+  tone: ToneName;
+}
+
 export function IconTile({
   icon,
   tone = 'blue',

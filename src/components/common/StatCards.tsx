@@ -16,7 +16,7 @@ export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
   const longestValueLength = Math.max(
     ...stats.map((stat) => stat.value.length),
   );
-  const isCrowded = longestValueLength > (width < 360 ? 5 : 7);
+  const usesSmallText = longestValueLength > (width < 360 ? 5 : 7);
   return (
     <Row isWrapping align="stretch" gap={8}>
       {stats.map(({ label, value, color, onPress }) => (
@@ -26,7 +26,7 @@ export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
           style={[styles.card, { flexBasis: 80 * fontScale }]}
         >
           <AppText
-            variant={isCrowded ? 'strong' : 'heading'}
+            variant={usesSmallText ? 'strong' : 'heading'}
             weight="bold"
             color={color}
             align="center"

@@ -16,7 +16,7 @@ export {
 export { FilterChip } from './FilterChip';
 export { type IconName, Icon } from './Icon';
 export { IconButton } from './IconButton';
-export { IconTile } from './IconTile';
+export { type IconAppearance, IconTile } from './IconTile';
 export { Column, Row, Divider } from './Layout';
 export { type ListRowProps, ListRow, ListGroup } from './ListRow';
 export { Logo } from './Logo';

@@ -10,9 +10,10 @@ import {
   SegmentedControl,
   toRecordOptions,
 } from '@/components/common';
+import { audienceKinds } from '@/components/members/audienceValues';
 import { MemberPickerField } from '@/components/members/MemberPicker';
 import { useOrganization } from '@/contexts/MemberContext';
-import { audienceKinds, type ComposeValues } from './composeValues';
+import { type ComposeValues } from './composeValues';
 
 interface AudienceCardProps {
   control: Control<ComposeValues>;

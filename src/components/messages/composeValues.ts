@@ -1,31 +1,15 @@
-import type { Audience, Member } from '@/services/api/schema';
+import {
+  type AudienceValues,
+  defaultAudienceValues,
+} from '@/components/members/audienceValues';
 
-export const audienceKinds = ['all', 'units', 'members'] as const;
-
-export interface ComposeValues {
-  audienceKind: (typeof audienceKinds)[number];
-  unitIds: string[];
-  members: Member[];
+export interface ComposeValues extends AudienceValues {
   subject: string;
   body: string;
 }
 
 export const emptyComposeValues: ComposeValues = {
-  audienceKind: 'all',
-  unitIds: [],
-  members: [],
+  ...defaultAudienceValues,
   subject: '',
   body: '',
 };
-
-/** Uses only the selection of the chosen kind. The form keeps the others, in case the sender switches back. */
-export function toAudience({
-  audienceKind,
-  unitIds,
-  members,
-}: Omit<ComposeValues, 'subject' | 'body'>): Audience {
-  if (audienceKind === 'all') return { all: true };
-  return audienceKind === 'units'
-    ? { unitIds }
-    : { memberIds: members.map(({ id }) => id) };
-}

@@ -1,11 +1,7 @@
-import type { IconName } from '@/components/common';
+import type { IconAppearance } from '@/components/common';
 import type { NotificationCategory } from '@/services/api/schema';
-import type { ToneName } from '@/theme';
 
-export const categoryTiles: Record<
-  NotificationCategory,
-  { icon: IconName; tone: ToneName }
-> = {
+export const categoryTiles: Record<NotificationCategory, IconAppearance> = {
   reminder: { icon: 'calendar', tone: 'blue' },
   open_shift: { icon: 'plus-square', tone: 'violet' },
   bid: { icon: 'award', tone: 'violet' },

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, FormField, Notice } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
-import { addDays } from '@/utils/dates';
+import { findPayPeriod } from '@/utils/payPeriod';
 import { PresetStepper } from './PresetStepper';
 import type { SettingsValues } from './settingsValues';
 
@@ -13,17 +13,12 @@ export function PayPeriodFields(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { control } = useFormContext<SettingsValues>();
-  const { payPeriodStart, payPeriodDays } = useWatch({
-    control,
-    name: 'settings',
-  });
+  const settings = useWatch({ control, name: 'settings' });
 
   function formatPeriod(periodIndex: number): string {
-    const startDate = addDays(payPeriodStart, periodIndex * payPeriodDays);
-    return formatter.formatDateRange({
-      startDate,
-      endDate: addDays(startDate, payPeriodDays - 1),
-    });
+    return formatter.formatDateRange(
+      findPayPeriod(settings, settings.payPeriodStart, periodIndex),
+    );
   }
 
   return (

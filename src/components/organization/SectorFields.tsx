@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListGroup, ListRow } from '@/components/common';
 import { catalogKinds } from './catalogs';
 import {
-  listStartingDrafts,
+  listDefaultDrafts,
   type Sector,
   sectors,
   type SetupValues,
@@ -19,8 +19,8 @@ export function SectorFields(): ReactNode {
     for (const kind of catalogKinds) {
       const isEdited =
         JSON.stringify(getValues(kind)) !==
-        JSON.stringify(listStartingDrafts(t, selectedSector, kind));
-      if (!isEdited) setValue(kind, listStartingDrafts(t, sector, kind));
+        JSON.stringify(listDefaultDrafts(t, selectedSector, kind));
+      if (!isEdited) setValue(kind, listDefaultDrafts(t, sector, kind));
     }
     setValue('sector', sector);
   }

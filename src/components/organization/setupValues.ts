@@ -32,7 +32,7 @@ export interface SetupValues
   sector: Sector;
 }
 
-export function listStartingDrafts(
+export function listDefaultDrafts(
   t: TFunction,
   sector: Sector,
   kind: CatalogKind,
@@ -52,9 +52,9 @@ export function buildInitialValues(
     adminName: '',
     sector,
     settings: { ...toSettings(organization), name: '', timeZone },
-    units: listStartingDrafts(t, sector, 'units'),
-    positions: listStartingDrafts(t, sector, 'positions'),
-    ptoTypes: listStartingDrafts(t, sector, 'ptoTypes'),
+    units: listDefaultDrafts(t, sector, 'units'),
+    positions: listDefaultDrafts(t, sector, 'positions'),
+    ptoTypes: listDefaultDrafts(t, sector, 'ptoTypes'),
   };
 }
 

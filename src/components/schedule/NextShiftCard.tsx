@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, MetaRow, Row, Touchable } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { Shift, ShiftSummary } from '@/services/api/schema';
 import { radii, type Theme, useStyles } from '@/theme';
 import { countMinutesBetween } from '@/utils/dates';
@@ -20,7 +20,7 @@ export function NextShiftCard({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const styles = useStyles(createStyles);
   const now = useNow();
 
@@ -68,8 +68,7 @@ export function NextShiftCard({ shift }: { shift: Shift }): ReactNode {
         icon="map-pin"
         color="onSolid"
         text={joinDetails(
-          getRecordName(shift.unitId),
-          getRecordName(shift.positionId),
+          formatUnitPosition(shift),
           formatter.formatDuration(durationMinutes),
         )}
       />

@@ -14,7 +14,7 @@ import {
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { Shift } from '@/services/api/schema';
 import { minTargetSize } from '@/theme';
 import { getDate } from '@/utils/dates';
@@ -35,12 +35,12 @@ export function DraftCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const { describeBlockedReason } = useProblemText();
   const title = draft.assigneeName ?? t('schedule.unassigned');
   const details = [
     formatter.formatTimeRange(draft.start, draft.end),
-    joinDetails(getRecordName(draft.unitId), getRecordName(draft.positionId)),
+    formatUnitPosition(draft),
   ];
 
   return (

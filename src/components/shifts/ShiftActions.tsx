@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  type IconName,
+  type IconAppearance,
   IconTile,
   ListGroup,
   ListRow,
@@ -11,7 +11,6 @@ import {
 import { ReminderRow } from '@/components/settings/ReminderRow';
 import type { DraftAction } from '@/hooks/useDrafts';
 import type { Shift, ShiftAction } from '@/services/api/schema';
-import type { ToneName } from '@/theme';
 import { CancelShiftSheet } from './CancelShiftSheet';
 import { DraftActionSheet } from './DraftActionSheet';
 
@@ -22,7 +21,7 @@ type MenuAction =
     >
   | 'discard';
 
-const actionTiles: Record<MenuAction, { icon: IconName; tone: ToneName }> = {
+const actionTiles: Record<MenuAction, IconAppearance> = {
   offer_swap: { icon: 'repeat', tone: 'blue' },
   request_cover: { icon: 'user-plus', tone: 'violet' },
   publish: { icon: 'send', tone: 'green' },

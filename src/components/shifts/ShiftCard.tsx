@@ -10,11 +10,10 @@ import {
   type ListRowProps,
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { ShiftSummary } from '@/services/api/schema';
 import type { ToneName } from '@/theme';
 import { countMinutesBetween, getDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 interface ShiftCardProps
   extends PropsWithChildren, Pick<ListRowProps, 'onPress' | 'selection'> {
@@ -34,11 +33,11 @@ export function ShiftCard({
   children,
 }: ShiftCardProps): ReactNode {
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForDuration =
+  const showsDuration =
     formatter.options.uses24HourClock || width / fontScale >= 360;
-  const durationBadge = hasRoomForDuration && {
+  const durationBadge = showsDuration && {
     label: formatter.formatDuration(
       countMinutesBetween(shift.start, shift.end),
     ),
@@ -56,10 +55,7 @@ export function ShiftCard({
           <DateBlock date={getDate(shift.start, formatter.options.timeZone)} />
         }
         title={formatter.formatTimeRange(shift.start, shift.end)}
-        subtitle={joinDetails(
-          getRecordName(shift.unitId),
-          getRecordName(shift.positionId),
-        )}
+        subtitle={formatUnitPosition(shift)}
         detail={shownBadge && <Badge {...shownBadge} />}
         trailing={badge === null ? undefined : null}
         selection={selection}

@@ -29,7 +29,11 @@ const statusTones = {
   cancelled: 'red',
 } as const;
 
-function getStatusBadge(shift: Shift, now: number, t: TFunction): BadgeProps {
+function getShiftStatusBadge(
+  shift: Shift,
+  now: number,
+  t: TFunction,
+): BadgeProps {
   const { status } = shift;
   if (status !== 'published')
     return {
@@ -66,7 +70,7 @@ export function ShiftOverviewCard({ shift }: { shift: Shift }): ReactNode {
         <AppText role="heading" variant="heading">
           {capitalize(formatter.formatDateOf(shift.start, 'long'))}
         </AppText>
-        <Badge {...getStatusBadge(shift, now, t)} />
+        <Badge {...getShiftStatusBadge(shift, now, t)} />
       </Row>
       <Row align="flex-start" gap={8}>
         <Endpoint instant={shift.start} align="flex-start" />
@@ -123,12 +127,12 @@ function Endpoint({
 }): ReactNode {
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
-  const isCrowded =
+  const usesSmallText =
     width / fontScale < (formatter.options.uses24HourClock ? 300 : 380);
   return (
     <Column gap={0} align={align}>
       <AppText
-        variant={isCrowded ? 'section' : 'title'}
+        variant={usesSmallText ? 'section' : 'title'}
         weight="bold"
         maxFontSizeMultiplier={1.2}
       >

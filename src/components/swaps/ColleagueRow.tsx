@@ -23,7 +23,7 @@ export function ColleagueRow({
   ...row
 }: ColleagueRowProps): ReactNode {
   const { t } = useTranslation();
-  const summarizeMember = useMemberSummary();
+  const getMemberSummary = useMemberSummary();
   if (!colleague)
     return (
       <ListRow
@@ -37,7 +37,7 @@ export function ColleagueRow({
     <ListRow
       leading={<Avatar name={colleague.displayName} size={44} />}
       title={colleague.displayName}
-      subtitle={subtitle ?? summarizeMember(colleague)}
+      subtitle={subtitle ?? getMemberSummary(colleague)}
       {...row}
     />
   );

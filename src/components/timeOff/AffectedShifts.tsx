@@ -9,7 +9,7 @@ import {
   Touchable,
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecordName } from '@/hooks/useRecordName';
+import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { ShiftSummary } from '@/services/api/schema';
 import { minTargetSize } from '@/theme';
 import { capitalize, joinDetails } from '@/utils/text';
@@ -65,7 +65,7 @@ export function AffectedShifts({
 
 function ShiftLines({ shift }: { shift: ShiftSummary }): ReactNode {
   const formatter = useFormatter();
-  const getRecordName = useRecordName();
+  const formatUnitPosition = useUnitPositionText();
   return (
     <Column gap={0} isFlexible>
       <AppText variant="label">
@@ -75,10 +75,7 @@ function ShiftLines({ shift }: { shift: ShiftSummary }): ReactNode {
         )}
       </AppText>
       <AppText variant="small" color="gray">
-        {joinDetails(
-          getRecordName(shift.unitId),
-          getRecordName(shift.positionId),
-        )}
+        {formatUnitPosition(shift)}
       </AppText>
     </Column>
   );

@@ -6,29 +6,27 @@ import {
   AppText,
   Card,
   Column,
-  type IconName,
+  type IconAppearance,
   IconTile,
   MetaRow,
   Row,
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PtoLedgerCause, PtoLedgerEntry } from '@/services/api/schema';
-import type { ToneName } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
-const appearances: Record<PtoLedgerCause, { icon: IconName; tone: ToneName }> =
-  {
-    adjustment: { icon: 'sliders', tone: 'gray' },
-    import: { icon: 'upload', tone: 'gray' },
-    accrual: { icon: 'trending-up', tone: 'green' },
-    comp_time: { icon: 'clock', tone: 'violet' },
-    request: { icon: 'send', tone: 'amber' },
-    approval: { icon: 'check', tone: 'blue' },
-    denial: { icon: 'x', tone: 'red' },
-    cancellation: { icon: 'slash', tone: 'gray' },
-    refund: { icon: 'rotate-ccw', tone: 'green' },
-    absence: { icon: 'user-x', tone: 'blue' },
-  };
+const appearances: Record<PtoLedgerCause, IconAppearance> = {
+  adjustment: { icon: 'sliders', tone: 'gray' },
+  import: { icon: 'upload', tone: 'gray' },
+  accrual: { icon: 'trending-up', tone: 'green' },
+  comp_time: { icon: 'clock', tone: 'violet' },
+  request: { icon: 'send', tone: 'amber' },
+  approval: { icon: 'check', tone: 'blue' },
+  denial: { icon: 'x', tone: 'red' },
+  cancellation: { icon: 'slash', tone: 'gray' },
+  refund: { icon: 'rotate-ccw', tone: 'green' },
+  absence: { icon: 'user-x', tone: 'blue' },
+};
 
 export function LedgerEntryRow({
   entry,

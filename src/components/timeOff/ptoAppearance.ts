@@ -1,19 +1,13 @@
-import type { IconName } from '@/components/common';
-import type { ToneName } from '@/theme';
+import type { IconAppearance } from '@/components/common';
 import { getPtoKind, type PtoKind } from '@/utils/pto';
 
-interface PtoAppearance {
-  icon: IconName;
-  tone: ToneName;
-}
-
-const appearances: Record<PtoKind, PtoAppearance> = {
+const appearances: Record<PtoKind, IconAppearance> = {
   vacation: { icon: 'sun', tone: 'green' },
   sick: { icon: 'thermometer', tone: 'blue' },
   compTime: { icon: 'clock', tone: 'violet' },
   other: { icon: 'calendar', tone: 'green' },
 };
 
-export function getPtoAppearance(ptoTypeName: string): PtoAppearance {
+export function getPtoAppearance(ptoTypeName: string): IconAppearance {
   return appearances[getPtoKind(ptoTypeName)];
 }

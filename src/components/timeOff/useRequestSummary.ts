@@ -6,7 +6,7 @@ import type { TimeOffRequest } from '@/services/api/schema';
 import { countDaysBetween } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-const maxDaysWithoutYear = 182;
+const maxDayCountWithoutYear = 182;
 
 /** "Jan 20 · 24 hours". The year is named for dates more than half a year away. */
 export function useRequestSummary(request: TimeOffRequest): string {
@@ -14,7 +14,7 @@ export function useRequestSummary(request: TimeOffRequest): string {
   const dates = useFormatter().formatDateRange(request);
   const needsYear =
     Math.abs(countDaysBetween(useToday(), request.endDate)) >
-    maxDaysWithoutYear;
+    maxDayCountWithoutYear;
   return joinDetails(
     needsYear
       ? t('timeOff.card.datesWithYear', {

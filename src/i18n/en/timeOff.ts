@@ -190,7 +190,7 @@ export const timeOff = {
     scopes: {
       all: 'Everyone',
       units: 'Units',
-      people: 'People',
+      members: 'People',
     },
     allHint: 'Every member who is active today.',
     assignNotice:

@@ -196,7 +196,7 @@ export const timeOff: typeof english = {
     scopes: {
       all: 'Todos',
       units: 'Unidades',
-      people: 'Personas',
+      members: 'Personas',
     },
     allHint: 'Todos los miembros activos hoy.',
     assignNotice:

@@ -22,7 +22,7 @@ export function AdminHomeScreen(): ReactNode {
   const today = useToday();
   const isAdmin = useCurrentMember().role === 'admin';
   const status = useScheduleStatus(isAdmin);
-  // A tour that began yesterday is still running at 05:30.
+  // A shift that started yesterday is still running at 05:30.
   const coverage = useCoverage({
     startDate: addDays(today, -1),
     endDate: addDays(today, 6),

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, FormField, FormScreen, TextField } from '@/components/common';
+import { toAudience } from '@/components/members/audienceValues';
 import { AttachmentsCard } from '@/components/messages/AttachmentsCard';
 import { AudienceCard } from '@/components/messages/AudienceCard';
 import {
   type ComposeValues,
   emptyComposeValues,
-  toAudience,
 } from '@/components/messages/composeValues';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAttachmentUploads } from '@/hooks/useAttachments';

@@ -11,31 +11,16 @@ import {
   SegmentedControl,
   toRecordOptions,
 } from '@/components/common';
+import {
+  audienceKinds,
+  defaultAudienceValues,
+  toAudience,
+} from '@/components/members/audienceValues';
 import { MemberPickerField } from '@/components/members/MemberPicker';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useAssignAccrualMembers } from '@/hooks/useAccrualPolicies';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import type { ScreenProps } from '@/navigation/types';
-import type { AccrualAssignmentInput, Member } from '@/services/api/schema';
-
-const scopes = ['all', 'units', 'people'] as const;
-
-interface AssignmentValues {
-  scope: (typeof scopes)[number];
-  unitIds: string[];
-  members: Member[];
-}
-
-function toAssignmentInput({
-  scope,
-  unitIds,
-  members,
-}: AssignmentValues): AccrualAssignmentInput {
-  if (scope === 'all') return { all: true };
-  return scope === 'units'
-    ? { unitIds }
-    : { memberIds: members.map(({ id }) => id) };
-}
 
 export function AccrualAssignmentScreen({
   route,
@@ -44,10 +29,10 @@ export function AccrualAssignmentScreen({
   const { policy } = route.params;
   const { units } = useOrganization();
   const assignment = useAssignAccrualMembers(policy.id);
-  const { control, handleSubmit, formState } = useForm<AssignmentValues>({
-    defaultValues: { scope: 'all', unitIds: [], members: [] },
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: defaultAudienceValues,
   });
-  const scope = useWatch({ control, name: 'scope' });
+  const audienceKind = useWatch({ control, name: 'audienceKind' });
 
   return (
     <FormScreen
@@ -57,19 +42,17 @@ export function AccrualAssignmentScreen({
       mutation={assignment}
       control={control}
       isDirty={formState.isDirty}
-      onSubmit={handleSubmit((values) =>
-        assignment.mutate(toAssignmentInput(values)),
-      )}
+      onSubmit={handleSubmit((values) => assignment.mutate(toAudience(values)))}
     >
       <Card>
-        <FormField control={control} name="scope">
+        <FormField control={control} name="audienceKind">
           {({ value, onChange }) => (
             <Field
               label={t('timeOff.accrual.scope')}
               hint={value === 'all' ? t('timeOff.accrual.allHint') : undefined}
             >
               <SegmentedControl
-                options={scopes.map((option) => ({
+                options={audienceKinds.map((option) => ({
                   value: option,
                   label: t(`timeOff.accrual.scopes.${option}`),
                 }))}
@@ -79,7 +62,7 @@ export function AccrualAssignmentScreen({
             </Field>
           )}
         </FormField>
-        {scope === 'units' && (
+        {audienceKind === 'units' && (
           <FormField control={control} name="unitIds" isRequired>
             {(field) => (
               <MultiSelectField
@@ -91,12 +74,12 @@ export function AccrualAssignmentScreen({
             )}
           </FormField>
         )}
-        {scope === 'people' && (
+        {audienceKind === 'members' && (
           <FormField control={control} name="members" isRequired>
             {(field) => (
               <MemberPickerField
                 isMultiple
-                label={t('timeOff.accrual.scopes.people')}
+                label={t('timeOff.accrual.scopes.members')}
                 {...field}
               />
             )}

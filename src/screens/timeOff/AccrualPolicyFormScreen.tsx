@@ -32,7 +32,7 @@ export function AccrualPolicyFormScreen({
   const policy = route.params?.policy;
   const [defaultType] = useActivePtoTypes();
   const newPolicyId = useNewRecordId();
-  const saving = useSaveAccrualPolicy(policy?.id);
+  const mutation = useSaveAccrualPolicy(policy?.id);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: policy
       ? toPolicyValues(policy)
@@ -54,11 +54,11 @@ export function AccrualPolicyFormScreen({
       title={title}
       subtitle={policy && ptoTypeName}
       submitLabel={t('common.save')}
-      mutation={saving}
+      mutation={mutation}
       control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit((values) =>
-        saving.mutate({
+        mutation.mutate({
           ...toPolicyInput(values),
           id: policy?.id ?? newPolicyId,
         }),

@@ -100,7 +100,7 @@ function AbsenceForm({
   // A live update must not turn the form into the absence of the shift's next assignee.
   const [shift] = useState(initialShift);
   const id = useNewRecordId();
-  const recording = useRecordAbsence();
+  const mutation = useRecordAbsence();
   const { control, handleSubmit, formState } = useForm<AbsenceValues>({
     defaultValues: {
       ptoTypeId: defaultTypeId,
@@ -130,13 +130,13 @@ function AbsenceForm({
       submitLabel={t(
         isUnpaid ? 'timeOff.absence.submitUnpaid' : 'timeOff.absence.title',
       )}
-      mutation={recording}
+      mutation={mutation}
       control={control}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(({ note }) =>
-        recording.mutate({ ...input, id, note, isUnpaid }),
+        mutation.mutate({ ...input, id, note, isUnpaid }),
       )}
-      onSaved={() => onRecorded(recording.data?.request.affectedShifts ?? [])}
+      onSaved={() => onRecorded(mutation.data?.request.affectedShifts ?? [])}
     >
       <ShiftCard shift={shift} accent="blue" />
       <Card>
@@ -178,7 +178,7 @@ function AbsenceForm({
             ))}
           </FieldRow>
         )}
-        {recording.isIdle && <ErrorNotice error={preview.error} />}
+        {mutation.isIdle && <ErrorNotice error={preview.error} />}
       </Card>
       {preview.data && (
         <AbsenceSummary ptoTypeId={ptoTypeId} preview={preview.data} />

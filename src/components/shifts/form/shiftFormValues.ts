@@ -49,8 +49,8 @@ export function buildNewShiftValues(
   return {
     ...singleShiftValues,
     status: isOpen ? 'open' : 'published',
-    unitId: getOnlyUsableId(units),
-    positionId: getOnlyUsableId(positions),
+    unitId: getOnlyActiveId(units),
+    positionId: getOnlyActiveId(positions),
     date,
     startTime: '07:00',
     endTime: '19:00',
@@ -63,7 +63,7 @@ export function buildNewShiftValues(
   };
 }
 
-function getOnlyUsableId(records: { id: string; archived: boolean }[]): string {
+function getOnlyActiveId(records: { id: string; archived: boolean }[]): string {
   const [first, second] = records.filter((record) => !record.archived);
   return first && !second ? first.id : '';
 }
