@@ -152,6 +152,7 @@ components:
         phone: { $ref: '#/components/schemas/PatchShortText' }
         employeeNumber: { $ref: '#/components/schemas/PatchShortText' }
         hireDate: { $ref: '#/components/schemas/PatchDate' }
+        reason: { type: string, maxLength: 500, description: Stored in the audit log. }
     DeactivationPreview:
       type: object
       required: [ isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount ]

@@ -351,6 +351,7 @@ components:
         status: { $ref: '#/components/schemas/ShiftStatus' }
         bidCloseAt: { $ref: '#/components/schemas/PatchInstant' }
         notes: { type: string, maxLength: 2000 }
+        reason: { type: string, maxLength: 500, description: Stored in the audit log. }
     ShiftCount:
       type: object
       required: [ shiftCount ]

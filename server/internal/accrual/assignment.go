@@ -50,6 +50,9 @@ func (s *Service) AssignMembers(ctx context.Context, actor authorization.Actor, 
 		if err != nil || len(memberIDs) == 0 {
 			return policy, err
 		}
+		if err := recordReplacedAssignments(tx, policy, memberIDs); err != nil {
+			return policy, err
+		}
 		if err := upsertAssignments(tx, policy, memberIDs); err != nil {
 			return policy, err
 		}
@@ -69,6 +72,25 @@ func selectMemberIDs(tx *database.Tx, input api.AccrualAssignmentInput) ([]uuid.
 	members, err := database.FindAll[model.Member](
 		tx.Query().Select("id").Where("active AND (? OR unit_ids && ? OR id = ANY(?))", lo.FromPtr(input.All), unitIDs, memberIDs))
 	return model.ListMemberIDs(members), err
+}
+
+// recordReplacedAssignments writes an audit entry for each other policy that memberIDs leave by joining policy.
+func recordReplacedAssignments(tx *database.Tx, policy model.AccrualPolicy, memberIDs model.IDList) error {
+	replaced, err := database.FindAll[model.AccrualAssignment](
+		tx.Query().Where("pto_type_id = ? AND policy_id <> ? AND member_id = ANY(?)", policy.PtoTypeID, policy.ID, memberIDs))
+	if err != nil {
+		return err
+	}
+	memberIDsByPolicyID := lo.GroupByMap(replaced, func(assignment model.AccrualAssignment) (uuid.UUID, uuid.UUID) {
+		return *assignment.PolicyID, assignment.MemberID
+	})
+	previousPolicies, err := database.GetByIDs[model.AccrualPolicy](tx, lo.Keys(memberIDsByPolicyID))
+	if err != nil {
+		return err
+	}
+	return audit.Record(tx, lo.Map(previousPolicies, func(previous model.AccrualPolicy, _ int) audit.Entry {
+		return buildMembersAuditEntry(previous, "unassigned", memberIDsByPolicyID[previous.ID])
+	})...)
 }
 
 func upsertAssignments(tx *database.Tx, policy model.AccrualPolicy, memberIDs []uuid.UUID) error {

@@ -3,6 +3,8 @@ package audit
 
 import (
 	"cmp"
+	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -31,23 +33,31 @@ type Entry struct {
 	IsSelfDecision bool
 }
 
-// Record stores entries in the transaction.
+// Record stores entries in the transaction. It fails on an action that the contract's AuditAction does not list,
+// because the app has a sentence only for those.
 func Record(tx *database.Tx, entries ...Entry) error {
-	return database.Insert(tx, lo.Map(entries, func(entry Entry, _ int) model.AuditEntry {
-		return model.AuditEntry{
+	rows := make([]model.AuditEntry, len(entries))
+	for index, entry := range entries {
+		action := api.AuditAction(string(entry.RecordType) + "." + entry.Verb)
+		if !action.Valid() {
+			return fmt.Errorf("action %q is not an AuditAction of openapi/audit.yaml", action)
+		}
+		rows[index] = model.AuditEntry{
 			ID:             cmp.Or(entry.ID, model.NewID()),
 			OrganizationID: tx.Organization.ID,
 			ActorID:        tx.ActorID,
-			Action:         string(entry.RecordType) + "." + entry.Verb,
+			Action:         action,
+			Kind:           getKind(action),
 			RecordType:     entry.RecordType,
 			RecordID:       entry.RecordID,
 			MemberIDs:      lo.Uniq(entry.MemberIDs),
 			OldValues:      entry.OldValues,
 			NewValues:      entry.NewValues,
-			Reason:         entry.Reason,
+			Reason:         strings.TrimSpace(entry.Reason),
 			IsSelfDecision: entry.IsSelfDecision,
 		}
-	})...)
+	}
+	return database.Insert(tx, rows...)
 }
 
 // ListHistory returns the entries of one record, oldest first, without their values. The caller authorizes.
@@ -65,7 +75,7 @@ func ListHistory(tx *database.Tx, recordType api.RecordType, recordID uuid.UUID)
 	return lo.Map(entries, func(entry model.AuditEntry, _ int) api.HistoryEntry {
 		return api.HistoryEntry{
 			ID:             entry.ID,
-			Action:         entry.Action,
+			Action:         string(entry.Action),
 			Actor:          names.FindRef(entry.ActorID),
 			Reason:         entry.Reason,
 			IsSelfDecision: entry.IsSelfDecision,

@@ -41,11 +41,12 @@ func AwardShift(tx *database.Tx, input AwardInput) (model.Shift, error) {
 
 	assigned := input.Shift.WithAssignee(award.MemberID, api.AssignmentKind(award.Kind))
 	assigned.AwardID = &award.ID
-	changes := []schedule.Change{schedule.NewChange(input.Shift, assigned)}
-	if err := schedule.ApplyShiftChanges(tx, changes, schedule.Options{SkipAssigneeNotifications: true}); err != nil {
+	change := schedule.NewChange(input.Shift, assigned)
+	if err := recordAward(tx, change, input.Winner, award); err != nil {
 		return model.Shift{}, err
 	}
-	if err := recordAward(tx, input, award); err != nil {
+	options := schedule.Options{SkipAudit: true, SkipAssigneeNotifications: true}
+	if err := schedule.ApplyShiftChanges(tx, []schedule.Change{change}, options); err != nil {
 		return model.Shift{}, err
 	}
 	if err := notifyWinner(tx, award, assigned); err != nil {
@@ -88,27 +89,16 @@ func closeWinningBid(tx *database.Tx, input AwardInput, award model.Award) error
 		statusChange{bid: *input.Winner.Bid, shift: input.Shift, reason: reason, isSelfDecision: award.IsSelfDecision()})
 }
 
-func recordAward(tx *database.Tx, input AwardInput, award model.Award) error {
-	return audit.Record(tx, audit.Entry{
-		RecordType: api.RecordTypeShift,
-		RecordID:   award.ShiftID,
-		Verb:       "awarded",
-		MemberIDs:  []uuid.UUID{award.MemberID},
-		NewValues: audit.Values{
-			"assigneeId":     award.MemberID,
-			"assignmentKind": award.Kind,
-			"unitId":         input.Shift.UnitID,
-			"positionId":     input.Shift.PositionID,
-			"start":          input.Shift.StartAt,
-			"end":            input.Shift.EndAt,
-			"rank":           input.Winner.Rank,
-			"criterion":      input.Winner.Reason.Criterion,
-			"candidateCount": award.CandidateCount,
-			"isOutOfOrder":   award.IsOutOfOrder,
-		},
-		Reason:         award.Reason,
-		IsSelfDecision: award.IsSelfDecision(),
+func recordAward(tx *database.Tx, change schedule.Change, winner *staffing.Candidate, award model.Award) error {
+	entry := schedule.BuildAuditEntry(change)
+	entry.Verb, entry.Reason, entry.IsSelfDecision = "awarded", award.Reason, award.IsSelfDecision()
+	entry.NewValues = lo.Assign(entry.NewValues, audit.Values{
+		"rank":           winner.Rank,
+		"criterion":      winner.Reason.Criterion,
+		"candidateCount": award.CandidateCount,
+		"isOutOfOrder":   award.IsOutOfOrder,
 	})
+	return audit.Record(tx, entry)
 }
 
 var winnerNotifications = map[api.AwardKind]notification.Draft{

@@ -11,6 +11,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/notification"
+	"turnout/server/internal/schedule"
 )
 
 // statusChange is a pending bid that is being awarded or withdrawn. schedule.RejectBids rejects bids.
@@ -58,7 +59,7 @@ func buildAuditEntry(verb string, bid model.Bid, shift model.Shift) audit.Entry 
 		RecordID:   bid.ID,
 		Verb:       verb,
 		MemberIDs:  []uuid.UUID{bid.MemberID},
-		NewValues:  audit.Values{"status": bid.Status, "shiftId": shift.ID, "unitId": shift.UnitID, "start": shift.StartAt},
+		NewValues:  schedule.ToBidAuditValues(bid, shift),
 	}
 }
 

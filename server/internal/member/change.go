@@ -18,6 +18,8 @@ type Change struct {
 	// Before is nil for a new member.
 	Before *model.Member
 	After  model.Member
+	// Reason goes into the audit entry.
+	Reason string
 }
 
 // BuildCreation returns the change that enrolls the person of input.
@@ -87,7 +89,7 @@ func isActiveAdmin(member model.Member) bool { return member.Active && member.Ro
 
 func (c Change) toAuditEntry() audit.Entry {
 	entry := buildAuditEntry(c.After, "created")
-	entry.NewValues = toAuditValues(c.After)
+	entry.NewValues, entry.Reason = toAuditValues(c.After), c.Reason
 	if c.Before == nil {
 		return entry
 	}

@@ -36,6 +36,7 @@ func (s *Service) UpdateMember(ctx context.Context, actor authorization.Actor, i
 	var change Change
 	err := s.writeMember(ctx, actor, id, func(tx *database.Tx, member model.Member) error {
 		change = BuildUpdate(member, patch)
+		change.Reason = lo.FromPtr(patch.Reason)
 		return ApplyChanges(tx, []Change{change})
 	})
 	return toAPIMember(actor, change.After), err

@@ -13,7 +13,8 @@ type AuditEntry struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID
 	ActorID        *uuid.UUID
-	Action         string
+	Action         api.AuditAction
+	Kind           api.AuditKind
 	RecordType     api.RecordType
 	RecordID       uuid.UUID
 	MemberIDs      IDList

@@ -132,7 +132,7 @@ func (c catalog[Row]) deleteRow(tx *database.Tx, id uuid.UUID) (Row, error) {
 		return row, err
 	}
 	entry := c.toEntry(row)
-	if err := c.requireUnreferenced(tx, entry, "record_in_use"); err != nil {
+	if err := c.requireUnreferenced(tx, entry, codeRecordInUse); err != nil {
 		return row, err
 	}
 	if err := tx.DB.Delete(&row).Error; err != nil {

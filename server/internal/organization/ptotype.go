@@ -63,7 +63,7 @@ func validatePtoUnitChange(tx *database.Tx, id uuid.UUID, unit *api.PtoUnit) err
 	if err != nil || unit == nil || *unit == stored.Unit {
 		return err
 	}
-	return ptoTypeCatalog.requireUnreferenced(tx, ptoTypeCatalog.toEntry(stored), "pto_unit_fixed")
+	return ptoTypeCatalog.requireUnreferenced(tx, ptoTypeCatalog.toEntry(stored), codePtoUnitFixed)
 }
 
 // DeletePtoType deletes a PTO type that no record refers to.

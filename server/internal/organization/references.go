@@ -14,6 +14,11 @@ import (
 	"turnout/server/internal/model"
 )
 
+const (
+	codeRecordInUse  = "record_in_use"
+	codePtoUnitFixed = "pto_unit_fixed"
+)
+
 // RequireUsableUnits fails with 404 for a unit that is not the organization's, and with 409 for an archived one.
 func RequireUsableUnits(tx *database.Tx, unitIDs ...uuid.UUID) error {
 	units, err := database.GetByIDs[model.Unit](tx, unitIDs)

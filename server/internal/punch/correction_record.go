@@ -1,6 +1,8 @@
 package punch
 
 import (
+	"cmp"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -49,21 +51,29 @@ func recordChange(tx *database.Tx, correction model.Correction, entry audit.Entr
 }
 
 func buildAuditEntry(tx *database.Tx, correction model.Correction, verb string) audit.Entry {
-	return audit.Entry{
+	inTime, outTime := correction.InTime, correction.OutTime
+	if correction.Type == api.CorrectionTypeChange {
+		inTime, outTime = cmp.Or(inTime, correction.OriginalInTime), cmp.Or(outTime, correction.OriginalOutTime)
+	}
+	entry := audit.Entry{
 		RecordType: api.RecordTypeCorrection,
 		RecordID:   correction.ID,
 		Verb:       verb,
 		MemberIDs:  model.IDList{correction.MemberID},
-		OldValues:  audit.Values{"inTime": correction.OriginalInTime, "outTime": correction.OriginalOutTime},
 		NewValues: audit.Values{
 			"memberId": correction.MemberID,
 			"type":     correction.Type,
 			"status":   correction.Status,
 			"date":     correction.GetDate(tx.Location()),
-			"inTime":   correction.InTime,
-			"outTime":  correction.OutTime,
+			"inTime":   inTime,
+			"outTime":  outTime,
 		},
 	}
+	// The other types add punches, so the original times are not replaced by theirs.
+	if correction.Type == api.CorrectionTypeChange || correction.Type == api.CorrectionTypeVoid {
+		entry.OldValues = audit.Values{"inTime": correction.OriginalInTime, "outTime": correction.OriginalOutTime}
+	}
+	return entry
 }
 
 // buildNotification leaves the actor out of recipientIDs.

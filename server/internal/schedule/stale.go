@@ -35,13 +35,15 @@ func cancelStaleSwaps(tx *database.Tx, changes []Change) error {
 	var closure requestClosure
 	for _, request := range requests {
 		changedShiftID, _ := lo.Find(request.ShiftIDs(), func(id uuid.UUID) bool { return lo.HasKey(changesByShiftID, id) })
+		cancelled := request
+		cancelled.Status = api.SwapStatusCancelled
 		closure.add(audit.Entry{
 			RecordType: api.RecordTypeSwap,
 			RecordID:   request.ID,
 			Verb:       "invalidated",
 			MemberIDs:  request.PartyIDs(),
 			OldValues:  audit.Values{"status": request.Status},
-			NewValues:  audit.Values{"status": api.SwapStatusCancelled},
+			NewValues:  ToSwapAuditValues(cancelled),
 		}, api.NotificationCategorySwap, "swap_shift_changed", labels.BuildParams(*changesByShiftID[changedShiftID].Before))
 		tx.PublishToMembers(api.LiveTopicMemberShifts, request.PartyIDs()...)
 		if request.CounterpartID == nil {
@@ -96,13 +98,14 @@ func RejectBids(tx *database.Tx, rejections ...BidRejection) error {
 		if rejection.IsShiftChanged {
 			verb, notificationKind = "invalidated", "bid_shift_changed"
 		}
+		rejection.Bid.Status = api.BidStatusRejected
 		closure.add(audit.Entry{
 			RecordType:     api.RecordTypeBid,
 			RecordID:       rejection.Bid.ID,
 			Verb:           verb,
 			MemberIDs:      []uuid.UUID{rejection.Bid.MemberID},
 			OldValues:      audit.Values{"status": api.BidStatusPending},
-			NewValues:      audit.Values{"status": api.BidStatusRejected, "unitId": rejection.Shift.UnitID, "start": rejection.Shift.StartAt},
+			NewValues:      ToBidAuditValues(rejection.Bid, rejection.Shift),
 			Reason:         rejection.Reason,
 			IsSelfDecision: rejection.IsSelfDecision,
 		}, api.NotificationCategoryBid, notificationKind, labels.BuildParams(rejection.Shift))

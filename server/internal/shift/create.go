@@ -34,7 +34,7 @@ func insertShift(tx *database.Tx, input api.ShiftInput) (model.Shift, error) {
 		return lo.FromPtr(existing), err
 	}
 	shift := buildShift(input)
-	return shift, applyChange(tx, schedule.Change{After: shift})
+	return shift, applyChange(tx, schedule.Change{After: shift}, schedule.Options{})
 }
 
 func buildShift(input api.ShiftInput) model.Shift {
@@ -67,11 +67,11 @@ func changeStatus(shift model.Shift, status api.ShiftStatus) model.Shift {
 	return shift
 }
 
-func applyChange(tx *database.Tx, change schedule.Change) error {
+func applyChange(tx *database.Tx, change schedule.Change, options schedule.Options) error {
 	if err := validateChange(tx, change); err != nil {
 		return err
 	}
-	return schedule.ApplyShiftChanges(tx, []schedule.Change{change}, schedule.Options{})
+	return schedule.ApplyShiftChanges(tx, []schedule.Change{change}, options)
 }
 
 // validateChange checks the shift that an admin's input describes, and the ids that the input brought into it.

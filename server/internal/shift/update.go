@@ -31,7 +31,7 @@ func (s *Service) UpdateShift(ctx context.Context, actor authorization.Actor, id
 		if !isEditable(shift) {
 			return api.Shift{}, apperror.Conflict("shift_cancelled", "shift id=%s has status cancelled", id)
 		}
-		if err := applyChange(tx, schedule.NewChange(shift, updated)); err != nil {
+		if err := applyChange(tx, schedule.NewChange(shift, updated), schedule.Options{Reason: lo.FromPtr(patch.Reason)}); err != nil {
 			return api.Shift{}, err
 		}
 		stored, err := database.GetByID[model.Shift](tx, id)

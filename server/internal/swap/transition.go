@@ -10,6 +10,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/notification"
+	"turnout/server/internal/schedule"
 )
 
 // verbsByStatus names the transition into each status, in audit actions and notification kinds.
@@ -38,7 +39,7 @@ func recordTransitions(tx *database.Tx, transitions ...transition) error {
 	if err != nil {
 		return err
 	}
-	entries := lo.Map(transitions, func(t transition, _ int) audit.Entry { return t.toAuditEntry(memberNames) })
+	entries := lo.Map(transitions, func(t transition, _ int) audit.Entry { return t.toAuditEntry() })
 	if err := audit.Record(tx, entries...); err != nil {
 		return err
 	}
@@ -59,20 +60,14 @@ func (t transition) affectsEligibleMembers() bool {
 	return t.request.IsOfferedToAnyone && t.previousStatus != api.SwapStatusPendingApproval
 }
 
-func (t transition) toAuditEntry(memberNames database.Names) audit.Entry {
+func (t transition) toAuditEntry() audit.Entry {
 	request := t.request
 	entry := audit.Entry{
-		RecordType: api.RecordTypeSwap,
-		RecordID:   request.ID,
-		Verb:       verbsByStatus[request.Status],
-		MemberIDs:  request.PartyIDs(),
-		NewValues: audit.Values{
-			"status":          request.Status,
-			"type":            request.Type,
-			"requesterName":   memberNames[request.RequesterID],
-			"counterpartName": memberNames.Find(request.CounterpartID),
-			"shifts":          request.Shifts,
-		},
+		RecordType:     api.RecordTypeSwap,
+		RecordID:       request.ID,
+		Verb:           verbsByStatus[request.Status],
+		MemberIDs:      request.PartyIDs(),
+		NewValues:      schedule.ToSwapAuditValues(request),
 		Reason:         t.reason,
 		IsSelfDecision: request.PartyIDs().ContainsAny(model.CollectIDs(request.ApproverID)),
 	}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReasonField } from '@/components/audit/ReasonField';
 import {
   AppText,
   Button,
@@ -35,12 +36,14 @@ export function DeactivationSheet({
   onClose,
 }: MemberSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [reason, setReason] = useState('');
   const query = useDeactivationPreview(member.id);
   const mutation = useUpdateMember(member.id, 'deactivated');
   const title = t('members.deactivation.title', { name: member.displayName });
   const preview = query.data;
+  const canDeactivate = preview && !preview.isLastAdmin;
 
-  const footer = preview && !preview.isLastAdmin && (
+  const footer = canDeactivate && (
     <>
       <ErrorNotice error={mutation.error} />
       <ButtonRow>
@@ -54,7 +57,10 @@ export function DeactivationSheet({
           label={t('members.deactivation.action')}
           isLoading={mutation.isPending}
           onPress={() =>
-            mutation.mutate({ active: false }, { onSuccess: onClose })
+            mutation.mutate(
+              { active: false, reason: reason || undefined },
+              { onSuccess: onClose },
+            )
           }
         />
       </ButtonRow>
@@ -67,6 +73,7 @@ export function DeactivationSheet({
       ) : (
         <QueryFallback query={query} skeleton={{ rowCount: 3 }} />
       )}
+      {canDeactivate && <ReasonField value={reason} onChange={setReason} />}
     </Sheet>
   );
 }

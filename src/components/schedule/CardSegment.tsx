@@ -9,13 +9,14 @@ import {
   Divider,
   ListRow,
   MetaRow,
+  SegmentFrame,
   Touchable,
 } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { Shift } from '@/services/api/schema';
-import { minTargetSize, radii, spacing, type Theme, useStyles } from '@/theme';
+import { minTargetSize, type Theme, useStyles } from '@/theme';
 import { type CalendarDate, toInstant } from '@/utils/dates';
 import type { CardSegmentRow } from '@/utils/organizationRows';
 import { AssigneeRow } from './AssigneeRow';
@@ -26,24 +27,23 @@ interface CardSegmentProps {
   date: CalendarDate;
 }
 
-/** One row with its part of a card's outline, so that a card of any length is virtualized row by row. */
+/** One row of a unit's card in Org Schedule. */
 export function CardSegment({ row, date }: CardSegmentProps): ReactNode {
   const styles = useStyles(createStyles);
   const isCarryOver =
     row.kind === 'carryOver' || row.kind === 'carryOverHeader';
   return (
-    <View
+    <SegmentFrame
+      isFirst={row.isFirst}
+      isLast={row.isLast}
       style={[
-        styles.segment,
         isCarryOver && styles.muted,
         row.kind === 'carryOverHeader' && styles.separated,
-        row.isFirst && styles.first,
-        row.isLast && styles.last,
       ]}
     >
       {!row.isFirst && !isCarryOver && <Divider />}
       <SegmentContent row={row} date={date} />
-    </View>
+    </SegmentFrame>
   );
 }
 
@@ -133,28 +133,8 @@ function CarryOverRow({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    segment: {
-      paddingHorizontal: spacing.cardPadding,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
     muted: { backgroundColor: colors.background },
     separated: { borderTopWidth: 1 },
-    first: {
-      paddingTop: 4,
-      borderTopWidth: 1,
-      borderTopLeftRadius: radii.card,
-      borderTopRightRadius: radii.card,
-    },
-    last: {
-      marginBottom: spacing.cardGap,
-      paddingBottom: 4,
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: radii.card,
-      borderBottomRightRadius: radii.card,
-    },
     compactRow: {
       flexDirection: 'row',
       alignItems: 'center',

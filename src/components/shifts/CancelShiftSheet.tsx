@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReasonField } from '@/components/audit/ReasonField';
 import { ConfirmSheet } from '@/components/common';
 import { useUpdateShift } from '@/hooks/useShiftEditing';
 import type { Shift } from '@/services/api/schema';
@@ -13,6 +14,7 @@ export function CancelShiftSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const [reason, setReason] = useState('');
   const update = useUpdateShift(shift.id);
   const consequences = [
     shift.assigneeName
@@ -30,11 +32,15 @@ export function CancelShiftSheet({
       cancelLabel={t('schedule.cancel.keep')}
       mutation={update}
       onConfirm={() =>
-        update.mutate({ status: 'cancelled' }, { onSuccess: onClose })
+        update.mutate(
+          { status: 'cancelled', reason: reason || undefined },
+          { onSuccess: onClose },
+        )
       }
       onClose={onClose}
     >
       <ShiftCard shift={shift} />
+      <ReasonField value={reason} onChange={setReason} />
     </ConfirmSheet>
   );
 }

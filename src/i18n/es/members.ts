@@ -34,7 +34,7 @@ export const members: typeof english = {
     noShifts: 'Sin turnos en las próximas {{weekCount}} semanas.',
     showMoreShifts: 'Ver {{weekCount}} semanas',
     records: 'Registros',
-    auditLog: 'Registro de auditoría',
+    auditLog: 'Registro de cambios',
   },
   linkFailed: {
     tel: 'Este dispositivo no puede llamar. El número es {{address}}.',

@@ -1,3 +1,5 @@
+import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
+import { ShiftHistoryScreen } from '@/screens/audit/ShiftHistoryScreen';
 import type { RouteTable } from '../types';
 
 export type AuditParamList = {
@@ -5,4 +7,7 @@ export type AuditParamList = {
   ShiftHistory: { shiftId: string };
 };
 
-export const auditRoutes: Partial<RouteTable<AuditParamList>> = {};
+export const auditRoutes: RouteTable<AuditParamList> = {
+  AuditLog: { component: AuditLogScreen },
+  ShiftHistory: { component: ShiftHistoryScreen },
+};

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CalendarDate, DateRange } from '@/utils/dates';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { type CalendarOptions, CalendarSheet } from './CalendarSheet';
+import { DateRangeSheet } from './DateRangeSheet';
 import { type FieldProps, PickerField } from './Field';
 
 interface DateFieldProps<Value> extends FieldProps, CalendarOptions {
@@ -70,7 +70,6 @@ export function DateField({
   );
 }
 
-/** The first tap selects one day; a second tap on a later day extends the range. */
 export function DateRangeField({
   value,
   onChange,
@@ -79,45 +78,21 @@ export function DateRangeField({
   getMark,
   ...field
 }: DateFieldProps<DateRange>): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
-  const [step, setStep] = useState<'closed' | 'start' | 'end'>('closed');
-
-  function selectDate(date: CalendarDate): void {
-    const isExtension =
-      step === 'end' && value !== null && date >= value.startDate;
-    onChange({
-      startDate: isExtension ? value.startDate : date,
-      endDate: date,
-    });
-    setStep(isExtension ? 'start' : 'end');
-  }
-
-  const footer = (
-    <>
-      <AppText variant="small" color="secondaryText" align="center">
-        {t('common.form.rangeHint')}
-      </AppText>
-      <Button label={t('common.done')} onPress={() => setStep('closed')} />
-    </>
-  );
-
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         {...field}
         icon="calendar"
         text={value ? formatter.formatDateRange(value) : undefined}
-        onPress={() => setStep('start')}
+        onPress={() => setIsOpen(true)}
       />
-      {step !== 'closed' && (
-        <CalendarSheet
-          {...{ minDate, maxDate, getMark }}
+      {isOpen && (
+        <DateRangeSheet
+          {...{ value, onChange, minDate, maxDate, getMark }}
           title={field.label}
-          selection={value}
-          onDatePress={selectDate}
-          onClose={() => setStep('closed')}
-          footer={footer}
+          onClose={() => setIsOpen(false)}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReasonField } from '@/components/audit/ReasonField';
 import {
   AppText,
   Card,
@@ -144,6 +145,13 @@ export function ShiftForm({
           )}
         </FormField>
       </Card>
+      {shift && (
+        <Card>
+          <FormField control={control} name="reason">
+            {(field) => <ReasonField {...field} />}
+          </FormField>
+        </Card>
+      )}
     </FormScreen>
   );
 }

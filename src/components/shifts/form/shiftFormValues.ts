@@ -36,6 +36,8 @@ export interface ShiftFormValues {
   weekdays: number[];
   repeatEndDate: CalendarDate;
   notes: string;
+  /** Why a stored shift is edited, for the audit log. */
+  reason: string;
 }
 
 const singleShiftValues = { count: 1, isRepeating: false, weekdays: [] };
@@ -60,6 +62,7 @@ export function buildNewShiftValues(
     bidCloseTime: defaultBidCloseTime,
     repeatEndDate: date,
     notes: '',
+    reason: '',
   };
 }
 
@@ -97,6 +100,7 @@ export function toFormValues(shift: Shift, timeZone: string): ShiftFormValues {
       : defaultBidCloseTime,
     repeatEndDate: date,
     notes: shift.notes,
+    reason: '',
   };
 }
 
@@ -154,9 +158,11 @@ export function toShiftPatch(
     initialValues,
     timeZone,
   );
-  return Object.fromEntries(
-    Object.entries(toShiftInput(values, timeZone)).filter(
-      ([name, value]) => value !== initialInput[name],
-    ),
+  const changedFields = Object.entries(toShiftInput(values, timeZone)).filter(
+    ([name, value]) => value !== initialInput[name],
   );
+  return {
+    ...Object.fromEntries(changedFields),
+    reason: values.reason || undefined,
+  };
 }

@@ -1,0 +1,45 @@
+import { createOutOfOrderAward } from '../support/awards';
+import { expect, test } from '../support/fixtures';
+
+test('log by kind', async ({ backend, phone, capture, t }) => {
+  test.slow();
+  await phone.launchAs(await backend.signInToDemo('Admin'));
+  await phone.openAdminTile('auditLog');
+  let chipLabel = t('audit.filters.kind');
+  for (const [kind, label] of Object.entries(
+    t('audit.kinds', { returnObjects: true }),
+  )) {
+    await phone.tapButton(chipLabel);
+    await phone.tapOption(label);
+    await capture(`audit-kind-${kind}`);
+    chipLabel = label;
+  }
+});
+
+test('filters', async ({ backend, phone, capture, t }) => {
+  const { admin } = await createOutOfOrderAward(backend, phone);
+  await phone.launchAs(admin);
+  await phone.openAdminTile('auditLog');
+  await capture('audit-log');
+  await phone.tapButton(t('audit.filters.memberId'));
+  await phone.tapOption(/Dana Whitlock/);
+  await phone.tapButton(t('audit.filters.kind'));
+  await capture('audit-filter-kind');
+  await phone.tapOption(t('audit.kinds.swap'));
+  await phone.tapButton(t('audit.filters.dates'));
+  await phone.tapDate('2027-01-04');
+  await phone.tapDate('2027-01-07');
+  await capture('audit-filter-dates');
+  await phone.tapButton(t('common.done'));
+  await expect(phone.getText(t('audit.empty.title'))).toBeVisible();
+  await capture('audit-empty');
+});
+
+test('shift history', async ({ backend, phone, capture, t }) => {
+  const { admin } = await createOutOfOrderAward(backend, phone);
+  await phone.launchAs(admin);
+  await phone.openAdminTile('auditLog');
+  await phone.getText(t('vacancy.award.outOfOrder')).click();
+  await expect(phone.getText(t('vacancy.award.title'))).toBeVisible();
+  await capture('audit-shift-history');
+});

@@ -1,0 +1,77 @@
+package auditlog_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
+	"turnout/server/internal/api"
+	"turnout/server/test/testserver"
+)
+
+// fixture has a supervisor and two workers of the default unit.
+type fixture struct {
+	*testserver.Server
+	omar, dana, theo *testserver.Client
+}
+
+func startFixture(t *testing.T) fixture {
+	s := testserver.Start(t)
+	return fixture{
+		Server: s,
+		omar:   s.CreateSupervisor("Omar Reyes", s.Unit),
+		dana:   s.CreateMember("Dana Whitlock", testserver.SetHireDate("2005-03-01")),
+		theo:   s.CreateMember("Theo Marsh", testserver.SetHireDate("2020-03-01")),
+	}
+}
+
+func (f fixture) createShift(assignee *testserver.Client, overrides ...func(*api.ShiftInput)) api.Shift {
+	return f.CreateShift(assignee, "01-11 07:00", "01-11 19:00", overrides...)
+}
+
+func (f fixture) updateShift(shift api.Shift, patch testserver.JSON) {
+	f.Admin.Patch("/shifts/"+shift.ID.String(), patch).RequireSuccess()
+}
+
+func (f fixture) updateMember(member *testserver.Client, patch testserver.JSON) {
+	f.Admin.Patch("/members/"+member.ID.String(), patch).RequireSuccess()
+}
+
+// splitShift returns the id of the part that starts at localTime.
+func (f fixture) splitShift(shiftID uuid.UUID, localTime string) uuid.UUID {
+	f.AdvanceClock(time.Minute)
+	partID := uuid.New()
+	newParts := []testserver.JSON{{"id": partID, "start": testserver.ParseTime(localTime)}}
+	f.omar.Post("/shifts/"+shiftID.String()+"/split", testserver.JSON{"newParts": newParts}).RequireSuccess()
+	return partID
+}
+
+// approveTimeOff gives Dana the date of createShift off.
+func (f fixture) approveTimeOff() {
+	ptoType := f.CreatePtoType("Bereavement", api.PtoUnitHours)
+	adjustment := api.PtoAdjustmentInput{PtoTypeID: ptoType.ID, Amount: 24, Reason: "Opening balance"}
+	f.Admin.Post("/members/"+f.dana.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	request := testserver.Decode[api.TimeOffRequest](
+		f.dana.Post("/timeoff", testserver.JSON{"ptoTypeId": ptoType.ID, "startDate": "2027-01-11", "endDate": "2027-01-11", "hoursPerDay": 12}))
+	f.Admin.Post("/timeoff/"+request.ID.String()+"/approve", testserver.JSON{"reason": "Sorry for your loss"}).RequireSuccess()
+}
+
+// offerSwap has Dana offer a new shift of hers for theoShift.
+func (f fixture) offerSwap(theoShift api.Shift) api.SwapRequest {
+	danaShift := f.CreateShift(f.dana, "01-14 07:00", "01-14 19:00")
+	return testserver.Decode[api.SwapRequest](f.dana.Post("/swaps",
+		testserver.JSON{"type": "swap", "requesterShiftId": danaShift.ID, "counterpartId": f.theo.ID, "counterpartShiftId": theoShift.ID}))
+}
+
+func listHistory(client *testserver.Client, shiftID uuid.UUID) []api.AuditEntry {
+	return testserver.Decode[api.AuditEntryList](client.Get("/shifts/%s/history", shiftID)).Items
+}
+
+func getEntry(t *testing.T, entries []api.AuditEntry, action api.AuditAction) api.AuditEntry {
+	entry, ok := lo.Find(entries, func(entry api.AuditEntry) bool { return entry.Action == action })
+	require.True(t, ok, "no entry has action %s", action)
+	return entry
+}
