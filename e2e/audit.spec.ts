@@ -64,6 +64,8 @@ test('the reason for cancelling a shift appears in its history', async ({
   await phone.tapButton('Cancel shift');
   await phone.tapButton('History');
 
-  await expect(phone.getText(/Status: Published →\sCancelled/)).toBeVisible();
+  await expect(
+    phone.getText(/Status:\s*Published\s*→\sCancelled/),
+  ).toBeVisible();
   await expect(phone.getText('The engine is out of service.')).toBeVisible();
 });

@@ -42,4 +42,7 @@ test('shift history', async ({ backend, phone, capture, t }) => {
   await phone.getText(t('vacancy.award.outOfOrder')).click();
   await expect(phone.getText(t('vacancy.award.title'))).toBeVisible();
   await capture('audit-shift-history');
+  await phone.tapButton(/Station 1/);
+  await phone.tapButton(t('schedule.actions.cancel'));
+  await capture('audit-cancel-reason');
 });

@@ -1,22 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Badge,
-  Column,
-  MetaRow,
-  Row,
-  SegmentFrame,
-  Touchable,
-} from '@/components/common';
+import { Badge, Row, SegmentFrame, Touchable } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { AuditEntry } from '@/services/api/schema';
-import { type Theme, useStyles } from '@/theme';
 import { buildEntryContext } from './entryContext';
-import { buildSentence, listSummaryLines } from './entryText';
-import { type FieldChange, listFieldChanges } from './fieldChanges';
+import { EntryDetails } from './EntryDetails';
+import { buildSentence } from './entryText';
 import { TimelineItem } from './TimelineItem';
 
 interface AuditEntryRowProps {
@@ -39,7 +30,6 @@ export function AuditEntryRow({
   onPress,
 }: AuditEntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const context = buildEntryContext(
     entry,
     useFormatter(),
@@ -61,10 +51,7 @@ export function AuditEntryRow({
           />
         </Row>
       )}
-      {listSummaryLines(context, namesShift).map((line) => (
-        <MetaRow key={line.text} {...line} />
-      ))}
-      <FieldChanges changes={listFieldChanges(context)} />
+      <EntryDetails {...{ context, namesShift }} />
     </TimelineItem>
   );
   return (
@@ -76,31 +63,7 @@ export function AuditEntryRow({
   );
 }
 
-function FieldChanges({ changes }: { changes: FieldChange[] }): ReactNode {
-  const styles = useStyles(createStyles);
-  if (changes.length === 0) return null;
-  return (
-    <Column gap={4} style={styles.changes}>
-      {changes.map(({ label, oldText, text }) => (
-        <AppText key={label} variant="small" color="secondaryText">
-          {oldText ? `${label}: ${oldText} →\u00A0` : `${label}: `}
-          <AppText variant="small" weight="medium">
-            {text}
-          </AppText>
-        </AppText>
-      ))}
-    </Column>
-  );
-}
-
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    first: { paddingTop: 12 },
-    last: { paddingBottom: 12 },
-    changes: {
-      marginLeft: 7,
-      paddingLeft: 15,
-      borderLeftWidth: 2,
-      borderColor: colors.border,
-    },
-  });
+const styles = StyleSheet.create({
+  first: { paddingTop: 12 },
+  last: { paddingBottom: 12 },
+});

@@ -2,10 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chip,
+  ChipRow,
   DateRangeSheet,
-  IconButton,
   OptionSheet,
-  Row,
 } from '@/components/common';
 import { MemberPickerSheet } from '@/components/members/MemberPicker';
 import type { AuditFilter } from '@/hooks/useAuditLog';
@@ -57,21 +56,23 @@ export function AuditFilters({
 
   return (
     <>
-      <Row isWrapping gap={0} style={{ columnGap: 8 }}>
+      <ChipRow>
         {memberId ? (
           <MemberChip {...getChipProps('memberId')} memberId={memberId} />
         ) : (
           <ClearableChip {...getChipProps('memberId')} />
         )}
-        <ClearableChip
-          {...getChipProps('kind')}
-          valueText={kind && t(`audit.kinds.${kind}`)}
+        <Chip
+          role="button"
+          label={t(kind ? `audit.kinds.${kind}` : 'audit.filters.kind')}
+          isSelected={!!kind}
+          onPress={() => setOpenSheet('kind')}
         />
         <ClearableChip
           {...getChipProps('dates')}
           valueText={dates && formatter.formatDateRange(dates)}
         />
-      </Row>
+      </ChipRow>
       {openSheet === 'memberId' && (
         <MemberPickerSheet
           title={t('audit.filters.memberId')}
@@ -126,22 +127,15 @@ function ClearableChip({
   onClear,
 }: ClearableChipProps): ReactNode {
   const { t } = useTranslation();
-  const isSet = valueText !== undefined;
+  if (valueText === undefined)
+    return <Chip role="button" label={label} onPress={onPress} />;
   return (
-    <Row gap={0}>
-      <Chip
-        role="button"
-        label={valueText ?? label}
-        isSelected={isSet}
-        onPress={onPress}
-      />
-      {isSet && (
-        <IconButton
-          icon="x"
-          label={t('audit.filters.clear', { label })}
-          onPress={onClear}
-        />
-      )}
-    </Row>
+    <Chip
+      isSelected
+      role="button"
+      label={valueText}
+      clearLabel={t('audit.filters.clear', { label: valueText })}
+      onPress={onClear}
+    />
   );
 }

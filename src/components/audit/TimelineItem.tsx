@@ -1,8 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NoteInset } from '@/components/bids/NoteInset';
-import { AppText, Column, Icon, MetaRow, Row } from '@/components/common';
+import {
+  AppText,
+  Column,
+  Icon,
+  MetaRow,
+  NoteInset,
+  Row,
+} from '@/components/common';
 import type { HistoryEntry } from '@/services/api/schema';
 import { radii, type Theme, useStyles, useTheme } from '@/theme';
 import { getMarker } from './markers';

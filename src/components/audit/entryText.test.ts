@@ -121,7 +121,8 @@ describe('listSummaryLines', () => {
     });
 
     expect(listSummaryLines(context, true).map(({ text }) => text)).toEqual([
-      'Mon, Jan 11, 07:00 – 19:00 · Station 1 · Paramedic',
+      'Mon, Jan 11, 07:00 – 19:00',
+      'Station 1 · Paramedic',
       'No. 2 of 5 · Ranked by seniority',
     ]);
   });

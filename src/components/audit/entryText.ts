@@ -57,21 +57,15 @@ export function listSummaryLines(
   namesShift: boolean,
 ): SummaryLine[] {
   const { values, getName } = context;
+  const shift = namesShift ? values : {};
   const lines: SummaryLine[] = [
+    { icon: 'calendar', text: describeDates(context) },
+    { icon: 'calendar', text: describeTimes(shift, context) },
     {
-      icon: 'calendar',
-      text: joinDetails(
-        describeDates(context),
-        namesShift && describeShift(values, context),
-      ),
+      icon: 'map-pin',
+      text: joinDetails(getName(shift.unitId), getName(shift.positionId)),
     },
-    ...(values.shifts ?? []).map((shift): SummaryLine => ({
-      icon: 'repeat',
-      text: joinDetails(
-        getName(shift.assigneeId),
-        describeShift(shift, context),
-      ),
-    })),
+    ...(values.shifts ?? []).map((swapped) => buildSwapLine(swapped, context)),
     { icon: 'sun', text: describeTimeOff(context) },
     { icon: 'bar-chart-2', text: describeRank(context) },
   ];
@@ -80,15 +74,22 @@ export function listSummaryLines(
     .map(({ icon, text }) => ({ icon, text: capitalize(text) }));
 }
 
-function describeShift(
-  { start, end, unitId, positionId }: ShiftValues,
-  { formatter, getName }: EntryContext,
-): string {
-  return joinDetails(
-    start && end && formatter.formatDateTimeRange(start, end),
-    getName(unitId),
-    getName(positionId),
+function buildSwapLine(shift: ShiftValues, context: EntryContext): SummaryLine {
+  const owner = joinDetails(
+    context.getName(shift.assigneeId),
+    context.getName(shift.unitId),
   );
+  return {
+    icon: 'repeat',
+    text: `${owner}\n${capitalize(describeTimes(shift, context))}`,
+  };
+}
+
+function describeTimes(
+  { start, end }: ShiftValues,
+  { formatter }: EntryContext,
+): string {
+  return start && end ? formatter.formatDateTimeRange(start, end) : '';
 }
 
 function describeDates({ values, formatter, t }: EntryContext): string {

@@ -1,4 +1,8 @@
-import type { AuditEntry, AuditValues } from '@/services/api/schema';
+import type {
+  AuditAction,
+  AuditEntry,
+  AuditValues,
+} from '@/services/api/schema';
 import type { Interval } from '@/utils/dates';
 import type { EntryContext } from './entryContext';
 import { fieldFormats, type FieldName } from './fieldFormats';
@@ -24,6 +28,11 @@ const summarizedFields: FieldName[] = [
   'unit',
 ];
 
+const impliedFieldsByAction: Partial<Record<AuditAction, FieldName>> = {
+  'shift.awarded': 'assigneeId',
+  'import.completed': 'kind',
+};
+
 /** Lists the fields that an entry changed, and the non-empty fields of a record that it created or deleted. */
 export function listFieldChanges(context: EntryContext): FieldChange[] {
   const { entry, t } = context;
@@ -32,8 +41,7 @@ export function listFieldChanges(context: EntryContext): FieldChange[] {
 
   return (Object.keys(fieldFormats) as FieldName[])
     .filter((field) => field in oldValues || field in newValues)
-    .filter((field) => field !== 'status' || !isStatusImplied(entry))
-    .filter((field) => field !== 'kind' || entry.recordType === 'pay_rule')
+    .filter((field) => !isImplied(field, entry))
     .flatMap((field): FieldChange[] => {
       const label = t(`audit.labels.${field}`);
       const oldText = formatValue(field, oldValues[field], context);
@@ -71,6 +79,12 @@ function toFieldValues(values: AuditValues): AuditValues {
     ...cycle,
     ...(start && end && { interval: { start, end } }),
   };
+}
+
+function isImplied(field: FieldName, entry: AuditEntry): boolean {
+  return field === 'status'
+    ? isStatusImplied(entry)
+    : field === impliedFieldsByAction[entry.action];
 }
 
 /** The sentence gives the outcome of a pending request, and the assignee tells an open shift from a filled one. */

@@ -13,7 +13,7 @@ import type {
   ReminderOffset,
   Role,
 } from '@/services/api/schema';
-import type { Interval } from '@/utils/dates';
+import { getDate, type Interval } from '@/utils/dates';
 import type { EntryContext } from './entryContext';
 
 export type FieldName = keyof typeof auditFields.labels;
@@ -43,6 +43,12 @@ const formatInstant: Format<string> = (instant, { formatter }) =>
   formatter.formatDateTime(instant);
 const formatTimeOfDay: Format<string> = (time, { formatter }) =>
   formatter.formatTimeOfDay(time);
+
+/** Leaves out the date when it is the correction's, which the summary gives. */
+const formatPunchTime: Format<string> = (instant, { formatter, values }) =>
+  getDate(instant, formatter.options.timeZone) === values.date
+    ? formatter.formatTime(instant)
+    : formatter.formatDateTime(instant);
 
 const formatCategories: Format<NotificationCategory[]> = (categories, { t }) =>
   categories
@@ -142,8 +148,8 @@ export const fieldFormats: Record<FieldName, Format<never>> = {
   reminderOffsetMin: (offset: ReminderOffset, { t }) =>
     t(`settings.reminder.offsets.minutes${offset}`),
 
-  inTime: formatInstant,
-  outTime: formatInstant,
+  inTime: formatPunchTime,
+  outTime: formatPunchTime,
   ptoTypeId: formatName,
   isUnpaid: formatBoolean,
   available: formatAmount,

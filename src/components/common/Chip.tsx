@@ -11,6 +11,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** `button` opens a picker and shows a chevron. */
   role?: 'radio' | 'checkbox' | 'button';
+  /** Set when a press removes the chip's value. It names that action, and a cross replaces the chevron. */
+  clearLabel?: string;
 }
 
 export function Chip({
@@ -18,12 +20,14 @@ export function Chip({
   onPress,
   isSelected = false,
   role = 'radio',
+  clearLabel,
 }: ChipProps): ReactNode {
   const { colors, tones } = useTheme();
   const color = isSelected ? 'onSolid' : 'gray';
   return (
     <Touchable
       role={role}
+      aria-label={clearLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.target}
@@ -43,7 +47,11 @@ export function Chip({
           {label}
         </AppText>
         {role === 'button' && (
-          <Icon name="chevron-down" size={16} color={color} />
+          <Icon
+            name={clearLabel ? 'x' : 'chevron-down'}
+            size={16}
+            color={color}
+          />
         )}
       </View>
     </Touchable>

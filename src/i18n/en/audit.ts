@@ -20,10 +20,10 @@ export const audit = {
     clear: 'Clear filter: {{label}}',
   },
   kinds: {
-    shift: 'Shifts and rotations',
+    shift: 'Shifts and imports',
     bid: 'Bids and awards',
     swap: 'Swaps and covers',
-    time_off: 'Time off and balances',
+    time_off: 'Time off',
     timecard: 'Timecards',
     payroll: 'Payroll',
     member: 'Members',

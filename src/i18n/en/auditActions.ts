@@ -159,4 +159,9 @@ export const auditActions = {
     regenerated: '{{actor}} regenerated the shifts of the rotation {{name}}',
     withdrawn: '{{actor}} withdrew the future shifts of the rotation {{name}}',
   },
+  import: {
+    completed: '{{actor}} imported a file',
+    completed_members: '{{actor}} imported members',
+    completed_shifts: '{{actor}} imported shifts',
+  },
 };

@@ -74,6 +74,10 @@ export const auditFields = {
     anchorDate: 'Cycle starts',
     shiftTypes: 'Shift times',
     crews: 'Crews',
+    fileName: 'File',
+    addCount: 'Added',
+    updateCount: 'Updated',
+    skipCount: 'Skipped',
   },
   enums: {
     draft: 'Draft',

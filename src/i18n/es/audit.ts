@@ -21,10 +21,10 @@ export const audit: typeof english = {
     clear: 'Quitar filtro: {{label}}',
   },
   kinds: {
-    shift: 'Turnos y rotaciones',
+    shift: 'Turnos e importaciones',
     bid: 'Adjudicaciones',
-    swap: 'Intercambios y reemplazos',
-    time_off: 'Tiempo libre y saldos',
+    swap: 'Intercambios',
+    time_off: 'Tiempo libre',
     timecard: 'Hojas de horas',
     payroll: 'Nómina',
     member: 'Miembros',

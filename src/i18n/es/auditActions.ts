@@ -172,4 +172,9 @@ export const auditActions: typeof english = {
       '{{actor}} volvió a generar los turnos de la rotación {{name}}',
     withdrawn: '{{actor}} retiró los turnos futuros de la rotación {{name}}',
   },
+  import: {
+    completed: '{{actor}} importó un archivo',
+    completed_members: '{{actor}} importó miembros',
+    completed_shifts: '{{actor}} importó turnos',
+  },
 };

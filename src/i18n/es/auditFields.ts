@@ -76,6 +76,10 @@ export const auditFields: typeof english = {
     anchorDate: 'Inicio del ciclo',
     shiftTypes: 'Horarios',
     crews: 'Equipos',
+    fileName: 'Archivo',
+    addCount: 'Agregados',
+    updateCount: 'Actualizados',
+    skipCount: 'Omitidos',
   },
   enums: {
     draft: 'Borrador',
