@@ -1,10 +1,6 @@
 package message_test
 
 import (
-	"bytes"
-	"mime/multipart"
-	"net/http"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -59,12 +55,7 @@ func createOutsider(server *testserver.Server, role api.Role) *testserver.Client
 }
 
 func uploadFile(member *testserver.Client, fileName string, content []byte) *testserver.Response {
-	var body bytes.Buffer
-	writer := multipart.NewWriter(&body)
-	lo.Must0(writer.WriteField("fileName", fileName))
-	lo.Must(lo.Must(writer.CreateFormFile("file", "temporary-copy")).Write(content))
-	lo.Must0(writer.Close())
-	return member.Send(http.MethodPost, "/attachments", writer.FormDataContentType(), body.Bytes())
+	return member.UploadFile("/attachments", "temporary-copy", content, map[string]string{"fileName": fileName})
 }
 
 func uploadPDF(member *testserver.Client) api.Attachment {

@@ -1,14 +1,23 @@
 import type { FileService, PickedFile, SharedFile } from '../device/files';
 import { unwrapResponse } from './client';
 import { ApiError } from './errors';
+import type { TableFormat } from './schema';
 
 const maxUploadBytes = 10 * 1024 * 1024;
 
+export const tableMimeTypes: Record<TableFormat, string> = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
 /**
- * Returns the request options that send `file` as the multipart field "file".
+ * Returns the request options that send `file` as the multipart field "file", with those of `fields` that have a value.
  * It throws the server's refusal for a file over the limit, because a phone reads the whole file into memory to send it.
  */
-export function buildUploadOptions(file: PickedFile): {
+export function buildUploadOptions(
+  file: PickedFile,
+  fields: Record<string, string | boolean | undefined> = {},
+): {
   body: { file: string };
   bodySerializer: () => FormData;
 } {
@@ -20,6 +29,8 @@ export function buildUploadOptions(file: PickedFile): {
     });
 
   const form = new FormData();
+  for (const [name, value] of Object.entries(fields))
+    if (value !== undefined) form.append(name, String(value));
   // On a phone the file part is named after the document picker's temporary copy.
   form.append('fileName', file.name);
   form.append('file', file.content);
