@@ -1067,8 +1067,9 @@ paths:
               type: object
               required: [file]
               properties:
+                id: {type: string, format: uuid, description: Client-generated. Repeating the upload returns the stored attachment.}
                 file: {type: string, format: binary}
-                fileName: {type: string, description: Replaces the file part's name. It is cut to 60 characters and the extension.}
+                fileName: {type: string, maxLength: 1000, description: Replaces the file part's name. It is cut to 60 characters and the extension.}
       responses:
         '201':
           description: Created
@@ -2310,7 +2311,7 @@ components:
       name: cursor
       in: query
       description: The nextCursor of the previous page.
-      schema: {type: string, maxLength: 400}
+      schema: {type: string, maxLength: 2000}
     Limit:
       name: limit
       in: query
@@ -3468,6 +3469,8 @@ components:
     Geofence:
       type: object
       required: [lat, lng, radiusM]
+      # PatchGeofence is decoded ignoring case, so an extra "radiusm" would replace the validated radiusM.
+      additionalProperties: false
       properties:
         lat: {type: number, format: double, minimum: -90, maximum: 90}
         lng: {type: number, format: double, minimum: -180, maximum: 180}

@@ -46,7 +46,7 @@ components:
       name: cursor
       in: query
       description: The nextCursor of the previous page.
-      schema: { type: string, maxLength: 400 }
+      schema: { type: string, maxLength: 2000 }
     Limit:
       name: limit
       in: query

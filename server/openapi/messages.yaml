@@ -133,8 +133,9 @@ paths:
               type: object
               required: [ file ]
               properties:
+                id: { type: string, format: uuid, description: Client-generated. Repeating the upload returns the stored attachment. }
                 file: { type: string, format: binary }
-                fileName: { type: string, description: Replaces the file part's name. It is cut to 60 characters and the extension. }
+                fileName: { type: string, maxLength: 1000, description: Replaces the file part's name. It is cut to 60 characters and the extension. }
       responses:
         '201':
           description: Created

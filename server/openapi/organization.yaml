@@ -167,6 +167,8 @@ components:
     Geofence:
       type: object
       required: [ lat, lng, radiusM ]
+      # PatchGeofence is decoded ignoring case, so an extra "radiusm" would replace the validated radiusM.
+      additionalProperties: false
       properties:
         lat: { type: number, format: double, minimum: -90, maximum: 90 }
         lng: { type: number, format: double, minimum: -180, maximum: 180 }

@@ -46,7 +46,7 @@ func (s *Service) AssignMembers(ctx context.Context, actor authorization.Actor, 
 		if err != nil {
 			return policy, err
 		}
-		memberIDs, err := selectMemberIDs(tx, input)
+		memberIDs, err := selectNewMemberIDs(tx, policy.ID, input)
 		if err != nil || len(memberIDs) == 0 {
 			return policy, err
 		}
@@ -61,7 +61,7 @@ func (s *Service) AssignMembers(ctx context.Context, actor authorization.Actor, 
 	})
 }
 
-func selectMemberIDs(tx *database.Tx, input api.AccrualAssignmentInput) ([]uuid.UUID, error) {
+func selectNewMemberIDs(tx *database.Tx, policyID uuid.UUID, input api.AccrualAssignmentInput) ([]uuid.UUID, error) {
 	unitIDs, memberIDs := model.IDList(lo.FromPtr(input.UnitIDs)), model.IDList(lo.FromPtr(input.MemberIDs))
 	if _, err := database.GetByIDs[model.Unit](tx, unitIDs); err != nil {
 		return nil, err
@@ -70,7 +70,8 @@ func selectMemberIDs(tx *database.Tx, input api.AccrualAssignmentInput) ([]uuid.
 		return nil, err
 	}
 	members, err := database.FindAll[model.Member](
-		tx.Query().Select("id").Where("active AND (? OR unit_ids && ? OR id = ANY(?))", lo.FromPtr(input.All), unitIDs, memberIDs))
+		tx.Query().Select("id").Where("active AND (? OR unit_ids && ? OR id = ANY(?))", lo.FromPtr(input.All), unitIDs, memberIDs).
+			Where("id NOT IN (SELECT member_id FROM accrual_assignments WHERE policy_id = ?)", policyID))
 	return model.ListMemberIDs(members), err
 }
 

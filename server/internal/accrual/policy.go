@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"reflect"
 	"slices"
 	"strings"
 
@@ -81,6 +82,9 @@ func (s *Service) UpdatePolicy(ctx context.Context, actor authorization.Actor, i
 		}
 		if policy.PtoTypeID != previous.PtoTypeID {
 			return policy, apperror.Invalid("invalid_request", "ptoTypeId=%s differs from the policy's %s", policy.PtoTypeID, previous.PtoTypeID)
+		}
+		if reflect.DeepEqual(toAuditValues(previous), toAuditValues(policy)) {
+			return previous, nil
 		}
 		if err := database.Update(tx, &policy); err != nil {
 			return policy, err

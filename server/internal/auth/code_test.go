@@ -1,13 +1,13 @@
 package auth_test
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
-	"log/slog"
 	"net/http"
-	"slices"
-	"sync"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -19,7 +19,6 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/app"
-	"turnout/server/internal/apperror"
 	"turnout/server/internal/mail"
 	"turnout/server/internal/model"
 	"turnout/server/test/testserver"
@@ -96,19 +95,11 @@ func TestRequestSignInCode_StoresBcryptHash(t *testing.T) {
 func TestRequestSignInCode_LimitsConcurrentRequestsAcrossServers(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	secondApp, err := app.New(server.Config, app.Dependencies{Clock: server.Clock, Mailer: server.Mailer, Logger: slog.New(slog.DiscardHandler)})
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, secondApp.Close()) })
+	servers := []*testserver.Server{server, server.StartReplica()}
 
-	var group sync.WaitGroup
-	for _, instance := range slices.Repeat([]*app.App{server.App, secondApp}, 6) {
-		group.Go(func() {
-			_, err := instance.Services.Auth.RequestSignInCode(t.Context(), "127.0.0.1", buildCodeInput(adminEmail))
-			assert.True(t, err == nil || apperror.HasCode(err, "too_many_codes"), "error: %v", err)
-		})
-	}
-	group.Wait()
+	statusCounts := countConcurrentStatuses(12, func(index int) *testserver.Response { return requestCode(servers[index%2], buildCodeInput(adminEmail)) })
 
+	assert.Equal(t, map[int]int{http.StatusOK: 5, http.StatusTooManyRequests: 7}, statusCounts)
 	assert.Len(t, server.Mailer.ListMessages(), 5)
 }
 
@@ -133,6 +124,22 @@ func TestRequestSignInCode_LimitsUnverifiedCodesOfOneNetwork(t *testing.T) {
 	insertUnverifiedChallenges(t, server, 200)
 
 	requestCode(server, buildCodeInput(adminEmail)).RequireError(http.StatusTooManyRequests, "too_many_codes")
+}
+
+func TestRequestSignInCode_TakesNetworkFromForwardedHeaderOnlyBehindTrustedProxy(t *testing.T) {
+	t.Parallel()
+	for trustedProxies, expectedStatus := range map[string]int{"": http.StatusTooManyRequests, "127.0.0.1": http.StatusOK} {
+		server := testserver.Start(t, testserver.WithSettings(map[string]string{"TRUSTED_PROXIES": trustedProxies}))
+		insertUnverifiedChallenges(t, server, 200)
+		request := httptest.NewRequest(http.MethodPost, "/auth/code", bytes.NewReader(lo.Must(json.Marshal(buildCodeInput(adminEmail)))))
+		request.RemoteAddr = "127.0.0.1:50000"
+		request.Header = http.Header{"Content-Type": {"application/json"}, "X-Forwarded-For": {"203.0.113.7"}}
+		recorder := httptest.NewRecorder()
+
+		server.App.Handler.ServeHTTP(recorder, request)
+
+		assert.Equal(t, expectedStatus, recorder.Code, "TRUSTED_PROXIES=%q", trustedProxies)
+	}
 }
 
 func TestRequestSignInCode_DoesNotCountVerifiedCodesOfOneNetwork(t *testing.T) {

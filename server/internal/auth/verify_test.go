@@ -34,13 +34,14 @@ func TestVerifySignInCode_SucceedsOnceUnderConcurrency(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusBadRequest: 4}, statusCounts)
 }
 
-func TestVerifySignInCode_AllowsFiveAttemptsUnderConcurrency(t *testing.T) {
+func TestVerifySignInCode_AllowsFiveConcurrentAttemptsAcrossServers(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	verification := receiveCode(server, buildCodeInput(adminEmail))
+	servers := []*testserver.Server{server, server.StartReplica()}
 
-	statusCounts := countConcurrentStatuses(12, func(int) *testserver.Response {
-		return verifyCode(server, api.SignInVerification{ChallengeID: verification.ChallengeID, Code: "1234"})
+	statusCounts := countConcurrentStatuses(12, func(index int) *testserver.Response {
+		return verifyCode(servers[index%2], api.SignInVerification{ChallengeID: verification.ChallengeID, Code: "1234"})
 	})
 
 	assert.Equal(t, map[int]int{http.StatusBadRequest: 5, http.StatusTooManyRequests: 7}, statusCounts)
@@ -57,12 +58,33 @@ func TestVerifySignInCode_RefusesCodeAfterTenMinutes(t *testing.T) {
 	verifyCode(server, verification).RequireError(http.StatusBadRequest, "code_expired")
 }
 
+func TestVerifySignInCode_RefusesCodeOfAnotherChallenge(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	verification := receiveCode(server, buildCodeInput(adminEmail))
+
+	verification.Code = receiveCode(server, buildCodeInput("visitor@example.org")).Code
+
+	verifyCode(server, verification).RequireError(http.StatusBadRequest, "incorrect_code")
+}
+
+func TestRedirectToken_IsNotSessionToken(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	token := getRedirectURL(server, buildCodeInput(adminEmail)).Query().Get("token")
+
+	server.NewClientWithToken(token).Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
+}
+
 func TestExchangeToken_RequiresMatchingVerifier(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	redirectURL := getRedirectURL(server, buildCodeInput(adminEmail))
 
-	exchangeToken(server, redirectURL, strings.ToUpper(codeVerifier)).RequireError(http.StatusBadRequest, "sign_in_expired")
+	for _, wrongVerifier := range []string{strings.ToUpper(codeVerifier), codeChallenge} {
+		exchangeToken(server, redirectURL, wrongVerifier).RequireError(http.StatusBadRequest, "sign_in_expired")
+	}
 	exchangeToken(server, redirectURL, codeVerifier).RequireSuccess()
 }
 

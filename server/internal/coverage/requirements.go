@@ -3,6 +3,7 @@ package coverage
 import (
 	"context"
 	"fmt"
+	"reflect"
 	"slices"
 
 	"github.com/google/uuid"
@@ -66,6 +67,9 @@ func saveRequirement(tx *database.Tx, requirement model.StaffingRequirement) err
 	}
 	if existing == nil {
 		return insertRequirement(tx, requirement)
+	}
+	if reflect.DeepEqual(*existing, requirement) {
+		return nil
 	}
 	if err := database.Update(tx, &requirement); err != nil {
 		return err

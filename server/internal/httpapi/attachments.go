@@ -30,7 +30,12 @@ func (h *handler) uploadAttachment(c *gin.Context) {
 	}
 	defer content.Close()
 
+	var id *uuid.UUID
+	if text, isSet := c.GetPostForm("id"); isSet {
+		id = new(uuid.MustParse(text)) // getUploadedFile has checked the format.
+	}
 	attachment, err := h.Message.StoreAttachment(c.Request.Context(), getActor(c), message.Upload{
+		ID:        id,
 		FileName:  fileHeader.Filename,
 		SizeBytes: fileHeader.Size,
 		Content:   content,

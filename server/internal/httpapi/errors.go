@@ -68,5 +68,9 @@ func abortWithInvalidRequest(c *gin.Context, err error) {
 			field = strings.Join(pointer, ".")
 		}
 	}
-	abortWithError(c, apperror.Invalid("invalid_request", "%.100s: %.200s", field, problem).WithParams(apperror.Params{"field": field}))
+	abortWithError(c, newFieldError(field, problem))
+}
+
+func newFieldError(field, problem string) error {
+	return apperror.Invalid("invalid_request", "%.100s: %.200s", field, problem).WithParams(apperror.Params{"field": field})
 }

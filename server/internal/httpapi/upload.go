@@ -5,9 +5,8 @@ import (
 	"mime/multipart"
 	"net/http"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
-
-	"turnout/server/internal/apperror"
 )
 
 // getUploadedFile returns the multipart field "file", under the name in the field "fileName" when there is one.
@@ -18,11 +17,24 @@ func getUploadedFile(c *gin.Context) (*multipart.FileHeader, error) {
 		return nil, err
 	}
 	if err != nil {
-		return nil, apperror.Invalid("invalid_request", "file: is required, as a part of a multipart body").WithParams(apperror.Params{"field": "file"})
+		return nil, newFieldError("file", "is required, as a part of a multipart body")
 	}
 	if fileHeader.Size > maxUploadBytes {
 		return nil, &http.MaxBytesError{Limit: maxUploadBytes}
 	}
 	fileHeader.Filename = c.DefaultPostForm("fileName", fileHeader.Filename)
-	return fileHeader, nil
+	return fileHeader, validateTextParts(c)
+}
+
+// validateTextParts checks the string fields of a parsed multipart body against openapi.yaml.
+func validateTextParts(c *gin.Context) error {
+	form := getOperation(c).route.Operation.RequestBody.Value.Content[gin.MIMEMultipartPOSTForm]
+	for name, property := range form.Schema.Value.Properties {
+		if text, isSet := c.GetPostForm(name); isSet && property.Value.Type.Is(openapi3.TypeString) {
+			if schemaError, ok := errors.AsType[*openapi3.SchemaError](property.Value.VisitJSON(text, inputFormats)); ok {
+				return newFieldError(name, schemaError.Reason)
+			}
+		}
+	}
+	return nil
 }

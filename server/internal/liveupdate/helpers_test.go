@@ -1,8 +1,6 @@
 package liveupdate_test
 
 import (
-	"log/slog"
-	"net/http/httptest"
 	"strings"
 	"testing"
 	"time"
@@ -11,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"turnout/server/internal/api"
-	"turnout/server/internal/app"
 	"turnout/server/test/testserver"
 )
 
@@ -77,18 +74,6 @@ func (s testSocket) readCloseCode() int {
 			return closeError.Code
 		}
 	}
-}
-
-// startSecondServer returns the URL of another server on the same database and Redis namespace.
-func startSecondServer(t *testing.T, first *testserver.Server) string {
-	second, err := app.New(first.Config, app.Dependencies{Clock: first.Clock, Mailer: first.Mailer, PushSender: first.PushSender, Logger: slog.New(slog.DiscardHandler)})
-	require.NoError(t, err)
-	httpServer := httptest.NewServer(second.Handler)
-	t.Cleanup(func() {
-		httpServer.Close()
-		require.NoError(t, second.Close())
-	})
-	return httpServer.URL
 }
 
 // collectTopics returns every topic that client's socket has been sent so far, using a later update as the end marker.

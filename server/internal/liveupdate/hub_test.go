@@ -18,7 +18,7 @@ func TestLiveUpdates_ReachAssigneeOnAnotherServer(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	socket := openReadySocket(t, startSecondServer(t, server), dana)
+	socket := openReadySocket(t, server.StartReplica().URL, dana)
 
 	server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 
@@ -102,11 +102,24 @@ func TestDeactivateMember_ClosesSocketOnAnotherServer(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	socket := openReadySocket(t, startSecondServer(t, server), dana)
+	socket := openReadySocket(t, server.StartReplica().URL, dana)
 
 	server.Admin.Patch("/members/"+dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
 
 	assert.Equal(t, closeCodeUnauthenticated, socket.readCloseCode())
+}
+
+func TestSignOutMember_ClosesSocketOfEverySession(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	dana := server.CreateMember("Dana Whitlock")
+	phoneSocket := openReadySocket(t, server.URL, dana)
+	tabletSocket := openReadySocket(t, server.StartReplica().URL, server.SignIn(*dana.Email))
+
+	server.Admin.PostAction("/members/%s/sign-out", dana.ID).RequireSuccess()
+
+	assert.Equal(t, closeCodeUnauthenticated, phoneSocket.readCloseCode())
+	assert.Equal(t, closeCodeUnauthenticated, tabletSocket.readCloseCode())
 }
 
 func TestLostSubscription_ClosesSocketsUntilRedisReturns(t *testing.T) {

@@ -65,3 +65,15 @@ func TestReactivateMember_AllowsOnlyNewSession(t *testing.T) {
 	dana.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 	server.SignIn(lo.FromPtr(dana.Email)).Get("/me").RequireSuccess()
 }
+
+func TestDeactivateMember_RefusesTimeOffRequestThatWasAlreadyAuthenticated(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	actor := server.CreateMember("Dana Whitlock").GetActor()
+	input := api.TimeOffInput{PtoTypeID: server.CreatePtoType("Vacation", api.PtoUnitHours).ID, StartDate: "2027-02-01", EndDate: "2027-02-01"}
+	server.Admin.Patch("/members/"+actor.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+
+	_, err := server.App.Services.TimeOff.CreateRequest(t.Context(), actor, input)
+
+	assert.ErrorContains(t, err, "unauthenticated")
+}

@@ -35,6 +35,10 @@ func (s *Service) InviteMember(ctx context.Context, actor authorization.Actor, i
 		if !member.Active {
 			return schedule.NewConflictError(api.Conflict{Code: api.ConflictCodeMemberInactive, MemberID: id, MemberName: member.DisplayName})
 		}
+		recent, err := database.FindFirst[model.Invitation](tx.Query().Where("member_id = ? AND queued_at > ?", id, tx.Now.Add(-minInvitationInterval)))
+		if err != nil || recent != nil {
+			return err
+		}
 		if err := QueueInvitations(tx, []uuid.UUID{id}); err != nil {
 			return err
 		}

@@ -15,7 +15,14 @@ import (
 
 // ListMembers returns one page of members by name.
 func (s *Service) ListMembers(ctx context.Context, actor authorization.Actor, params api.ListMembersParams) (api.MemberList, error) {
-	query := searchMembers(s.store.Read(ctx, actor.Scope()), actor, params.Search)
+	tx := s.store.Read(ctx, actor.Scope())
+	if _, err := database.GetByIDs[model.Unit](tx, model.CollectIDs(params.UnitID)); err != nil {
+		return api.MemberList{}, err
+	}
+	if _, err := database.GetByIDs[model.Position](tx, model.CollectIDs(params.PositionID)); err != nil {
+		return api.MemberList{}, err
+	}
+	query := searchMembers(tx, actor, params.Search)
 	if params.Role != nil {
 		query = query.Where("role = ?", *params.Role)
 	}

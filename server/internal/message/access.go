@@ -16,11 +16,12 @@ func isSender(actor authorization.Actor, message model.Message) bool {
 	return message.SenderID == actor.ID
 }
 
-func requireSender(actor authorization.Actor, message model.Message) error {
+// requireSendingAdmin fails with 403 unless the actor sent message and is still an admin.
+func requireSendingAdmin(actor authorization.Actor, message model.Message) error {
 	if !isSender(actor, message) {
 		return apperror.Forbidden("forbidden", "member id=%s is not the sender of message id=%s", actor.ID, message.ID)
 	}
-	return nil
+	return authorization.RequireAdmin(actor)
 }
 
 func queryRecipientRows(tx *database.Tx, messageID uuid.UUID) *gorm.DB {

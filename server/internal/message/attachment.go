@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -36,7 +37,7 @@ func (s *Service) StoreAttachment(ctx context.Context, actor authorization.Actor
 		return api.Attachment{}, err
 	}
 	attachment := model.Attachment{
-		ID:             model.NewID(),
+		ID:             lo.FromPtrOr(upload.ID, model.NewID()),
 		OrganizationID: actor.OrganizationID,
 		UploaderID:     actor.ID,
 		FileName:       normalizeFileName(upload.FileName, contentType),
@@ -44,16 +45,31 @@ func (s *Service) StoreAttachment(ctx context.Context, actor authorization.Actor
 		SizeBytes:      upload.SizeBytes,
 	}
 	// The row is committed before the file is written, so that DeleteUnusedAttachments also finds a partial file.
-	result, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (api.Attachment, error) {
-		return toAPIAttachment(attachment), insertAttachment(tx, attachment)
+	stored, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (model.Attachment, error) {
+		return findOrInsertAttachment(tx, attachment)
 	})
 	if err != nil {
 		return api.Attachment{}, err
 	}
+	// A repeat completes a partial file, but never replaces the file of a message that was sent.
+	if stored.MessageID != nil {
+		return toAPIAttachment(stored), nil
+	}
 	if err := upload.Save(s.buildFilePath(attachment)); err != nil {
 		return api.Attachment{}, fmt.Errorf("save attachment id=%s in ATTACHMENT_DIRECTORY: %w", attachment.ID, err)
 	}
-	return result, nil
+	return toAPIAttachment(stored), nil
+}
+
+func findOrInsertAttachment(tx *database.Tx, attachment model.Attachment) (model.Attachment, error) {
+	if err := tx.LockMembers(attachment.UploaderID); err != nil {
+		return attachment, err
+	}
+	existing, err := database.FindFirst[model.Attachment](tx.Query().Where(&attachment, "id", "uploader_id", "content_type", "size_bytes"))
+	if err != nil || existing != nil {
+		return lo.FromPtr(existing), err
+	}
+	return attachment, insertAttachment(tx, attachment)
 }
 
 func insertAttachment(tx *database.Tx, attachment model.Attachment) error {
@@ -122,7 +138,7 @@ func (s *Service) DeleteUnusedAttachments(ctx context.Context) error {
 	})
 }
 
-// buildFilePath uses only ids that the server generated.
+// buildFilePath uses only UUIDs, so no text of a request reaches the path.
 func (s *Service) buildFilePath(attachment model.Attachment) string {
 	return filepath.Join(s.attachmentDirectory, attachment.OrganizationID.String(), attachment.ID.String())
 }

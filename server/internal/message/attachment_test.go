@@ -1,6 +1,7 @@
 package message_test
 
 import (
+	"bytes"
 	"net/http"
 	"path/filepath"
 	"testing"
@@ -144,4 +145,23 @@ func TestDeleteUnusedAttachments_RemovesOnlyExpiredFilesOutsideMessages(t *testi
 	require.NoError(t, server.App.Services.Message.DeleteUnusedAttachments(t.Context()))
 
 	assert.ElementsMatch(t, []string{attached.ID.String(), recent.ID.String()}, listStoredFileNames(server))
+}
+
+func TestUploadAttachment_KeepsFileOfSentMessageForRepeatedID(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	attachment := uploadPDF(server.Admin)
+	sendMessage(server, everyone, attachment.ID)
+
+	server.Admin.UploadFile("/attachments", "Checklist.pdf", bytes.ToUpper(pdfContent), map[string]string{"id": attachment.ID.String()}).RequireSuccess()
+
+	assert.Equal(t, pdfContent, server.Admin.Get("/attachments/%s", attachment.ID).Body)
+}
+
+func TestUploadAttachment_RefusesIDOfAnotherAdminsUpload(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	attachment := uploadPDF(createOutsider(server, api.RoleAdmin))
+
+	server.Admin.UploadFile("/attachments", "Checklist.pdf", pdfContent, map[string]string{"id": attachment.ID.String()}).RequireError(http.StatusConflict, "id_taken")
 }

@@ -26,7 +26,7 @@ func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	if err := requireSender(actor, message); err != nil {
+	if err := requireSendingAdmin(actor, message); err != nil {
 		return err
 	}
 	var recipientIDs []uuid.UUID

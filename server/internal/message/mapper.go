@@ -68,7 +68,7 @@ func (m mapper) toAPIMessage(message model.Message, _ int) api.Message {
 	} else if isRecipient {
 		result.AllowedActions = append(result.AllowedActions, api.MessageActionMarkRead)
 	}
-	if isSender(m.actor, message) {
+	if requireSendingAdmin(m.actor, message) == nil {
 		result.ReadCount = &message.ReadCount
 		result.AllowedActions = append(result.AllowedActions, api.MessageActionListRecipients, api.MessageActionDelete)
 	}

@@ -60,7 +60,7 @@ func (s *Service) ListRecipients(ctx context.Context, actor authorization.Actor,
 	if err != nil {
 		return api.MessageRecipientList{}, err
 	}
-	if err := requireSender(actor, message); err != nil {
+	if err := requireSendingAdmin(actor, message); err != nil {
 		return api.MessageRecipientList{}, err
 	}
 	recipientIDs := queryRecipientRows(tx, id).Select("member_id")

@@ -153,3 +153,15 @@ func TestDeleteMessage_RefusesRecipient(t *testing.T) {
 
 	otherAdmin.Delete("/messages/%s", sendMessage(server, everyone).ID).RequireError(http.StatusForbidden, "forbidden")
 }
+
+func TestDeleteMessage_RefusesSenderWhoIsNoLongerAdmin(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	sender := createOutsider(server, api.RoleAdmin)
+	message := testserver.Decode[api.Message](sender.Post("/messages", buildInput(everyone)))
+
+	server.Admin.Patch("/members/"+sender.ID.String(), testserver.JSON{"role": api.RoleWorker}).RequireSuccess()
+
+	sender.Delete("/messages/%s", message.ID).RequireError(http.StatusForbidden, "forbidden")
+	assert.Equal(t, []api.MessageAction{api.MessageActionMarkRead}, getMessage(sender, message).AllowedActions)
+}

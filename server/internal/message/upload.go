@@ -9,6 +9,7 @@ import (
 	"strings"
 	"unicode"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"turnout/server/internal/apperror"
@@ -31,6 +32,8 @@ var extensionsByContentType = map[string][]string{
 
 // Upload is a received file that is not stored yet.
 type Upload struct {
+	// ID is the optional client-generated id.
+	ID        *uuid.UUID
 	FileName  string
 	SizeBytes int64
 	// Content is read only to detect the type.

@@ -38,7 +38,7 @@ func replacePushToken(tx *database.Tx, token model.PushToken) error {
 	if session == nil {
 		return apperror.Unauthenticated("session is revoked")
 	}
-	if err := tx.Query().Where("session_id = ?", session.ID).Delete(&model.PushToken{}).Error; err != nil {
+	if err := tx.Query().Where("session_id = ? AND token <> ?", session.ID, token.Token).Delete(&model.PushToken{}).Error; err != nil {
 		return fmt.Errorf("delete previous push token of member id=%s: %w", token.MemberID, err)
 	}
 	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&token).Error; err != nil {

@@ -66,7 +66,11 @@ func TestUpdateOrganization_RefusesInvalidSettings(t *testing.T) {
 	server := testserver.Start(t)
 
 	server.Admin.Patch("/organization", testserver.JSON{"name": " \t"}).RequireError(http.StatusBadRequest, "blank_name")
-	server.Admin.Patch("/organization", testserver.JSON{"timeZone": "Local"}).RequireError(http.StatusBadRequest, "invalid_time_zone")
+	for _, timeZone := range []string{"Local", "localtime", "America//Chicago"} {
+		server.Admin.Patch("/organization", testserver.JSON{"timeZone": timeZone}).RequireError(http.StatusBadRequest, "invalid_time_zone")
+	}
+	geofence := testserver.JSON{"lat": 44, "lng": -89, "radiusM": 100, "radiusm": -1}
+	server.Admin.Patch("/organization", testserver.JSON{"geofence": geofence}).RequireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestUpdateOrganization_CreditsFirstScheduledOnlyInPublicAgency(t *testing.T) {

@@ -15,6 +15,11 @@ type Interval struct {
 	End   time.Time
 }
 
+// NewInterval truncates start and end to the precision that PostgreSQL stores, so that checks see the stored values.
+func NewInterval(start, end time.Time) Interval {
+	return Interval{Start: start.UTC().Truncate(time.Microsecond), End: end.UTC().Truncate(time.Microsecond)}
+}
+
 // NewLocalInterval returns the interval from startTime on date to endTime.
 // An endTime at or before startTime is on the next day.
 func NewLocalInterval(date Date, startTime, endTime TimeOfDay, location *time.Location) Interval {
@@ -27,7 +32,7 @@ func NewLocalInterval(date Date, startTime, endTime TimeOfDay, location *time.Lo
 
 // NewQueryRange validates the from and to parameters of a request.
 func NewQueryRange(from, to time.Time, maxDays int) (Interval, error) {
-	queryRange := Interval{Start: from.UTC(), End: to.UTC()}
+	queryRange := NewInterval(from, to)
 	if queryRange.IsEmpty() {
 		return Interval{}, apperror.Invalid("invalid_range", "to=%s is not after from=%s", to, from)
 	}

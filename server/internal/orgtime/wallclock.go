@@ -2,6 +2,7 @@ package orgtime
 
 import (
 	"fmt"
+	"regexp"
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary must not depend on the host's zone files.
@@ -28,12 +29,15 @@ func (t TimeOfDay) Minutes() int {
 
 var locationsByName sync.Map
 
+// zoneNamePattern excludes the other paths that time.LoadLocation opens, such as "localtime" and "America//Chicago".
+var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
 // LoadLocation returns the IANA time zone with the given name, parsing each zone once.
 func LoadLocation(name string) (*time.Location, error) {
 	if cached, ok := locationsByName.Load(name); ok {
 		return cached.(*time.Location), nil
 	}
-	if name == "" || name == "Local" {
+	if !zoneNamePattern.MatchString(name) || name == "Local" {
 		return nil, fmt.Errorf("time zone %q is not an IANA name", name)
 	}
 	location, err := time.LoadLocation(name)

@@ -16,7 +16,7 @@ func attachColleagues(tx *database.Tx, shifts ...*api.Shift) error {
 	if len(shifts) == 0 {
 		return nil
 	}
-	intervals := lo.Map(shifts, func(shift *api.Shift, _ int) orgtime.Interval { return newInterval(shift.Start, shift.End) })
+	intervals := lo.Map(shifts, func(shift *api.Shift, _ int) orgtime.Interval { return orgtime.NewInterval(shift.Start, shift.End) })
 	unitIDs := lo.UniqMap(shifts, func(shift *api.Shift, _ int) uuid.UUID { return shift.UnitID })
 	unitShifts, err := database.FindAll[model.Shift](schedule.QueryPublishedShifts(tx, orgtime.GetBounds(intervals)).
 		Select("id", "unit_id", "position_id", "start_at", "end_at", "assignee_id", "status").

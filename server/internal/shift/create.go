@@ -2,7 +2,6 @@ package shift
 
 import (
 	"context"
-	"time"
 
 	"github.com/samber/lo"
 
@@ -38,16 +37,11 @@ func insertShift(tx *database.Tx, input api.ShiftInput) (model.Shift, error) {
 }
 
 func buildShift(input api.ShiftInput) model.Shift {
-	shift := model.NewShift(input.UnitID, input.PositionID, newInterval(input.Start, input.End))
+	shift := model.NewShift(input.UnitID, input.PositionID, orgtime.NewInterval(input.Start, input.End))
 	shift.AssigneeID, shift.BidCloseAt = input.AssigneeID, input.BidCloseAt
 	api.PatchField(&shift.ID, input.ID)
 	api.PatchField(&shift.Notes, input.Notes)
 	return changeStatus(shift, lo.FromPtrOr(input.Status, getVisibleStatus(shift)))
-}
-
-// newInterval truncates start and end to the precision that PostgreSQL stores, so that checks see the stored values.
-func newInterval(start, end time.Time) orgtime.Interval {
-	return orgtime.Interval{Start: start.Truncate(time.Microsecond), End: end.Truncate(time.Microsecond)}
 }
 
 // getVisibleStatus returns the status under which members see shift: published, or open without an assignee.

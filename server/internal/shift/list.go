@@ -102,11 +102,16 @@ func (s *Service) GetShift(ctx context.Context, actor authorization.Actor, id uu
 	return result, err
 }
 
-// GetVisibleShift loads a shift, or fails with 404 when it is a draft, discarded or not, and the actor is not an admin.
+// GetVisibleShift loads a shift, or fails with 404 when it is not visible to the actor.
 func GetVisibleShift(tx *database.Tx, actor authorization.Actor, id uuid.UUID) (model.Shift, error) {
 	shift, err := database.GetByID[model.Shift](tx, id)
-	if err == nil && (shift.Status == api.ShiftStatusDraft || shift.IsDiscarded) && !actor.IsAdmin() {
+	if err == nil && !IsVisibleTo(shift, actor) {
 		return model.Shift{}, apperror.NotFound("Shift id=%s does not exist", id)
 	}
 	return shift, err
+}
+
+// IsVisibleTo reports whether the actor may see shift. A draft, discarded or not, is visible only to admins.
+func IsVisibleTo(shift model.Shift, actor authorization.Actor) bool {
+	return actor.IsAdmin() || (shift.Status != api.ShiftStatusDraft && !shift.IsDiscarded)
 }

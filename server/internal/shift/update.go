@@ -11,6 +11,7 @@ import (
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
+	"turnout/server/internal/orgtime"
 	"turnout/server/internal/schedule"
 )
 
@@ -49,7 +50,7 @@ func hasSameEditableFields(a, b model.Shift) bool {
 }
 
 func applyPatch(shift model.Shift, patch api.ShiftPatch) model.Shift {
-	interval := newInterval(lo.FromPtrOr(patch.Start, shift.StartAt), lo.FromPtrOr(patch.End, shift.EndAt))
+	interval := orgtime.NewInterval(lo.FromPtrOr(patch.Start, shift.StartAt), lo.FromPtrOr(patch.End, shift.EndAt))
 	updated := applyAssignmentPatch(shift, patch).WithInterval(interval)
 	api.PatchField(&updated.UnitID, patch.UnitID)
 	api.PatchField(&updated.PositionID, patch.PositionID)

@@ -40,6 +40,9 @@ func loadAbsenceDraft(tx *database.Tx, actor authorization.Actor, input api.Abse
 	}
 	assigneeID := lo.FromPtr(cmp.Or(input.MemberID, missedShift.AssigneeID))
 	if !missedShift.IsWorkedBy(assigneeID) {
+		if _, err := database.GetByIDs[model.Member](tx, model.CollectIDs(input.MemberID)); err != nil {
+			return draft, err
+		}
 		return draft, apperror.Conflict("absence_shift_changed", "shift id=%s is not published for the expected assignee", missedShift.ID)
 	}
 	if draft.member, err = database.GetByID[model.Member](tx, assigneeID); err != nil {
@@ -61,7 +64,7 @@ func loadAbsenceDraft(tx *database.Tx, actor authorization.Actor, input api.Abse
 }
 
 func (d *absenceDraft) loadPlan(tx *database.Tx, missedShift model.Shift, input api.AbsenceInput) error {
-	interval := orgtime.Interval{Start: lo.FromPtrOr(input.Start, missedShift.StartAt).UTC(), End: lo.FromPtrOr(input.End, missedShift.EndAt).UTC()}
+	interval := orgtime.NewInterval(lo.FromPtrOr(input.Start, missedShift.StartAt), lo.FromPtrOr(input.End, missedShift.EndAt))
 	if interval.Minutes() == 0 || !missedShift.Interval().Intersect(interval).Equal(interval) {
 		return apperror.Invalid("absence_outside_shift", "start=%s to end=%s is not a part of shift id=%s", interval.Start, interval.End, missedShift.ID)
 	}

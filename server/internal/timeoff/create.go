@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"turnout/server/internal/api"
+	"turnout/server/internal/apperror"
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
@@ -79,7 +80,7 @@ func (s *Service) CreateRequest(ctx context.Context, actor authorization.Actor, 
 		if existing != nil && existing.MemberID == actor.ID {
 			return loadAPIRequest(tx, actor, *existing)
 		}
-		request, err := submitRequest(tx, actor.Member, input)
+		request, err := submitRequest(tx, actor.ID, input)
 		if err != nil {
 			return api.TimeOffRequest{}, err
 		}
@@ -87,7 +88,14 @@ func (s *Service) CreateRequest(ctx context.Context, actor authorization.Actor, 
 	})
 }
 
-func submitRequest(tx *database.Tx, member model.Member, input api.TimeOffInput) (model.TimeOffRequest, error) {
+func submitRequest(tx *database.Tx, memberID uuid.UUID, input api.TimeOffInput) (model.TimeOffRequest, error) {
+	member, err := database.GetByID[model.Member](tx, memberID)
+	if err != nil {
+		return model.TimeOffRequest{}, err
+	}
+	if !member.Active {
+		return model.TimeOffRequest{}, apperror.Unauthenticated("member id=%s was deactivated during the wait for the lock", memberID)
+	}
 	draft, err := loadRequestDraft(tx, member.ID, input)
 	if err != nil {
 		return model.TimeOffRequest{}, err

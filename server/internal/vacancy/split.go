@@ -42,7 +42,7 @@ func (s *Service) SplitShift(ctx context.Context, actor authorization.Actor, shi
 func findStoredParts(tx *database.Tx, firstPart model.Shift, newParts []api.ShiftPartInput) ([]model.Shift, error) {
 	partIDs := model.CollectIDs(lo.Map(newParts, func(part api.ShiftPartInput, _ int) *uuid.UUID { return part.ID })...)
 	laterParts, err := database.FindAll[model.Shift](tx.Query().
-		Where("id = ANY(?) AND status <> ?", partIDs, api.ShiftStatusDraft).
+		Where("id = ANY(?) AND status <> ? AND NOT is_discarded", partIDs, api.ShiftStatusDraft).
 		Where("anchor_at = ? AND start_at >= ?", firstPart.AnchorAt, firstPart.EndAt).Order("start_at"))
 	if err != nil || len(laterParts) == 0 {
 		return nil, err

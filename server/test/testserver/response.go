@@ -11,6 +11,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -22,6 +23,10 @@ import (
 var getContractRouter = sync.OnceValue(func() routers.Router {
 	return lo.Must(gorillamux.NewRouter(lo.Must(openapi3.NewLoader().LoadFromData(server.OpenAPIDocument))))
 })
+
+var responseFormats = []openapi3.SchemaValidationOption{
+	openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+}
 
 // Response is a complete HTTP response.
 type Response struct {
@@ -72,7 +77,7 @@ func (r *Response) assertMatchesContract(request *http.Request) {
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, PathParams: pathParams, Route: route},
 		Status:                 r.Status,
 		Header:                 r.Header,
-		Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: !isJSON},
+		Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: !isJSON, SchemaValidationOptions: responseFormats},
 	}
 	assert.NoError(r.t, openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(r.Body)))
 }
