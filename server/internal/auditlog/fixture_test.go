@@ -66,6 +66,18 @@ func (f fixture) offerSwap(theoShift api.Shift) api.SwapRequest {
 		testserver.JSON{"type": "swap", "requesterShiftId": danaShift.ID, "counterpartId": f.theo.ID, "counterpartShiftId": theoShift.ID}))
 }
 
+// generateShift returns Dana's one shift of the rotation "Days".
+func (f fixture) generateShift() api.Shift {
+	crew := api.Crew{ID: uuid.New(), Name: "A", Pattern: "DO"}
+	shiftType := api.RotationShiftType{Symbol: "D", StartTime: "07:00", EndTime: "19:00"}
+	cycle := api.RotationCycle{AnchorDate: "2027-01-11", ShiftTypes: []api.RotationShiftType{shiftType}, Crews: []api.Crew{crew}}
+	path := "/rotations/" + testserver.Decode[api.Rotation](f.Admin.Post("/rotations", testserver.JSON{"name": "Days", "cycle": cycle})).ID.String()
+	f.Admin.Post(path+"/memberships", testserver.JSON{"memberIds": []any{f.dana.ID}, "crewIds": []any{crew.ID}, "startDate": "2027-01-11"}).RequireSuccess()
+	generation := testserver.Decode[api.Generation](f.Admin.Post(path+"/generations", testserver.JSON{"startDate": "2027-01-11", "endDate": "2027-01-11"}))
+	f.Admin.PostAction("/generations/%s/advance", generation.ID).RequireSuccess()
+	return testserver.Decode[api.ShiftList](f.Admin.Get("/shifts?from=2027-01-11T00:00:00Z&to=2027-01-13T00:00:00Z")).Items[0]
+}
+
 func listHistory(client *testserver.Client, shiftID uuid.UUID) []api.AuditEntry {
 	return testserver.Decode[api.AuditEntryList](client.Get("/shifts/%s/history", shiftID)).Items
 }

@@ -127,6 +127,16 @@ func TestListShiftHistory_InheritsParentsEntriesUpToEachSplit(t *testing.T) {
 	assert.Equal(t, append(commonActions, "shift.split"), listActions(listHistory(f.omar, lastPartID)))
 }
 
+func TestListShiftHistory_StartsWithGenerationThatCreatedShift(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	history := listHistory(f.omar, f.generateShift().ID)
+
+	require.Equal(t, []string{"rotation.generated"}, listActions(history))
+	assert.Equal(t, "Days", history[0].NewValues["name"])
+}
+
 func TestListShiftHistory_PagesOldestFirst(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

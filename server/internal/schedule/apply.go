@@ -23,8 +23,6 @@ type Options struct {
 	SkipOpenShiftNotifications bool
 	// SkipAudit is for a caller that records each BuildAuditEntry itself with more values, such as an award.
 	SkipAudit bool
-	// SkipCreationAudit is for a generation or import, which writes one entry for all the shifts it creates.
-	SkipCreationAudit bool
 	// CreationEntryID is the ID of the one audit entry that a generation or import writes for all the shifts it
 	// creates. Those shifts refer to it and get no entry of their own.
 	CreationEntryID *uuid.UUID

@@ -32,7 +32,7 @@ func recordShiftChanges(tx *database.Tx, changes []Change, options Options) erro
 	})
 	var entries []audit.Entry
 	for _, change := range changes {
-		if change.Before == nil && (options.SkipCreationAudit || options.CreationEntryID != nil) {
+		if change.Before == nil && options.CreationEntryID != nil {
 			continue
 		}
 		entry := BuildAuditEntry(change)
