@@ -218,6 +218,11 @@ components:
         clockGraceMin: { type: integer }
         payPeriodStart: { $ref: '#/components/schemas/Date' }
         payPeriodDays: { type: integer }
+        closedPayCalendars:
+          type: array
+          description: The pay periods of the dates up to the last approved timecard, in date order. payPeriodStart and payPeriodDays apply after them.
+          items: { $ref: '#/components/schemas/ClosedPayCalendar' }
+          x-go-type-skip-optional-pointer: true
         isPublicAgency: { type: boolean }
         swapCreditRule: { $ref: '#/components/schemas/CreditRule' }
         coverCreditRule: { $ref: '#/components/schemas/CreditRule' }

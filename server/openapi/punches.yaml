@@ -168,8 +168,8 @@ components:
         blocks: { type: array, items: { $ref: '#/components/schemas/ShiftBlock' } }
     DutyStatus:
       type: string
-      enum: [ missing_out, absent, late, due, clocked_out, clocked_in ]
-      description: A member with no punch for a shift in progress is due within clockGraceMin, then late for an hour, then absent. clocked_out is a break or an early leave.
+      enum: [ missing_out, absent, late, due, clocked_out, clocked_in, scheduled ]
+      description: A member with no punch for a shift in progress is due within clockGraceMin, then late for an hour, then absent. clocked_out is a break or an early leave. scheduled is a member who is paid from the schedule and need not punch; the clockedIn count includes them.
     OnDutyMember:
       type: object
       required: [ id, displayName, phone, status, punchTime, shift, exceptions ]

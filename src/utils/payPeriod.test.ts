@@ -10,3 +10,25 @@ it.each([
     expectedStartDate,
   );
 });
+
+const changedCalendar = {
+  payPeriodStart: '2027-01-13',
+  payPeriodDays: 7,
+  closedPayCalendars: [
+    { payPeriodStart: '2027-01-03', payPeriodDays: 14, endDate: '2027-01-16' },
+  ],
+};
+
+it.each([
+  [-1, '2027-01-03', '2027-01-16'],
+  [0, '2027-01-17', '2027-01-19'],
+  [1, '2027-01-20', '2027-01-26'],
+])(
+  'finds the period at offset %i from a change of settings',
+  (offset, startDate, endDate) => {
+    expect(findPayPeriod(changedCalendar, '2027-01-18', offset)).toEqual({
+      startDate,
+      endDate,
+    });
+  },
+);

@@ -14,6 +14,7 @@ import (
 	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
+	"turnout/server/internal/organization"
 )
 
 // ListMembers returns one page of a policy's active members by name.
@@ -62,15 +63,12 @@ func (s *Service) AssignMembers(ctx context.Context, actor authorization.Actor, 
 }
 
 func selectNewMemberIDs(tx *database.Tx, policyID uuid.UUID, input api.AccrualAssignmentInput) ([]uuid.UUID, error) {
-	unitIDs, memberIDs := model.IDList(lo.FromPtr(input.UnitIDs)), model.IDList(lo.FromPtr(input.MemberIDs))
-	if _, err := database.GetByIDs[model.Unit](tx, unitIDs); err != nil {
-		return nil, err
-	}
-	if _, err := database.GetByIDs[model.Member](tx, memberIDs); err != nil {
+	memberIDs, err := organization.ResolveAudience(tx, api.Audience(input))
+	if err != nil {
 		return nil, err
 	}
 	members, err := database.FindAll[model.Member](
-		tx.Query().Select("id").Where("active AND (? OR unit_ids && ? OR id = ANY(?))", lo.FromPtr(input.All), unitIDs, memberIDs).
+		tx.Query().Select("id").Where("id = ANY(?)", memberIDs).
 			Where("id NOT IN (SELECT member_id FROM accrual_assignments WHERE policy_id = ?)", policyID))
 	return model.ListMemberIDs(members), err
 }

@@ -14,6 +14,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/notification"
+	"turnout/server/internal/organization"
 )
 
 // SendMessage delivers a message to the members who are in its audience now.
@@ -42,7 +43,7 @@ func (s *Service) SendMessage(ctx context.Context, actor authorization.Actor, in
 }
 
 func insertMessage(tx *database.Tx, actor authorization.Actor, input api.MessageInput) (model.Message, error) {
-	recipientIDs, err := resolveAudience(tx, input.Audience)
+	recipientIDs, err := organization.ResolveAudience(tx, input.Audience)
 	if err != nil {
 		return model.Message{}, err
 	}

@@ -28,6 +28,8 @@ type Organization struct {
 	CoverCreditRule         api.CreditRule
 	RankingPolicy           api.RankingPolicy
 	CreatedAt               time.Time
+	// ClosedPayCalendars is in date order. It has one entry, and one more for each change of the pay period or time zone.
+	ClosedPayCalendars []ClosedPayCalendar `gorm:"serializer:json"`
 }
 
 // NewOrganization returns an organization with the settings that it has before setup.

@@ -36,6 +36,7 @@ func loadOrganization(tx *database.Tx, organization model.Organization) (api.Org
 		ClockGraceMin:           organization.ClockGraceMin,
 		PayPeriodStart:          organization.PayPeriodStart,
 		PayPeriodDays:           organization.PayPeriodDays,
+		ClosedPayCalendars:      lo.Map(organization.ClosedPayCalendars, toAPIClosedPayCalendar),
 		IsPublicAgency:          organization.IsPublicAgency,
 		SwapCreditRule:          organization.SwapCreditRule,
 		CoverCreditRule:         organization.CoverCreditRule,
@@ -63,4 +64,8 @@ func toAPIPosition(position model.Position) api.Position {
 
 func toAPIPtoType(ptoType model.PtoType) api.PtoType {
 	return api.PtoType{ID: ptoType.ID, OrgID: ptoType.OrganizationID, Name: ptoType.Name, Unit: ptoType.Unit, Archived: ptoType.Archived}
+}
+
+func toAPIClosedPayCalendar(calendar model.ClosedPayCalendar, _ int) api.ClosedPayCalendar {
+	return api.ClosedPayCalendar{PayPeriodStart: calendar.AnchorDate, PayPeriodDays: calendar.DayCount, EndDate: calendar.EndDate}
 }

@@ -30,7 +30,7 @@ func (s *Service) ListCorrections(ctx context.Context, actor authorization.Actor
 	if err != nil {
 		return api.CorrectionList{}, err
 	}
-	period := tx.Organization.FindPayPeriod(lo.FromPtrOr(params.Period, tx.Today())).Interval(tx.Location())
+	period := tx.Organization.FindTimecardPeriod(lo.FromPtrOr(params.Period, tx.Today())).Interval
 	query := tx.Query().Where("member_id = ?", member.ID).Where(model.CorrectionTimeSQL+" <@ tstzrange(?, ?)", period.Start, period.End)
 	corrections, nextCursor, err := newestCorrectionsFirst.FindPage(query, params.Cursor, params.Limit)
 	if err != nil {

@@ -12,6 +12,7 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
+	"turnout/server/internal/overtime"
 	"turnout/server/internal/schedule"
 	"turnout/server/internal/timecard"
 )
@@ -49,13 +50,17 @@ func (s *Service) GetOnDuty(ctx context.Context, actor authorization.Actor) (api
 	if err != nil {
 		return api.OnDuty{}, err
 	}
+	ruleHistories, err := overtime.LoadRuleHistories(tx, model.ListMemberIDs(members))
+	if err != nil {
+		return api.OnDuty{}, err
+	}
 
 	items := lo.FilterMap(members, func(member model.Member, _ int) (api.OnDutyMember, bool) {
-		return toOnDutyMember(tx, member, latestPairs[member.ID], shiftsByMember[member.ID])
+		return toOnDutyMember(tx, member, latestPairs[member.ID], shiftsByMember[member.ID], ruleHistories[member.ID])
 	})
 	counts := lo.CountValuesBy(items, func(item api.OnDutyMember) api.DutyStatus { return item.Status })
 	return api.OnDuty{Members: items, Counts: api.OnDutyCounts{
-		ClockedIn:  counts[api.DutyStatusClockedIn],
+		ClockedIn:  counts[api.DutyStatusClockedIn] + counts[api.DutyStatusScheduled],
 		Late:       counts[api.DutyStatusLate],
 		Absent:     counts[api.DutyStatusAbsent],
 		MissingOut: counts[api.DutyStatusMissingOut],
@@ -63,7 +68,7 @@ func (s *Service) GetOnDuty(ctx context.Context, actor authorization.Actor) (api
 }
 
 // toOnDutyMember reports false for a member who is neither clocked in nor has a currentShift.
-func toOnDutyMember(tx *database.Tx, member model.Member, latest timecard.Pair, currentShift *timecard.Shift) (api.OnDutyMember, bool) {
+func toOnDutyMember(tx *database.Tx, member model.Member, latest timecard.Pair, currentShift *timecard.Shift, rules overtime.RuleHistory) (api.OnDutyMember, bool) {
 	item := api.OnDutyMember{ID: member.ID, DisplayName: member.DisplayName, Phone: member.Phone, Exceptions: []api.PunchException{}}
 	switch {
 	case latest.In != nil && latest.Out == nil:
@@ -74,6 +79,8 @@ func toOnDutyMember(tx *database.Tx, member model.Member, latest timecard.Pair, 
 		return item, false
 	case latest.Out != nil && latest.Out.DeviceTime.After(currentShift.StartAt):
 		item.Status, item.PunchTime = api.DutyStatusClockedOut, &latest.Out.DeviceTime
+	case rules.FindRule(orgtime.DateOf(currentShift.StartAt, tx.Location())).HoursSource == api.HoursSourceSchedule:
+		item.Status = api.DutyStatusScheduled
 	default:
 		item.Status = getArrivalStatus(tx.Now.Truncate(time.Minute).Sub(currentShift.StartAt) - timecard.GetGrace(tx.Organization))
 	}

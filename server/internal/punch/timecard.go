@@ -21,8 +21,8 @@ func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, pa
 	if err != nil {
 		return api.Timecard{}, err
 	}
-	period := tx.Organization.FindPayPeriod(lo.FromPtrOr(params.Period, tx.Today()))
-	punches, err := timecard.LoadPunches(tx, model.IDList{member.ID}, period.Interval(tx.Location()))
+	period := tx.Organization.FindTimecardPeriod(lo.FromPtrOr(params.Period, tx.Today()))
+	punches, err := timecard.LoadPunches(tx, model.IDList{member.ID}, period.Interval)
 	if err != nil {
 		return api.Timecard{}, err
 	}
@@ -42,15 +42,16 @@ func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, pa
 
 type timecardBuilder struct {
 	tx     *database.Tx
+	period model.TimecardPeriod
 	mapper punchMapper
 	result api.Timecard
 }
 
-func newTimecardBuilder(tx *database.Tx, actor authorization.Actor, member model.Member, period orgtime.Period) *timecardBuilder {
+func newTimecardBuilder(tx *database.Tx, actor authorization.Actor, member model.Member, period model.TimecardPeriod) *timecardBuilder {
 	days := lo.Map(period.Dates(), func(date orgtime.Date, _ int) api.TimecardDay {
 		return api.TimecardDay{MemberID: member.ID, Date: date, Exceptions: []api.PunchException{}, Punches: []api.Punch{}}
 	})
-	return &timecardBuilder{tx, newPunchMapper(actor, member), api.Timecard{
+	return &timecardBuilder{tx, period, newPunchMapper(actor, member), api.Timecard{
 		Member:      api.MemberRef{ID: member.ID, DisplayName: member.DisplayName},
 		PeriodStart: period.StartDate,
 		PeriodEnd:   period.EndDate,
@@ -71,10 +72,10 @@ func (b *timecardBuilder) findDay(date orgtime.Date) *api.TimecardDay {
 func (b *timecardBuilder) addPairs(punches []model.Punch) error {
 	pairsByMember, err := timecard.MatchPunches(b.tx, punches)
 	for _, pair := range pairsByMember[b.result.Member.ID] {
-		day := b.findDay(pair.GetDate(b.tx.Location()))
-		if day == nil {
+		if !b.period.Interval.Contains(pair.In.DeviceTime) {
 			continue
 		}
+		day := b.findDay(b.period.GetDate(pair.In.DeviceTime))
 		b.result.TotalMinutes += pair.Interval().Minutes()
 		day.WorkedMinutes += pair.Interval().Minutes()
 		day.Exceptions = lo.Union(day.Exceptions, pair.ListExceptions())
@@ -95,7 +96,7 @@ func (b *timecardBuilder) addReplacedPunches(punches []model.Punch) error {
 	}
 	correctionsByID := lo.KeyBy(corrections, func(correction model.Correction) uuid.UUID { return correction.ID })
 	for _, punch := range replacedPunches {
-		if day := b.findDay(correctionsByID[*punch.ReplacedByCorrectionID].GetDate(b.tx.Location())); day != nil {
+		if day := b.findDay(correctionsByID[*punch.ReplacedByCorrectionID].GetDate(b.period.Location)); day != nil {
 			day.ReplacedPunches = append(day.ReplacedPunches, b.mapper.toAPIPunch(&timecard.Punch{Punch: punch}, timecard.Pair{}))
 		}
 	}

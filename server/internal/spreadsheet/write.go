@@ -49,7 +49,7 @@ type File struct {
 func WriteFile(table Table, baseName string, format Format) (File, error) {
 	contentType, writeContent := "text/csv; charset=utf-8", writeCSV
 	if format == FormatXLSX {
-		contentType, writeContent = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", writeXLSX
+		contentType, writeContent = workbookContentType, writeXLSX
 	}
 	content, err := writeContent(append([][]any{lo.ToAnySlice(table.Header)}, table.Rows...))
 	if err != nil {

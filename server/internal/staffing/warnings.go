@@ -21,7 +21,7 @@ type ruleLoader func(tx *database.Tx, proposals [][]schedule.Change) (warningRul
 // against the current schedule, and the number of queries does not depend on their count.
 func FindWarnings(tx *database.Tx, proposals [][]schedule.Change) ([][]api.Warning, error) {
 	warnings := lo.Times(len(proposals), func(int) []api.Warning { return []api.Warning{} })
-	for _, loadRule := range []ruleLoader{loadRestRule, loadGapRule} {
+	for _, loadRule := range []ruleLoader{loadRestRule, loadOvertimeRule, loadGapRule} {
 		findWarnings, err := loadRule(tx, proposals)
 		if err != nil {
 			return nil, err

@@ -4,7 +4,6 @@ package timecard
 
 import (
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -60,11 +59,6 @@ func (p Pair) GetLastPunch() *Punch { return lo.CoalesceOrEmpty(p.Out, p.In) }
 // Interval returns the worked time in whole minutes. It is empty for an unmatched "in".
 func (p Pair) Interval() orgtime.Interval {
 	return orgtime.Interval{Start: p.In.Minute(), End: p.GetLastPunch().Minute()}
-}
-
-// GetDate returns the date of the "in", toward which the whole pair counts.
-func (p Pair) GetDate(location *time.Location) orgtime.Date {
-	return orgtime.DateOf(p.In.DeviceTime, location)
 }
 
 // GetShift returns the shift of both punches, or nil when the pair matches none.

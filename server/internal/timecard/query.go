@@ -20,14 +20,16 @@ const (
 
 	currentInsOfMember = `punches WHERE member_id = member.id AND kind = 'in' AND replaced_by_correction_id IS NULL`
 
+	memberPunchesInRangeSQL = `
+		SELECT ` + punchColumns + ` FROM punches
+		WHERE member_id = member.id AND organization_id = @organizationID
+			AND device_time >= COALESCE((SELECT max(device_time) FROM ` + currentInsOfMember + ` AND device_time < @start), @start)
+			AND device_time <= COALESCE((SELECT min(device_time) FROM ` + currentInsOfMember + ` AND device_time >= @end), 'infinity')
+		ORDER BY device_time, tie_breaker`
+
 	punchesInRangeSQL = `
-		SELECT punch.* FROM unnest((SELECT CAST(@memberIDs AS uuid[]))) AS member (id), LATERAL (
-			SELECT ` + punchColumns + ` FROM punches
-			WHERE member_id = member.id AND organization_id = @organizationID
-				AND device_time >= COALESCE((SELECT max(device_time) FROM ` + currentInsOfMember + ` AND device_time < @start), @start)
-				AND device_time <= COALESCE((SELECT min(device_time) FROM ` + currentInsOfMember + ` AND device_time >= @end), 'infinity')
-			ORDER BY device_time, tie_breaker
-		) AS punch ORDER BY device_time, tie_breaker`
+		SELECT punch.* FROM unnest((SELECT CAST(@memberIDs AS uuid[]))) AS member (id), LATERAL (` + memberPunchesInRangeSQL + `) AS punch
+		ORDER BY device_time, tie_breaker`
 
 	latestPunchesSQL = `
 		SELECT punch.* FROM unnest((SELECT ?::uuid[])) AS member (id), LATERAL (
@@ -49,12 +51,16 @@ const (
 // LoadPunches returns the punches of memberIDs in time order, replaced ones included, from the last "in" before
 // interval to the first "in" after it. Every pair that touches interval is therefore complete.
 func LoadPunches(tx *database.Tx, memberIDs []uuid.UUID, interval orgtime.Interval) ([]model.Punch, error) {
-	return database.FindAll[model.Punch](tx.DB.Raw(punchesInRangeSQL, map[string]any{
+	return database.FindAll[model.Punch](tx.DB.Raw(punchesInRangeSQL, buildRangeArguments(tx, memberIDs, interval)))
+}
+
+func buildRangeArguments(tx *database.Tx, memberIDs []uuid.UUID, interval orgtime.Interval) map[string]any {
+	return map[string]any{
 		"memberIDs":      model.IDList(lo.Uniq(memberIDs)),
 		"organizationID": tx.Organization.ID,
 		"start":          interval.Start,
 		"end":            interval.End,
-	}))
+	}
 }
 
 // loadLatestPunches returns the last two pairs of each member. The earlier one decides whether the later one

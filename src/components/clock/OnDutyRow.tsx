@@ -24,6 +24,7 @@ const statusTones: Record<DutyStatus, ToneName> = {
   due: 'blue',
   clocked_out: 'gray',
   clocked_in: 'green',
+  scheduled: 'green',
 };
 
 export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
@@ -40,6 +41,8 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
     : undefined;
 
   function describeStatus(): string {
+    if (shift && status === 'scheduled')
+      return formatter.formatTimeRange(shift.start, shift.end);
     if (!punchTime)
       return shift
         ? t('clock.onDuty.noPunch', {
@@ -73,7 +76,7 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
           ))}
         </Row>
       )}
-      {!!phone && status !== 'clocked_in' && (
+      {!!phone && status !== 'clocked_in' && status !== 'scheduled' && (
         <CallLink name={displayName} phone={phone} />
       )}
     </Card>

@@ -111,7 +111,7 @@ export const organization = {
     label: 'Time zone',
     hint: 'The time there is now {{time}}.',
     changeWarning:
-      'Existing shifts and punches are not moved, so they will show at different clock times. Exported pay periods do not change.',
+      'Existing shifts and punches are not moved, so they will show at different clock times. Pay periods with approved timecards do not change.',
     regions: {
       eastern: 'Eastern Time',
       central: 'Central Time',
@@ -130,7 +130,7 @@ export const organization = {
     startHint: 'Any past or future period will do.',
     preview: 'Periods run {{first}}, then {{second}}, and so on.',
     changeWarning:
-      'Timecards are regrouped into the new periods. Exported periods do not change.',
+      'The new periods begin after the last one with an approved timecard, so the first may be shorter.',
   },
   grace: {
     label: 'Before and after shift times',

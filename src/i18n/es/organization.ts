@@ -123,7 +123,7 @@ export const organization: typeof english = {
     label: 'Zona horaria',
     hint: 'Hora actual en esa zona: {{time}}',
     changeWarning:
-      'Los turnos y marcaciones existentes no se mueven, así que se verán a otras horas. Los períodos ya exportados no cambian.',
+      'Los turnos y marcaciones existentes no se mueven, así que se verán a otras horas. Los períodos con hojas de horas aprobadas no cambian.',
     regions: {
       eastern: 'Hora del Este',
       central: 'Hora del Centro',
@@ -143,7 +143,7 @@ export const organization: typeof english = {
     preview:
       'Los períodos son {{first}}, luego {{second}}, y así sucesivamente.',
     changeWarning:
-      'Las hojas de horas se reagrupan en los nuevos períodos. Los ya exportados no cambian.',
+      'Los nuevos períodos empiezan después del último con una hoja de horas aprobada, así que el primero puede ser más corto.',
   },
   grace: {
     label: 'Antes y después del horario del turno',

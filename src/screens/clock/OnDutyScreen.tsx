@@ -23,6 +23,7 @@ const statusOrder: DutyStatus[] = [
   'due',
   'clocked_out',
   'clocked_in',
+  'scheduled',
 ];
 
 export function OnDutyScreen(): ReactNode {
@@ -46,8 +47,11 @@ export function OnDutyScreen(): ReactNode {
       <StatCards
         stats={[
           {
-            label: t('clock.onDuty.statuses.clocked_in'),
-            value: String(listMembers('clocked_in').length),
+            label: t('clock.onDuty.working'),
+            value: String(
+              listMembers('clocked_in').length +
+                listMembers('scheduled').length,
+            ),
             color: 'green',
           },
           {
