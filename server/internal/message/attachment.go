@@ -55,7 +55,7 @@ func (s *Service) StoreAttachment(ctx context.Context, actor authorization.Actor
 	if stored.MessageID != nil {
 		return toAPIAttachment(stored), nil
 	}
-	if err := upload.Save(s.buildFilePath(attachment)); err != nil {
+	if err := upload.saveDurably(s.buildFilePath(attachment)); err != nil {
 		return api.Attachment{}, fmt.Errorf("save attachment id=%s in ATTACHMENT_DIRECTORY: %w", attachment.ID, err)
 	}
 	return toAPIAttachment(stored), nil

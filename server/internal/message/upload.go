@@ -1,9 +1,11 @@
 package message
 
 import (
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
+	"os"
 	"path"
 	"slices"
 	"strings"
@@ -40,6 +42,18 @@ type Upload struct {
 	Content io.Reader
 	// Save writes the whole file to filePath, and creates its directory.
 	Save func(filePath string) error
+}
+
+// saveDurably returns once the file is on disk, so that a power failure cannot empty an acknowledged upload.
+func (u Upload) saveDurably(filePath string) error {
+	if err := u.Save(filePath); err != nil {
+		return err
+	}
+	file, err := os.OpenFile(filePath, os.O_WRONLY, 0)
+	if err != nil {
+		return err
+	}
+	return errors.Join(file.Sync(), file.Close())
 }
 
 func detectContentType(content io.Reader) (string, error) {

@@ -126,9 +126,9 @@ func runWorkload(d *deployment) *workload {
 	stopPairs()
 	require.NoError(d.t, group.Wait())
 
-	d.t.Logf("acknowledged=%d confirmedByRead=%d networkErrors=%d unavailable=%d writes=%v",
+	d.t.Logf("acknowledged=%d confirmedByRead=%d networkErrors=%d unavailable=%d lostResponses=%d writes=%v",
 		w.writer.acknowledgedCount.Load(), w.writer.confirmedCount.Load(), w.writer.networkErrorCount.Load(), w.writer.unavailableCount.Load(),
-		lo.CountValuesBy(w.writer.expectedWrites, func(change write) string { return change.Action }))
+		w.writer.lostResponseCount.Load(), lo.CountValuesBy(w.writer.expectedWrites, func(change write) string { return change.Action }))
 	return w
 }
 

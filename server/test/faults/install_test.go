@@ -3,10 +3,8 @@
 package faults_test
 
 import (
-	"bytes"
 	"debug/elf"
 	"fmt"
-	"mime/multipart"
 	"net/http"
 	"net/url"
 	"os"
@@ -22,6 +20,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"turnout/server/internal/api"
+	"turnout/server/test/testserver"
 )
 
 func TestBuild_LinksNoSharedLibrary(t *testing.T) {
@@ -102,11 +101,8 @@ func TestSIGTERM_FinishesTheRequestInProgress(t *testing.T) {
 }
 
 func (d *deployment) sendAttachment(recipient account) uuid.UUID {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	lo.Must(lo.Must(form.CreateFormFile("file", "Checklist.pdf")).Write([]byte("%PDF-1.4\nchecklist\n")))
-	lo.Must0(form.Close())
-	upload := request{token: d.admin.token, method: http.MethodPost, path: "/attachments", contentType: form.FormDataContentType(), body: body.Bytes()}
+	upload := request{token: d.admin.token, method: http.MethodPost, path: "/attachments"}
+	upload.contentType, upload.body = testserver.BuildUploadBody("Checklist.pdf", []byte("%PDF-1.4\nchecklist\n"), nil)
 	attachment := decodeBody[api.Attachment](d.servers[0].requireSuccess(upload))
 
 	input := buildMessageInput(recipient)

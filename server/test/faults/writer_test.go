@@ -3,6 +3,7 @@
 package faults_test
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"net/http"
@@ -20,7 +21,12 @@ type write struct {
 	Action   string
 }
 
-const punchAction = "punch"
+const (
+	punchAction = "punch"
+	// lostResponseInterval is the number of attempts for each response that is discarded after its commit.
+	// The faults themselves rarely occur between a commit and its response.
+	lostResponseInterval = 37
+)
 
 // transition is a request that creates a swap or a time-off request, or changes its status.
 type transition struct {
@@ -39,6 +45,7 @@ type writer struct {
 	confirmedCount    atomic.Int64
 	networkErrorCount atomic.Int64
 	unavailableCount  atomic.Int64
+	lostResponseCount atomic.Int64
 
 	mutex            sync.Mutex
 	expectedWrites   []write
@@ -49,27 +56,26 @@ func newWriter(d *deployment) *writer {
 	return &writer{deployment: d, expectedStatuses: map[uuid.UUID]string{}}
 }
 
-// sendWithRetries repeats r after a network error or a 503, and returns any other response.
+// sendWithRetries repeats r after a network error, a 503 or a lost response, and returns any other response.
 func (w *writer) sendWithRetries(r request) (result response, retryCount int, err error) {
-	ctx, cancel := context.WithTimeout(suiteContext, waitTimeout)
+	ctx, cancel := context.WithTimeout(w.deployment.t.Context(), waitTimeout)
 	defer cancel()
-	for ; ctx.Err() == nil; retryCount++ {
-		servers := w.deployment.servers
-		result, err = sendRequest(servers[int(w.attemptCount.Add(1))%len(servers)].url, r)
+	for ; ctx.Err() == nil && suiteContext.Err() == nil; retryCount++ {
+		servers, attemptNumber := w.deployment.servers, int(w.attemptCount.Add(1))
+		result, err = sendRequest(servers[attemptNumber%len(servers)].url, r)
 		switch {
 		case err != nil:
 			w.networkErrorCount.Add(1)
 		case result.status == http.StatusServiceUnavailable:
 			w.unavailableCount.Add(1)
+		case attemptNumber%lostResponseInterval == 0 && result.isSuccess():
+			w.lostResponseCount.Add(1)
 		default:
 			return result, retryCount, nil
 		}
-		if w.deployment.t.Context().Err() != nil {
-			cancel()
-		}
 		time.Sleep(pollInterval)
 	}
-	return result, retryCount, fmt.Errorf("%s %s after %d retries: %w", r.method, r.path, retryCount, ctx.Err())
+	return result, retryCount, fmt.Errorf("%s %s after %d retries: %w", r.method, r.path, retryCount, cmp.Or(suiteContext.Err(), ctx.Err()))
 }
 
 func (w *writer) sendPunch(r request, clientID uuid.UUID) error {

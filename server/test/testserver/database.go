@@ -28,7 +28,13 @@ func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	templateName, err := ensureTemplate()
 	require.NoError(t, err)
+	return copyDatabase(t, templateName)
+}
 
+// CreateUnmigratedDatabase returns the address of a database without tables that is dropped when the test ends.
+func CreateUnmigratedDatabase(t testing.TB) string { return copyDatabase(t, "template0") }
+
+func copyDatabase(t testing.TB, templateName string) string {
 	ctx := context.Background()
 	name := "turnout_test_" + strings.ToLower(rand.Text())
 	require.NoError(t, localenv.UseCluster(ctx, func(cluster localenv.Cluster) error { return cluster.CreateDatabase(ctx, name, templateName) }))

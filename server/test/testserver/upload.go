@@ -10,6 +10,12 @@ import (
 
 // UploadFile sends a multipart POST with content as the field "file", and with fields.
 func (c *Client) UploadFile(path, fileName string, content []byte, fields map[string]string) *Response {
+	contentType, body := BuildUploadBody(fileName, content, fields)
+	return c.Send(http.MethodPost, path, contentType, body)
+}
+
+// BuildUploadBody returns the content type and the body that UploadFile sends.
+func BuildUploadBody(fileName string, content []byte, fields map[string]string) (string, []byte) {
 	var body bytes.Buffer
 	writer := multipart.NewWriter(&body)
 	for name, value := range fields {
@@ -17,5 +23,5 @@ func (c *Client) UploadFile(path, fileName string, content []byte, fields map[st
 	}
 	lo.Must(lo.Must(writer.CreateFormFile("file", fileName)).Write(content))
 	lo.Must0(writer.Close())
-	return c.Send(http.MethodPost, path, writer.FormDataContentType(), body.Bytes())
+	return writer.FormDataContentType(), body.Bytes()
 }
