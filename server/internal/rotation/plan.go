@@ -32,7 +32,9 @@ type plan struct {
 // queryGeneratedShifts starts a query for the shifts of memberships from startDate on, whatever their status.
 func queryGeneratedShifts(tx *database.Tx, startDate orgtime.Date, memberships ...model.CrewMembership) *gorm.DB {
 	membershipIDs := model.IDList(lo.Map(memberships, func(membership model.CrewMembership, _ int) uuid.UUID { return membership.ID }))
-	return tx.Query().Where("crew_membership_id = ANY(?) AND anchor_at >= ?", membershipIDs, startDate.Start(tx.Location()))
+	// The memberships are the organization's. Filtering by it too would make PostgreSQL scan all its shifts
+	// while a first generation outgrows the table's statistics.
+	return tx.DB.Where("crew_membership_id = ANY(?) AND anchor_at >= ?", membershipIDs, startDate.Start(tx.Location()))
 }
 
 // isReplaceable reports whether shift is in the future and untouched since its generation.

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useNow';
 import type { ScheduleStatus } from '@/services/api/schema';
 import { addDays } from '@/utils/dates';
 
-const warningDayCount = 28;
+export const warningDayCount = 28;
 
 export function ScheduleNotices({
   status: { lastPublishedDate, draftCount },
