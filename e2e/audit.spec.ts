@@ -1,3 +1,7 @@
+import { buildEntryContext } from '@/components/audit/entryContext';
+import { buildSentence, listSummaryLines } from '@/components/audit/entryText';
+import { listFieldChanges } from '@/components/audit/fieldChanges';
+import { Formatter } from '@/utils/formatter';
 import { createOutOfOrderAward } from './support/awards';
 import { expect, test } from './support/fixtures';
 
@@ -68,4 +72,41 @@ test('the reason for cancelling a shift appears in its history', async ({
     phone.getText(/Status:\s*Published\s*→\sCancelled/),
   ).toBeVisible();
   await expect(phone.getText('The engine is out of service.')).toBeVisible();
+});
+
+test('no entry of the demo’s log shows an id, a key or a missing name', async ({
+  backend,
+  t,
+}) => {
+  const admin = await backend.signInToDemo('Admin');
+  const { timeZone, ptoTypes } = await admin.get('/organization');
+  const formatter = new Formatter({
+    timeZone,
+    language: 'en',
+    uses24HourClock: true,
+    t,
+  });
+  const pages = [await admin.get('/audit-entries?limit=200')];
+  while (pages.at(-1).nextCursor)
+    pages.push(
+      await admin.get(
+        `/audit-entries?limit=200&cursor=${pages.at(-1).nextCursor}`,
+      ),
+    );
+
+  const texts = pages
+    .flatMap(({ items }) => items)
+    .map((entry) => buildEntryContext(entry, formatter, ptoTypes))
+    .flatMap((context) => [
+      buildSentence(context),
+      ...listSummaryLines(context, true).map(({ text }) => text),
+      ...listFieldChanges(context).flatMap(Object.values),
+    ]);
+
+  expect(texts).toContain('Grace Okafor enrolled Dana Whitlock');
+  expect(
+    texts.filter((text) =>
+      /[\da-f]{8}-|audit\.|{{|undefined|\[object|^[ ’]| [ ’]| $/.test(text),
+    ),
+  ).toEqual([]);
 });

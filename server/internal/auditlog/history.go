@@ -88,12 +88,14 @@ func matchShiftAndAncestors(tx *database.Tx, shiftID uuid.UUID, splits []split) 
 }
 
 // matchShift matches the entries of a shift and of its bids, swaps and covers.
+// Clients choose ids, so an id identifies a record only together with its record_type.
 func matchShift(tx *database.Tx, shiftID uuid.UUID) *gorm.DB {
-	return tx.DB.Where(`record_id = ANY(ARRAY(
-		SELECT CAST(@id AS uuid)
-		UNION ALL SELECT id FROM bids WHERE shift_id = @id
-		UNION ALL SELECT id FROM swap_requests WHERE requester_shift_id = @id OR counterpart_shift_id = @id
-	))`, sql.Named("id", shiftID))
+	return tx.DB.Where(`(
+		(record_type = 'shift' AND record_id = @id)
+		OR (record_type = 'bid' AND record_id = ANY(ARRAY(SELECT id FROM bids WHERE shift_id = @id)))
+		OR (record_type = 'swap' AND record_id = ANY(ARRAY(
+			SELECT id FROM swap_requests WHERE requester_shift_id = @id OR counterpart_shift_id = @id)))
+	)`, sql.Named("id", shiftID))
 }
 
 // matchCauses matches the generation or import that created target, and the time off and deactivations behind shiftEntries.
@@ -107,5 +109,5 @@ func matchCauses(tx *database.Tx, target model.Shift, shiftEntries []model.Audit
 			condition = condition.Or("action = ? AND record_id = ANY(?) AND created_at = ?", api.AuditActionMemberDeactivated, memberIDs, entry.CreatedAt)
 		}
 	}
-	return condition.Or("record_id = ANY(?)", timeOffIDs)
+	return condition.Or("record_type = ? AND record_id = ANY(?)", api.RecordTypeTimeOff, timeOffIDs)
 }

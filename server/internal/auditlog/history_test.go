@@ -137,6 +137,16 @@ func TestListShiftHistory_StartsWithGenerationThatCreatedShift(t *testing.T) {
 	assert.Equal(t, "Days", history[0].NewValues["name"])
 }
 
+func TestListShiftHistory_ExcludesOtherShiftWithSameIDAsBid(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	shift, otherShift := f.createShift(nil), f.createShift(f.dana)
+
+	f.omar.Post("/bids", api.BidInput{ID: &otherShift.ID, ShiftID: shift.ID}).RequireSuccess()
+
+	assert.Equal(t, []string{"shift.created", "bid.created"}, listActions(listHistory(f.omar, shift.ID)))
+}
+
 func TestListShiftHistory_PagesOldestFirst(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Column, MetaRow, Row } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Column, MetaRow } from '@/components/common';
 import type { EntryContext } from './entryContext';
 import { listSummaryLines } from './entryText';
 import { type FieldChange, listFieldChanges } from './fieldChanges';
@@ -31,7 +31,7 @@ export function EntryDetails({
 /** The parts are separate texts, so that a line breaks between values before it breaks inside one. */
 function FieldChangeRow({ label, oldText, text }: FieldChange): ReactNode {
   return (
-    <Row isWrapping gap={0} style={styles.change}>
+    <View style={styles.change}>
       <AppText variant="small" color="secondaryText">{`${label}:`}</AppText>
       {oldText !== undefined && <AppText variant="small">{oldText}</AppText>}
       <AppText
@@ -40,8 +40,10 @@ function FieldChangeRow({ label, oldText, text }: FieldChange): ReactNode {
       >
         {oldText === undefined ? text : `→\u00A0${text}`}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ change: { columnGap: 4 } });
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+});

@@ -6,12 +6,15 @@ import type { auditFields } from '@/i18n/en/auditFields';
 import type {
   AccrualTier,
   CreditRule,
+  Crew,
   Geofence,
   NotificationCategory,
   PtoUnit,
   RankingPolicy,
   ReminderOffset,
   Role,
+  RotationShiftType,
+  TimeOffPayCode,
 } from '@/services/api/schema';
 import { getDate, type Interval } from '@/utils/dates';
 import type { EntryContext } from './entryContext';
@@ -82,18 +85,16 @@ const formatTiers: Format<AccrualTier[]> = (tiers, context) =>
     )
     .join(', ');
 
-const formatPayCodes: Format<{ ptoTypeId: string; code: string }[]> = (
-  payCodes,
-  { getName },
-) =>
+const formatPayCodes: Format<TimeOffPayCode[]> = (payCodes, { getName }) =>
   payCodes
     .map(({ ptoTypeId, code }) => `${code} (${getName(ptoTypeId)})`)
     .sort()
     .join(', ');
 
-const formatShiftTypes: Format<
-  { symbol: string; startTime: string; endTime: string }[]
-> = (shiftTypes, { formatter }) =>
+const formatShiftTypes: Format<RotationShiftType[]> = (
+  shiftTypes,
+  { formatter },
+) =>
   shiftTypes
     .map(
       ({ symbol, startTime, endTime }) =>
@@ -101,9 +102,7 @@ const formatShiftTypes: Format<
     )
     .join(', ');
 
-const formatCrews: Format<
-  { name: string; pattern: string; offsetDays: number }[]
-> = (crews, { t }) =>
+const formatCrews: Format<Crew[]> = (crews, { t }) =>
   crews
     .map(({ name, pattern, offsetDays }) =>
       t('audit.values.crew', { name, pattern, firstDay: offsetDays + 1 }),

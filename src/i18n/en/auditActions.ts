@@ -29,6 +29,7 @@ export const auditActions = {
   member: {
     created: '{{actor}} enrolled {{member}}',
     updated: '{{actor}} changed {{member}}’s profile',
+    updated_own: '{{member}} changed their own profile',
     deactivated: '{{actor}} deactivated {{member}}',
     reactivated: '{{actor}} reactivated {{member}}',
     invited: '{{actor}} sent {{member}} an invitation',

@@ -30,6 +30,7 @@ export const auditActions: typeof english = {
   member: {
     created: '{{actor}} inscribió a {{member}}',
     updated: '{{actor}} cambió el perfil de {{member}}',
+    updated_own: '{{member}} cambió su propio perfil',
     deactivated: '{{actor}} desactivó a {{member}}',
     reactivated: '{{actor}} reactivó a {{member}}',
     invited: '{{actor}} envió una invitación a {{member}}',
