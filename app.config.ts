@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,

@@ -27,6 +27,24 @@ async function createMemberWithRecords(backend) {
   return { dana, theo };
 }
 
+function waitForPersistedQueries(page) {
+  const expectedKeyPatterns = [
+    /"schedule",.*"from":"2027-03-01T/,
+    /"schedule","organization",{"from":"2027-01-09T/,
+    /"inbox","mine"/,
+    /"pto"/,
+    /"messages","received"/,
+    /"timecard","2026-12-20"/,
+  ];
+  return expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage)))
+    .toEqual(
+      expect.arrayContaining(
+        expectedKeyPatterns.map((pattern) => expect.stringMatching(pattern)),
+      ),
+    );
+}
+
 async function restartWithoutNetwork(page) {
   await page.addInitScript(() =>
     Object.defineProperty(navigator, 'onLine', { value: false }),
@@ -46,7 +64,7 @@ async function launchOfflineNextDay(phone, backend) {
   const accounts = await createMemberWithRecords(backend);
   await phone.launchAs(accounts.dana);
   await phone.getControl('button', /^Next shift/).waitFor();
-  await phone.page.waitForLoadState('networkidle');
+  await waitForPersistedQueries(phone.page);
   await phone.setClock('01-09 05:00');
   await restartWithoutNetwork(phone.page);
   return accounts;

@@ -16,7 +16,7 @@ export type CatalogKind = 'units' | 'positions' | 'ptoTypes';
 export type CatalogRecord = Unit | Position | PtoType;
 export type CatalogValues = { name: string } & PositionPatch & PtoTypePatch;
 
-export type CatalogChange =
+type CatalogChange =
   | { action: 'create'; values: CatalogValues }
   | { action: 'update'; id: string; values: CatalogValues }
   | { action: 'archive' | 'restore' | 'delete'; id: string };

@@ -22,7 +22,7 @@ import {
 } from './useApiQuery';
 import { useToday } from './useNow';
 
-export interface ScheduleScope {
+interface ScheduleScope {
   memberId: string;
   today: CalendarDate;
   timeZone: string;

@@ -4,7 +4,7 @@ import type { LiveTopic } from './api/schema';
 import { createBoundedStorage } from './boundedStorage';
 import type { KeyValueStorage } from './device/storage';
 
-export interface QueryMeta extends Record<string, unknown> {
+interface QueryMeta extends Record<string, unknown> {
   /** The live updates that make the data stale. */
   topics: LiveTopic[];
   /** Keeps the data on the device for offline reads. */

@@ -8,7 +8,7 @@ interface ReminderRules {
   overrides: ReminderOverrides;
 }
 
-export interface PlannedReminder {
+interface PlannedReminder {
   shift: Shift;
   offsetMin: ReminderOffset;
   /** Epoch milliseconds. */

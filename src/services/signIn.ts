@@ -2,7 +2,7 @@ import { createApiClient, unwrapResponse } from './api/client';
 import type { Language } from './api/schema';
 import type { Services } from './types';
 
-export interface SignInPageOptions {
+interface SignInPageOptions {
   /** Absent for the page that creates an organization. */
   organizationCode?: string;
   language: Language;

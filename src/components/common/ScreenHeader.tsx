@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -14,7 +14,7 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Icon buttons or a badge. */
   actions?: ReactNode;
-  /** Replaces going back, for a screen with steps. Null removes the button. */
+  /** Replaces going back, also by Android's back button, for a screen with steps. Null removes the button. */
   onBack?: (() => void) | null;
 }
 
@@ -27,6 +27,20 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        if (!navigation.isFocused()) return false;
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [navigation, onBack]);
+
   return (
     <Row style={styles.header}>
       {kind !== 'tab' && onBack !== null && (

@@ -5,7 +5,7 @@ import type { paths } from './schema';
 
 export type ApiClient = Client<paths>;
 
-export const defaultTimeoutMs = 15_000;
+const defaultTimeoutMs = 15_000;
 /** For uploads, downloads and imports. */
 export const transferTimeoutMs = 120_000;
 
