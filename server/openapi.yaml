@@ -2787,7 +2787,7 @@ components:
       required: [name, ptoTypeId, tiers]
       properties:
         id: {type: string, format: uuid, description: Ignored by an update.}
-        name: {type: string, minLength: 1, maxLength: 80, pattern: \S}
+        name: {type: string, minLength: 1, maxLength: 80, format: non-blank, pattern: \S}
         ptoTypeId: {type: string, format: uuid, description: An update cannot change it.}
         tiers: {type: array, minItems: 1, maxItems: 20, items: {$ref: '#/components/schemas/AccrualTier'}}
         cap:
@@ -3282,7 +3282,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
-        title: {type: string, minLength: 1, maxLength: 120, pattern: '\S'}
+        title: {type: string, minLength: 1, maxLength: 120, format: non-blank, pattern: '\S'}
         start: {type: string, format: date-time}
         end: {type: string, format: date-time, description: At most 31 days after start.}
         location: {type: string, maxLength: 200}
@@ -3291,7 +3291,7 @@ components:
       type: object
       properties:
         unitIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
-        title: {type: string, minLength: 1, maxLength: 120, pattern: '\S'}
+        title: {type: string, minLength: 1, maxLength: 120, format: non-blank, pattern: '\S'}
         start: {type: string, format: date-time}
         end: {type: string, format: date-time, description: At most 31 days after start.}
         location: {type: string, maxLength: 200}
@@ -3338,7 +3338,7 @@ components:
       required: [file]
       properties:
         file: {type: string, format: binary, description: 'At most 10 MB and 50,000 rows; a workbook unpacks to at most 64 MB.'}
-        fileName: {type: string, description: Replaces the file part's name in the audit log. It is cut to 100 characters.}
+        fileName: {type: string, maxLength: 1000, description: Replaces the file part's name in the audit log. It is cut to 100 characters.}
         sheetName: {type: string, maxLength: 100, description: 'When absent, the visible sheet with the most known column titles.'}
         columns: {type: string, maxLength: 40000, description: A JSON array of ImportColumnOverride.}
         dateOrder:
@@ -3615,8 +3615,8 @@ components:
       properties:
         id: {type: string, format: uuid}
         audience: {$ref: '#/components/schemas/Audience'}
-        subject: {type: string, minLength: 1, maxLength: 200, pattern: '\S'}
-        body: {type: string, minLength: 1, maxLength: 10000, pattern: '\S'}
+        subject: {type: string, minLength: 1, maxLength: 200, format: non-blank, pattern: '\S'}
+        body: {type: string, minLength: 1, maxLength: 10000, format: non-blank, pattern: '\S'}
         attachmentIds: {type: array, maxItems: 5, uniqueItems: true, items: {type: string, format: uuid}}
     MessageCount:
       type: object
@@ -3917,7 +3917,7 @@ components:
       required: [name, kind, workPeriodDays, workPeriodStart, workPeriodStartTime, hoursSource]
       properties:
         id: {type: string, format: uuid, description: Ignored by an update.}
-        name: {type: string, minLength: 1, maxLength: 80, pattern: \S}
+        name: {type: string, minLength: 1, maxLength: 80, format: non-blank, pattern: \S}
         kind: {$ref: '#/components/schemas/PayRuleKind'}
         workPeriodDays: {type: integer, minimum: 7, maximum: 28}
         workPeriodStart: {$ref: '#/components/schemas/Date'}
@@ -4180,6 +4180,7 @@ components:
       type: string
       minLength: 1
       maxLength: 100
+      format: non-blank
       pattern: \S
     TimeOffPayCode:
       type: object
@@ -5019,7 +5020,7 @@ components:
         ptoTypeId: {type: string, format: uuid}
         mode: {$ref: '#/components/schemas/PtoAdjustmentMode'}
         amount: {type: number, format: double, minimum: -100000, maximum: 100000}
-        reason: {type: string, minLength: 1, maxLength: 500, pattern: \S}
+        reason: {type: string, minLength: 1, maxLength: 500, format: non-blank, pattern: \S}
     TimeOffRequest:
       type: object
       required:

@@ -136,7 +136,7 @@ components:
       required: [ name, ptoTypeId, tiers ]
       properties:
         id: { type: string, format: uuid, description: Ignored by an update. }
-        name: { type: string, minLength: 1, maxLength: 80, pattern: \S }
+        name: { type: string, minLength: 1, maxLength: 80, format: non-blank, pattern: \S }
         ptoTypeId: { type: string, format: uuid, description: An update cannot change it. }
         tiers: { type: array, minItems: 1, maxItems: 20, items: { $ref: '#/components/schemas/AccrualTier' } }
         cap:

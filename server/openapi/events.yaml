@@ -127,7 +127,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         unitIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
-        title: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
+        title: { type: string, minLength: 1, maxLength: 120, format: non-blank, pattern: '\S' }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time, description: At most 31 days after start. }
         location: { type: string, maxLength: 200 }
@@ -136,7 +136,7 @@ components:
       type: object
       properties:
         unitIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }
-        title: { type: string, minLength: 1, maxLength: 120, pattern: '\S' }
+        title: { type: string, minLength: 1, maxLength: 120, format: non-blank, pattern: '\S' }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time, description: At most 31 days after start. }
         location: { type: string, maxLength: 200 }

@@ -126,7 +126,7 @@ components:
       required: [ file ]
       properties:
         file: { type: string, format: binary, description: 'At most 10 MB and 50,000 rows; a workbook unpacks to at most 64 MB.' }
-        fileName: { type: string, description: Replaces the file part's name in the audit log. It is cut to 100 characters. }
+        fileName: { type: string, maxLength: 1000, description: Replaces the file part's name in the audit log. It is cut to 100 characters. }
         sheetName: { type: string, maxLength: 100, description: 'When absent, the visible sheet with the most known column titles.' }
         columns: { type: string, maxLength: 40000, description: A JSON array of ImportColumnOverride. }
         dateOrder:

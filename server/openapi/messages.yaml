@@ -202,8 +202,8 @@ components:
       properties:
         id: { type: string, format: uuid }
         audience: { $ref: '#/components/schemas/Audience' }
-        subject: { type: string, minLength: 1, maxLength: 200, pattern: '\S' }
-        body: { type: string, minLength: 1, maxLength: 10000, pattern: '\S' }
+        subject: { type: string, minLength: 1, maxLength: 200, format: non-blank, pattern: '\S' }
+        body: { type: string, minLength: 1, maxLength: 10000, format: non-blank, pattern: '\S' }
         attachmentIds: { type: array, maxItems: 5, uniqueItems: true, items: { type: string, format: uuid } }
     MessageCount:
       type: object

@@ -282,7 +282,7 @@ components:
       required: [ name, kind, workPeriodDays, workPeriodStart, workPeriodStartTime, hoursSource ]
       properties:
         id: { type: string, format: uuid, description: Ignored by an update. }
-        name: { type: string, minLength: 1, maxLength: 80, pattern: \S }
+        name: { type: string, minLength: 1, maxLength: 80, format: non-blank, pattern: \S }
         kind: { $ref: '#/components/schemas/PayRuleKind' }
         workPeriodDays: { type: integer, minimum: 7, maximum: 28 }
         workPeriodStart: { $ref: '#/components/schemas/Date' }
@@ -545,6 +545,7 @@ components:
       type: string
       minLength: 1
       maxLength: 100
+      format: non-blank
       pattern: \S
     TimeOffPayCode:
       type: object

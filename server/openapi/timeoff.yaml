@@ -318,7 +318,7 @@ components:
         ptoTypeId: { type: string, format: uuid }
         mode: { $ref: '#/components/schemas/PtoAdjustmentMode' }
         amount: { type: number, format: double, minimum: -100000, maximum: 100000 }
-        reason: { type: string, minLength: 1, maxLength: 500, pattern: \S }
+        reason: { type: string, minLength: 1, maxLength: 500, format: non-blank, pattern: \S }
     TimeOffRequest:
       type: object
       required:

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -15,6 +16,7 @@ var inputFormats = openapi3.WithStringFormatValidators(map[string]openapi3.Strin
 	"uuid":      openapi3.NewCallbackValidator(validateUUID),
 	"date":      openapi3.NewCallbackValidator(validateDate),
 	"date-time": openapi3.NewCallbackValidator(validateInstant),
+	"non-blank": openapi3.NewCallbackValidator(validateNonBlank),
 })
 
 // validateUUID refuses the nil UUID, because GORM leaves a zero primary key out of an UPDATE's or DELETE's condition.
@@ -41,4 +43,12 @@ func validateInstant(text string) error {
 		return err
 	}
 	return orgtime.ValidateYear(instant)
+}
+
+// validateNonBlank refuses Unicode spaces such as U+00A0, which the pattern \S matches in Go and strings.TrimSpace removes.
+func validateNonBlank(text string) error {
+	if strings.TrimSpace(text) == "" {
+		return errors.New("value has only white space")
+	}
+	return nil
 }

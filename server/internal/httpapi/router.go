@@ -28,7 +28,6 @@ type Options struct {
 
 type handler struct {
 	Options
-	api.StrictServerInterface
 }
 
 func init() { gin.SetMode(gin.ReleaseMode) }

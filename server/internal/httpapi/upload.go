@@ -30,7 +30,7 @@ func getUploadedFile(c *gin.Context) (*multipart.FileHeader, error) {
 func validateTextParts(c *gin.Context) error {
 	form := getOperation(c).route.Operation.RequestBody.Value.Content[gin.MIMEMultipartPOSTForm]
 	for name, property := range form.Schema.Value.Properties {
-		if text, isSet := c.GetPostForm(name); isSet && property.Value.Type.Is(openapi3.TypeString) {
+		if text, isSet := c.GetPostForm(name); isSet && property.Value.Type.Permits(openapi3.TypeString) {
 			if schemaError, ok := errors.AsType[*openapi3.SchemaError](property.Value.VisitJSON(text, inputFormats)); ok {
 				return newFieldError(name, schemaError.Reason)
 			}
