@@ -36,6 +36,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentFrame } from './SegmentFrame';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { runAfterSheetDismissal } from './sheetDismissal';
 export { Skeleton } from './Skeleton';
 export { StaleNotice } from './StaleNotice';
 export { type Stat, StatCards } from './StatCards';
