@@ -34,11 +34,11 @@ test('first message', async ({ backend, phone, capture, page, t }) => {
   await phone.tapButton(t('messages.title'));
   await capture('messages-empty');
   await phone.tapButton(t('messages.compose.title'));
-  await phone.tapOption(t('messages.compose.audienceKinds.units'));
+  await phone.tapOption(t('members.audienceKinds.units'));
   await phone.tapButton(t('messages.compose.send'));
   await capture('messages-compose-invalid');
 
-  await phone.tapOption(t('messages.compose.audienceKinds.all'));
+  await phone.tapOption(t('members.audienceKinds.all'));
   await phone.fillField(t('messages.compose.subject'), 'Bridge closed');
   await phone.fillField(
     t('messages.compose.body'),

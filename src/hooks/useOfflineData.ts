@@ -11,6 +11,7 @@ import { buildInboxQuery, listInboxTabs } from './useInbox';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { buildReceivedMessagesQuery } from './useMessages';
+import { buildOvertimeQuery } from './useOvertime';
 import { buildPtoQuery } from './usePto';
 import { buildRequestCountsQuery } from './useRequestCounts';
 import { listOfflineScheduleQueries, useScheduleScope } from './useSchedule';
@@ -39,6 +40,7 @@ export function useOfflineData(): void {
     ...periodStarts.flatMap((periodStart) => [
       buildTimecardQuery(periodStart),
       buildCorrectionsQuery(periodStart),
+      buildOvertimeQuery(periodStart),
     ]),
   ];
   const pagedQueries = [

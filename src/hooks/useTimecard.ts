@@ -1,7 +1,16 @@
 import { unwrapResponse } from '@/services/api/client';
-import type { Timecard } from '@/services/api/schema';
+import type { LiveTopic, Timecard } from '@/services/api/schema';
 import type { CalendarDate } from '@/utils/dates';
 import { type ApiQuery, type QueryResult, useApiQuery } from './useApiQuery';
+
+/** The live updates that can alter a timecard. */
+export const timecardTopics: LiveTopic[] = [
+  'timecard',
+  'member_shifts',
+  'pto',
+  'requests',
+  'organization',
+];
 
 /** Without `memberId` it is the member's own timecard, which is the only one kept for offline reads. */
 export function buildTimecardQuery(
@@ -10,7 +19,7 @@ export function buildTimecardQuery(
 ): ApiQuery<Timecard> {
   return {
     queryKey: ['timecard', periodStart, memberId ?? 'own'],
-    topics: ['timecard', 'member_shifts', 'pto', 'requests', 'organization'],
+    topics: timecardTopics,
     isPersisted: !memberId,
     load: (api) =>
       unwrapResponse(

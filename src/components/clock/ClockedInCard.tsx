@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '@/components/common';
-import { buildShownDays, sumMinutes } from '@/components/timecard/timecardDays';
+import {
+  buildShownDays,
+  sumWorkedMinutes,
+} from '@/components/timecard/timecardDays';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useQueueContents } from '@/contexts/PunchQueueContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -74,10 +77,8 @@ function usePeriodMinutes({
     : Math.max(countPunchMinutes(inTime, now), 0);
   return (
     timecard &&
-    sumMinutes(
-      buildShownDays(timecard, entries, organization.timeZone),
-      'workedMinutes',
-    ) + currentMinutes
+    sumWorkedMinutes(buildShownDays(timecard, entries, organization.timeZone)) +
+      currentMinutes
   );
 }
 

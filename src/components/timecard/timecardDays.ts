@@ -48,11 +48,8 @@ export function countPairMinutes(pair: PunchPair): number | undefined {
   );
 }
 
-export function sumMinutes(
-  days: ShownDay[],
-  field: 'workedMinutes' | 'timeOffMinutes',
-): number {
-  return days.reduce((sum, day) => sum + day[field], 0);
+export function sumWorkedMinutes(days: ShownDay[]): number {
+  return days.reduce((sum, day) => sum + day.workedMinutes, 0);
 }
 
 export function buildShownDays(

@@ -101,6 +101,7 @@ export const members = {
     invited: 'An invitation is on its way to {{name}}',
     signedOut: '{{name}} was signed out everywhere',
   },
+  audienceKinds: { all: 'Everyone', units: 'Units', members: 'People' },
   errors: {
     email_taken:
       '{{memberName}} already has this email address. If they were deactivated, reactivate them instead.',

@@ -25,7 +25,6 @@ export const messages = {
   compose: {
     title: 'New message',
     to: 'Send to',
-    audienceKinds: { all: 'Everyone', units: 'Units', members: 'People' },
     recipientCount_one: '{{count}} person will get this message.',
     recipientCount_other: '{{count}} people will get this message.',
     unknownRecipientCount: 'Only active members get it.',

@@ -187,11 +187,6 @@ export const timeOff = {
     assign: 'Assign members',
     submitAssignment: 'Assign',
     scope: 'Who earns by this policy?',
-    scopes: {
-      all: 'Everyone',
-      units: 'Units',
-      members: 'People',
-    },
     allHint: 'Every member who is active today.',
     assignNotice:
       'They earn from the current pay period, in place of any other {{type}} policy. People who join later need to be assigned.',

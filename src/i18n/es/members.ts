@@ -107,6 +107,7 @@ export const members: typeof english = {
     invited: 'La invitación para {{name}} va en camino',
     signedOut: 'Se cerraron las sesiones de {{name}}',
   },
+  audienceKinds: { all: 'Todos', units: 'Unidades', members: 'Personas' },
   errors: {
     email_taken:
       '{{memberName}} ya tiene este correo. Si su cuenta está desactivada, reactívala.',

@@ -27,7 +27,6 @@ export const messages: typeof english = {
   compose: {
     title: 'Nuevo mensaje',
     to: 'Enviar a',
-    audienceKinds: { all: 'Todos', units: 'Unidades', members: 'Personas' },
     recipientCount_one: 'Lo recibirá {{count}} persona.',
     recipientCount_other: 'Lo recibirán {{count}} personas.',
     unknownRecipientCount: 'Solo llega a miembros activos.',

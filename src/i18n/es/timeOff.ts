@@ -193,11 +193,6 @@ export const timeOff: typeof english = {
     assign: 'Asignar miembros',
     submitAssignment: 'Asignar',
     scope: '¿Quién acumula con esta política?',
-    scopes: {
-      all: 'Todos',
-      units: 'Unidades',
-      members: 'Personas',
-    },
     allHint: 'Todos los miembros activos hoy.',
     assignNotice:
       'Acumulan desde el período de pago actual, en lugar de con otra política de {{type}}. A quienes ingresen después habrá que asignarlos.',

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CorrectionCard } from '@/components/clock/CorrectionCard';
 import {
@@ -6,10 +6,19 @@ import {
   IconButton,
   PeriodStepper,
   QueryContent,
+  QueryFallback,
   Screen,
   SectionHeader,
   TimeZoneNote,
 } from '@/components/common';
+import { ApprovalCard } from '@/components/payroll/ApprovalCard';
+import {
+  ApproveButton,
+  awaitsApproval,
+} from '@/components/payroll/ApproveButton';
+import { PayHoursCard } from '@/components/payroll/PayHoursCard';
+import { PayLineList } from '@/components/payroll/PayLineList';
+import { SwappedShiftList } from '@/components/payroll/SwappedShiftList';
 import { DayList } from '@/components/timecard/DayList';
 import { HoursChart } from '@/components/timecard/HoursChart';
 import {
@@ -20,29 +29,30 @@ import { TimecardSummary } from '@/components/timecard/TimecardSummary';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { useQueueContents } from '@/contexts/PunchQueueContext';
 import { useCorrections } from '@/hooks/useCorrections';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
+import { useOvertime } from '@/hooks/useOvertime';
+import { usePayPeriod } from '@/hooks/usePayPeriod';
 import { useTimecard } from '@/hooks/useTimecard';
 import type { ScreenProps } from '@/navigation/types';
-import { findPayPeriod } from '@/utils/payPeriod';
 
 export function TimecardScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Timecard'>): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const organization = useOrganization();
   const today = useToday();
   const memberId =
     useCurrentMember().id === params?.memberId ? undefined : params?.memberId;
-  const [selectedDate, setSelectedDate] = useState(params?.period);
-  const period = findPayPeriod(organization, selectedDate ?? today);
+  const { period, isCurrentPeriod, stepperProps } = usePayPeriod(
+    params?.period,
+  );
   const timecardQuery = useTimecard(period.startDate, memberId);
+  const overtimeQuery = useOvertime(period.startDate, memberId);
+  const overtime = overtimeQuery.data;
   const { data: corrections = [] } = useCorrections(period.startDate, memberId);
   const otherMember = memberId ? timecardQuery.data?.member : undefined;
   const { entries } = useQueueContents();
-  const isCurrentPeriod = period.endDate >= today;
 
   const addPunchAction = {
     icon: 'plus',
@@ -53,6 +63,32 @@ export function TimecardScreen({
         date: isCurrentPeriod ? today : period.endDate,
       }),
   } as const;
+
+  function openOvertimeDetail(): void {
+    navigation.navigate('OvertimeDetail', {
+      periodStart: period.startDate,
+      memberId,
+    });
+  }
+
+  function renderPayHours(): ReactNode {
+    if (!overtime)
+      return (
+        <QueryFallback
+          query={overtimeQuery}
+          skeleton={{ blockHeights: [200], rowCount: 0 }}
+        />
+      );
+    return (
+      <>
+        <PayHoursCard overtime={overtime} onOpenDetail={openOvertimeDetail} />
+        {overtime.rule.hoursSource === 'schedule' && (
+          <PayLineList lines={overtime.lines} />
+        )}
+        <SwappedShiftList shifts={overtime.swappedShifts} />
+      </>
+    );
+  }
 
   function renderDays(days: ShownDay[]): ReactNode {
     const activeDays = days
@@ -65,10 +101,14 @@ export function TimecardScreen({
       .reverse();
     return (
       <>
-        <TimecardSummary days={days} />
-        {activeDays.length > 0 ? (
-          <HoursChart days={days} />
-        ) : (
+        <TimecardSummary
+          days={days}
+          overtime={overtime}
+          onOpenOvertime={openOvertimeDetail}
+        />
+        {overtime && <ApprovalCard overtime={overtime} />}
+        {activeDays.length > 0 && <HoursChart days={days} />}
+        {activeDays.length === 0 && !overtime?.creditedMinutes && (
           <EmptyState
             icon="clock"
             title={t('clock.timecard.emptyTitle')}
@@ -82,6 +122,7 @@ export function TimecardScreen({
           corrections={corrections}
           otherMember={otherMember}
         />
+        {renderPayHours()}
         {corrections.length > 0 && (
           <SectionHeader title={t('clock.timecard.corrections')} />
         )}
@@ -106,22 +147,26 @@ export function TimecardScreen({
       title={t('clock.timecard.title')}
       subtitle={otherMember?.displayName}
       actions={timecardQuery.data && <IconButton {...addPunchAction} />}
+      footer={
+        overtime &&
+        awaitsApproval(overtime) && (
+          <ApproveButton
+            period={period.startDate}
+            memberId={overtime.member.id}
+            totals={overtime}
+            blockedReason={overtime.blockedReason}
+          />
+        )
+      }
     >
       <QueryContent
-        query={timecardQuery}
+        query={{
+          ...timecardQuery,
+          refetch: () =>
+            Promise.all([timecardQuery.refetch(), overtimeQuery.refetch()]),
+        }}
         skeleton={{ blockHeights: [72, 112], rowCount: 3 }}
-        header={
-          <PeriodStepper
-            title={formatter.formatDateRange(period)}
-            isNextDisabled={isCurrentPeriod}
-            onStep={(direction) =>
-              setSelectedDate(
-                findPayPeriod(organization, period.startDate, direction)
-                  .startDate,
-              )
-            }
-          />
-        }
+        header={<PeriodStepper {...stepperProps} />}
       >
         {(timecard) =>
           renderDays(
