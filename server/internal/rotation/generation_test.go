@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/test/testserver"
@@ -141,6 +142,24 @@ func TestGeneration_MakesNoDuplicatesWhenConcurrent(t *testing.T) {
 	assert.Equal(t, []int{http.StatusOK}, lo.Uniq(testserver.ListStatuses(responses)))
 	assert.Len(t, f.listShifts(), 27*4)
 	assert.Equal(t, []string{"schedule_changed"}, f.ListNotificationKinds(f.dana))
+}
+
+func TestGeneration_DoesNotBlockPunchDuringBatch(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	punch := JSON{"clientId": uuid.New(), "kind": "in", "deviceTime": f.Clock.Now(), "sentAt": f.Clock.Now()}
+	responses := make(chan *testserver.Response, 1)
+	sendPunchBeforeCommit := func(db *gorm.DB) {
+		if db.Statement.Table == "shifts" {
+			responses <- f.dana.Post("/punches", punch)
+		}
+	}
+	require.NoError(t, f.App.Store.DB.Callback().Create().After("gorm:create").Register("test:send_punch", sendPunchBeforeCommit))
+
+	f.runGeneration()
+
+	require.Len(t, responses, 1)
+	(<-responses).RequireSuccess()
 }
 
 func TestCreateGeneration_ReturnsProgressForRepeatedID(t *testing.T) {

@@ -61,7 +61,7 @@ export function PatternGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -12 },
   // A week fills a row where the screen is wide enough for seven targets.
   target: { width: '14.28%', minWidth: minTargetSize, padding: 2 },
   day: { alignItems: 'center', paddingVertical: 6, borderRadius: 10 },
