@@ -1,16 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
+import { setUpOrganization } from './support/setup';
 import { SignInPage } from './support/signInPage';
-
-async function setUpOrganization(phone) {
-  await phone.fillField('Your name', 'Sam Rivera');
-  await phone.fillField('Organization name', 'Maple Grove Fire');
-  for (const stepNumber of [2, 3, 4, 5, 6, 7]) {
-    await phone.tapButton('Next');
-    await expect(phone.getText(`Step ${stepNumber} of 7`)).toBeVisible();
-  }
-  await phone.tapButton('Finish setup');
-}
 
 async function checkOption(phone, fieldLabel, optionName) {
   await phone.tapButton(`${fieldLabel}:`);

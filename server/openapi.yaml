@@ -3427,6 +3427,7 @@ components:
       required:
         - sheetName
         - sheetNames
+        - hasGuessedEncoding
         - columns
         - availableFields
         - addCount
@@ -3443,6 +3444,7 @@ components:
       properties:
         sheetName: {type: string, description: Empty for CSV.}
         sheetNames: {type: array, items: {type: string}, description: The visible sheets that hold a table.}
+        hasGuessedEncoding: {type: boolean, description: 'The CSV file is neither ASCII nor Unicode, so its accented letters can be wrong.'}
         columns: {type: array, items: {$ref: '#/components/schemas/ImportColumn'}}
         availableFields: {type: array, items: {$ref: '#/components/schemas/ImportField'}}
         dateQuestion: {$ref: '#/components/schemas/ImportDateQuestion'}

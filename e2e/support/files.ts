@@ -5,7 +5,7 @@ export async function pickFile(
   phone: Phone,
   buttonName: string,
   fileName: string,
-  content: string,
+  content: string | Buffer,
 ) {
   const chooserOpening = phone.page.waitForEvent('filechooser');
   await phone.tapButton(buttonName);

@@ -22,8 +22,8 @@ import (
 
 // importForm holds the optional multipart fields of the ImportUpload schema.
 type importForm struct {
-	SheetName       string              `form:"sheetName" binding:"max=100"`
-	Columns         string              `form:"columns" binding:"max=40000"`
+	SheetName       string              `form:"sheetName"`
+	Columns         string              `form:"columns"`
 	DateOrder       api.ImportDateOrder `form:"dateOrder" binding:"omitempty,oneof=month_first day_first"`
 	SendInvitations bool                `form:"sendInvitations"`
 	SaveAsDrafts    bool                `form:"saveAsDrafts"`

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -74,6 +75,7 @@ func (m *memberImport) prepareBalanceColumns() ([]column, error) {
 	for index, id := range ptoTypeIDs {
 		columns[index].ptoType.ID = id
 	}
+	slices.SortFunc(columns, func(a, b column) int { return strings.Compare(a.ptoType.Name, b.ptoType.Name) })
 	return columns, err
 }
 

@@ -36,7 +36,11 @@ type ShiftFilter struct {
 
 // ExportMembers returns the active members with their available balances.
 func (s *Service) ExportMembers(ctx context.Context, actor authorization.Actor, format spreadsheet.Format) (spreadsheet.File, error) {
-	tx, lookups, err := s.beginExport(ctx, actor)
+	if err := authorization.RequireAdmin(actor); err != nil {
+		return spreadsheet.File{}, err
+	}
+	tx := s.store.Read(ctx, actor.Scope())
+	lookups, err := loadLookups(tx)
 	if err != nil {
 		return spreadsheet.File{}, err
 	}
@@ -66,11 +70,16 @@ func (s *Service) ExportMembers(ctx context.Context, actor authorization.Actor, 
 
 // ExportShifts returns the published and open shifts of filter. The XLSX file is laid out as a roster.
 func (s *Service) ExportShifts(ctx context.Context, actor authorization.Actor, filter ShiftFilter, format spreadsheet.Format) (spreadsheet.File, error) {
-	tx, lookups, err := s.beginExport(ctx, actor)
+	if err := authorization.RequireAdmin(actor); err != nil {
+		return spreadsheet.File{}, err
+	}
+	tx := s.store.Read(ctx, actor.Scope())
+	shifts, err := loadExportedShifts(tx, filter)
 	if err != nil {
 		return spreadsheet.File{}, err
 	}
-	shifts, err := loadExportedShifts(tx, filter)
+	// After the shifts, so that it has every member whom they name.
+	lookups, err := loadLookups(tx)
 	if err != nil {
 		return spreadsheet.File{}, err
 	}
@@ -86,15 +95,6 @@ func (s *Service) ExportShifts(ctx context.Context, actor authorization.Actor, f
 	}
 	title := fmt.Sprintf("%s: %s – %s", tx.Organization.Name, firstDate, lastDate)
 	return spreadsheet.WritePrintableWorkbook(table, baseName, spreadsheet.PrintLayout{Title: title, ColumnWidths: shiftColumnWidths})
-}
-
-func (s *Service) beginExport(ctx context.Context, actor authorization.Actor) (*database.Tx, lookups, error) {
-	if err := authorization.RequireAdmin(actor); err != nil {
-		return nil, lookups{}, err
-	}
-	tx := s.store.Read(ctx, actor.Scope())
-	lookups, err := loadLookups(tx)
-	return tx, lookups, err
 }
 
 func loadExportedShifts(tx *database.Tx, filter ShiftFilter) ([]model.Shift, error) {

@@ -70,7 +70,8 @@ var titlesByKind = map[api.ImportKind][]fieldTitles{
 }
 
 func listFields(kind api.ImportKind) []api.ImportField {
-	return append(lo.Map(titlesByKind[kind], func(titles fieldTitles, _ int) api.ImportField { return titles.field }), api.ImportFieldIgnored)
+	fields := lo.Map(titlesByKind[kind], func(titles fieldTitles, _ int) api.ImportField { return titles.field })
+	return slices.Insert(fields, 0, api.ImportFieldIgnored)
 }
 
 // parseTitle returns the field that a column title names. Of several columns for one field, the lowest rank is read.

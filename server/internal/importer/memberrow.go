@@ -15,7 +15,7 @@ import (
 )
 
 var keysByRole = map[api.Role][]string{
-	api.RoleWorker:     {"worker", "member", "employee", "staff", "user", "trabajador", "trabajadora", "empleado", "empleada", "miembro"},
+	api.RoleWorker:     {"worker", "member", "employee", "staff", "user", "personal", "trabajador", "trabajadora", "empleado", "empleada", "miembro"},
 	api.RoleSupervisor: {"supervisor", "supervisora", "manager"},
 	api.RoleAdmin:      {"admin", "administrator", "administrador", "administradora"},
 }
@@ -43,7 +43,7 @@ func (m *memberImport) findStoredMember(row spreadsheet.Row) *model.Member {
 		matches = lo.Ternary(name == "", numberMatches, lo.Intersect(numberMatches, nameMatches))
 	}
 	if len(matches) == 0 {
-		m.addProblem(row, api.ImportFieldEmail, apperror.Invalid("email_required", "row matches no member, and a new member requires an email"))
+		m.addEmptyCellProblem(row, api.ImportFieldEmail, apperror.Invalid("email_required", "row matches no member, and a new member requires an email"))
 		return nil
 	}
 	stored, err := requireOneMember(matches)

@@ -46,10 +46,6 @@ type memberImport struct {
 }
 
 func (m *memberImport) planRows() error {
-	m.requireColumn(api.ImportFieldEmail, api.ImportFieldEmployeeNumber, api.ImportFieldName, api.ImportFieldLastName)
-	if m.hasProblems() {
-		return nil
-	}
 	m.dates = m.buildDateParser(m.tx.Today(), m.upload.DateOrder, api.ImportFieldHireDate)
 	m.planChanges()
 	for _, runStep := range []func() error{m.insertNewCatalogEntries, m.validateChanges, m.planBalances} {
@@ -90,10 +86,13 @@ func (m *memberImport) listChanges() []member.Change {
 func (m *memberImport) validateChanges() error {
 	problems, err := member.FindProblems(m.tx, m.listChanges())
 	for _, problem := range problems {
+		row := m.plans[problem.ChangeIndex].row
 		if apperror.HasCode(problem.Err, "blank_name") {
-			problem.Err = newMissingValueError(api.ImportFieldName)
+			_, nameField := m.readName(row, api.ImportFieldName)
+			m.addEmptyCellProblem(row, nameField, newMissingValueError(nameField))
+		} else {
+			m.addProblem(row, fieldsByAPIName[problem.Field], problem.Err)
 		}
-		m.addProblem(m.plans[problem.ChangeIndex].row, fieldsByAPIName[problem.Field], problem.Err)
 	}
 	return err
 }

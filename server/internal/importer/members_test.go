@@ -60,11 +60,12 @@ func TestImportMembers_KeepsStoredData(t *testing.T) {
 	header, _, _ := strings.Cut(membersSample, "\n")
 
 	for name, content := range map[string]string{
-		"missing columns": "Name,Email\nOmar Reyes,omar.reyes@example.org",
-		"empty cells":     header + "\n,omar.reyes@example.org,,,,,,,,",
-		"placeholders":    header + "\nOmar Reyes,omar.reyes@example.org,-,,n/a,-,N/A,-,-,n/a",
-		"other spelling":  header + "\n\"REYES, OMAR\",OMAR.REYES@example.org,112,Supervisor,station 2; STATION1,,9/27/04,,288.0,",
-		"last name only":  "Last Name,Email\nReyes,omar.reyes@example.org",
+		"missing columns":  "Name,Email\nOmar Reyes,omar.reyes@example.org",
+		"empty cells":      header + "\n,omar.reyes@example.org,,,,,,,,",
+		"placeholders":     header + "\nOmar Reyes,omar.reyes@example.org,-,,n/a,-,N/A,-,-,n/a",
+		"other spelling":   header + "\n\"REYES, OMAR\",OMAR.REYES@example.org,112,Supervisor,station 2; STATION1,,9/27/04,,288.0,",
+		"curly apostrophe": "Name,Email\nSiobhán O’Neill,siobhan.oneill@example.org",
+		"last name only":   "Last Name,Email\nReyes,omar.reyes@example.org",
 	} {
 		assert.Equal(t, "add=0 update=0 skip=1", formatCounts(f.previewFile("members", content)), name)
 	}
@@ -87,6 +88,12 @@ func TestImportMembers_InvitesOnlyNewMembersOnRequest(t *testing.T) {
 	report := f.importFile("members", membersSample, formFields{"sendInvitations": "true"})
 
 	assert.Equal(t, []int{3, 3}, []int{report.InvitationCount, f.countRows("invitations")})
+}
+
+func TestImportMembers_ReportsMissingColumnOnce(t *testing.T) {
+	report := startFixture(t).previewFile("members", "Email,Role\namy@example.org,worker\nben@example.org,worker")
+
+	assert.Equal(t, []string{"0//missing_column"}, formatProblems(report))
 }
 
 func TestImportMembers_ReportsProblems(t *testing.T) {

@@ -26,15 +26,16 @@ const (
 
 func (t *table) newReport(kind api.ImportKind, sheetNames []string) api.ImportReport {
 	return api.ImportReport{
-		SheetName:        t.sheet.Name,
-		SheetNames:       lo.Compact(sheetNames),
-		Columns:          lo.Map(t.columns, func(column column, _ int) api.ImportColumn { return t.toAPIColumn(column) }),
-		AvailableFields:  listFields(kind),
-		SampleRows:       []api.ImportRow{},
-		NewUnitNames:     []string{},
-		NewPositionNames: []string{},
-		NewPtoTypeNames:  []string{},
-		Problems:         []api.ImportProblem{},
+		SheetName:          t.sheet.Name,
+		SheetNames:         lo.Compact(sheetNames),
+		HasGuessedEncoding: t.sheet.HasGuessedEncoding,
+		Columns:            lo.Map(t.columns, func(column column, _ int) api.ImportColumn { return t.toAPIColumn(column) }),
+		AvailableFields:    listFields(kind),
+		SampleRows:         []api.ImportRow{},
+		NewUnitNames:       []string{},
+		NewPositionNames:   []string{},
+		NewPtoTypeNames:    []string{},
+		Problems:           []api.ImportProblem{},
 	}
 }
 

@@ -32,8 +32,7 @@ func (l lookups) toRosterRow(shift model.Shift, location *time.Location) rosterR
 		position: l.positions.getName(shift.PositionID),
 		notes:    shift.Notes,
 	}
-	// The member is missing when they were enrolled after the directory was loaded.
-	if shift.AssigneeID != nil && l.directory.membersByID[*shift.AssigneeID] != nil {
+	if shift.AssigneeID != nil {
 		row.employee = l.directory.formatReference(l.directory.membersByID[*shift.AssigneeID])
 	}
 	return row

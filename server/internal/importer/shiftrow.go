@@ -19,6 +19,13 @@ import (
 // maxNotesLength is the limit of a shift's notes in openapi.yaml.
 const maxNotesLength = 2000
 
+var assigneeFields = []api.ImportField{api.ImportFieldEmployee, api.ImportFieldLastName, api.ImportFieldEmail, api.ImportFieldEmployeeNumber}
+
+// findAssigneeField returns the field of the column to report an assignee's conflict in.
+func (s *shiftImport) findAssigneeField() api.ImportField {
+	return lo.FindOrElse(assigneeFields, api.ImportFieldEmployee, func(field api.ImportField) bool { return s.hasAnyColumn(field) })
+}
+
 func (s *shiftImport) buildTimeParser() timeParser {
 	return timeParser{
 		dates:           s.buildDateParser(s.tx.Today(), s.upload.DateOrder, api.ImportFieldDate, api.ImportFieldEndDate, api.ImportFieldStart, api.ImportFieldEnd),
@@ -39,7 +46,7 @@ func (s *shiftImport) requireColumns() {
 	hasUnknownColumn := slices.ContainsFunc(s.columns, func(column column) bool {
 		return column.field == api.ImportFieldIgnored && !column.isOverridden && s.report.Columns[column.index].Example != ""
 	})
-	if hasUnknownColumn && !s.hasAnyColumn(api.ImportFieldEmployee, api.ImportFieldEmail, api.ImportFieldEmployeeNumber, api.ImportFieldLastName) {
+	if hasUnknownColumn && !s.hasAnyColumn(assigneeFields...) {
 		s.addColumnProblem(noColumn, apperror.Invalid("employee_column_unknown", "no column is read as employee; map one, or map the unknown columns to ignored"))
 	}
 }

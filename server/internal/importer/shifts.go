@@ -2,7 +2,6 @@ package importer
 
 import (
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -17,9 +16,10 @@ import (
 
 type shiftImport struct {
 	importRun
-	times   timeParser
-	plans   []*shiftPlan
-	changes []schedule.Change
+	times timeParser
+	plans []*shiftPlan
+	// batches hold the valid plans that change a shift.
+	batches [][]*shiftPlan
 }
 
 func (s *shiftImport) planRows() error {
@@ -51,31 +51,43 @@ func (s *shiftImport) planRows() error {
 	return nil
 }
 
-// planChanges checks new drafts as if they were published, so that they are checked against each other too.
 func (s *shiftImport) planChanges() error {
-	plansByShiftID := map[uuid.UUID]*shiftPlan{}
-	s.changes = slices.Grow(s.changes, lo.CountBy(s.plans, func(plan *shiftPlan) bool { return plan.match == nil }))
 	for _, plan := range s.plans {
-		var change schedule.Change
-		change, plan.action = plan.buildChange(s.upload.SaveAsDrafts)
-		if plan.action == api.ImportActionAdd {
+		if _, plan.action = plan.buildChange(s.upload.SaveAsDrafts); plan.action == api.ImportActionAdd {
 			s.addProblem(plan.row, api.ImportFieldEnd, schedule.ValidateShift(plan.shift))
 			s.addProblem(plan.row, api.ImportFieldUnit, s.units.requireUsable(plan.shift.UnitID))
 			s.addProblem(plan.row, api.ImportFieldPosition, s.positions.requireUsable(plan.shift.PositionID))
 		}
-		if plan.action != api.ImportActionSkip && s.isValidRow(plan.row) {
-			s.changes, plansByShiftID[change.After.ID] = append(s.changes, change), plan
+	}
+	s.batches = splitIntoBatches(lo.Filter(s.plans, func(plan *shiftPlan, _ int) bool {
+		return plan.action != api.ImportActionSkip && s.isValidRow(plan.row)
+	}))
+	for _, batch := range s.batches {
+		if err := s.addConflictProblems(batch); err != nil {
+			return err
 		}
 	}
+	return nil
+}
 
-	conflicts, err := schedule.FindConflicts(s.tx, s.changes)
+func (s *shiftImport) buildChanges(batch []*shiftPlan) []schedule.Change {
+	return lo.Map(batch, func(plan *shiftPlan, _ int) schedule.Change {
+		change, _ := plan.buildChange(s.upload.SaveAsDrafts)
+		return change
+	})
+}
+
+// addConflictProblems checks new drafts as if they were published, so that they are checked against each other too.
+func (s *shiftImport) addConflictProblems(batch []*shiftPlan) error {
+	plansByShiftID := lo.KeyBy(batch, (*shiftPlan).getShiftID)
+	conflicts, err := schedule.FindConflicts(s.tx, s.buildChanges(batch))
 	for _, found := range conflicts {
 		refusal := schedule.NewConflictError(found.Conflict)
 		if otherPlan, isInFile := plansByShiftID[lo.FromPtr(found.Conflict.ShiftID)]; isInFile {
 			refusal = apperror.Conflict("rows_overlap", "overlaps the member's shift in row %d", otherPlan.row.Number).
 				WithParams(apperror.Params{"memberName": found.Conflict.MemberName, "otherRowNumber": otherPlan.row.Number})
 		}
-		field := lo.Ternary(found.Conflict.Code == api.ConflictCodePositionNotHeld, api.ImportFieldPosition, api.ImportFieldEmployee)
+		field := lo.Ternary(found.Conflict.Code == api.ConflictCodePositionNotHeld, api.ImportFieldPosition, s.findAssigneeField())
 		s.addProblem(plansByShiftID[found.Shift.ID].row, field, refusal)
 	}
 	return err
@@ -83,33 +95,43 @@ func (s *shiftImport) planChanges() error {
 
 func (s *shiftImport) writeRows() ([]uuid.UUID, error) {
 	var assigneeIDs []uuid.UUID
-	for index, change := range s.changes {
-		assigneeIDs = append(assigneeIDs, model.CollectIDs(change.After.AssigneeID)...)
-		if s.upload.SaveAsDrafts && change.Before == nil {
-			s.changes[index].After.Status = api.ShiftStatusDraft
+	for _, batch := range s.batches {
+		changes := s.buildChanges(batch)
+		for index, change := range changes {
+			assigneeIDs = append(assigneeIDs, model.CollectIDs(change.After.AssigneeID)...)
+			if s.upload.SaveAsDrafts && change.Before == nil {
+				changes[index].After.Status = api.ShiftStatusDraft
+			}
+		}
+		if err := schedule.ApplyShiftChanges(s.tx, changes, schedule.Options{CreationEntryID: &s.auditEntryID}); err != nil {
+			return nil, err
 		}
 	}
+	return assigneeIDs, s.writeImportedRows()
+}
+
+func (s *shiftImport) writeImportedRows() error {
 	importedRows := s.buildImportedRows()
-	if err := schedule.ApplyShiftChanges(s.tx, s.changes, schedule.Options{CreationEntryID: &s.auditEntryID}); err != nil || len(importedRows) == 0 {
-		return assigneeIDs, err
+	if len(importedRows) == 0 {
+		return nil
 	}
 	if err := s.tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&importedRows).Error; err != nil {
-		return nil, fmt.Errorf("upsert %d imported shift rows: %w", len(importedRows), err)
+		return fmt.Errorf("upsert %d imported shift rows: %w", len(importedRows), err)
 	}
-	return assigneeIDs, nil
+	return nil
 }
 
 // buildImportedRows returns the rows that no earlier import had with the same notes.
 func (s *shiftImport) buildImportedRows() []model.ImportedShiftRow {
 	return lo.FilterMap(s.plans, func(plan *shiftPlan, _ int) (model.ImportedShiftRow, bool) {
-		match := lo.FromPtrOr(plan.match, shiftMatch{shiftID: plan.shift.ID})
+		importedNotes := lo.FromPtr(plan.match).importedNotes
 		return model.ImportedShiftRow{
 			OrganizationID: s.tx.Organization.ID,
 			Date:           orgtime.DateOf(plan.shift.StartAt, s.tx.Location()),
 			Fingerprint:    plan.fingerprint,
-			ShiftID:        match.shiftID,
+			ShiftID:        plan.getShiftID(),
 			Notes:          plan.shift.Notes,
-		}, match.importedNotes == nil || *match.importedNotes != plan.shift.Notes
+		}, importedNotes == nil || *importedNotes != plan.shift.Notes
 	})
 }
 

@@ -22,6 +22,7 @@ type table struct {
 
 	columnIndexesByField map[api.ImportField]int
 	invalidRowNumbers    map[int]bool
+	missingFields        []api.ImportField
 }
 
 func readTable(upload Upload, mapper columnMapper) (*table, error) {
@@ -91,9 +92,19 @@ func (t *table) listCells(columnIndex int) []string {
 	return lo.Map(t.sheet.Rows, func(row spreadsheet.Row, _ int) string { return row.GetCell(columnIndex) })
 }
 
-// requireColumn adds a problem unless the file has a column for field or for one of alternatives.
+// addEmptyCellProblem records err for a required cell. A missing column is one problem, however many rows need it.
+func (t *table) addEmptyCellProblem(row spreadsheet.Row, field api.ImportField, err error) {
+	t.invalidRowNumbers[row.Number] = true
+	if t.hasAnyColumn(field) {
+		t.addProblem(row, field, err)
+	}
+	t.requireColumn(field)
+}
+
+// requireColumn adds a problem, once, unless the file has a column for field or for one of alternatives.
 func (t *table) requireColumn(field api.ImportField, alternatives ...api.ImportField) {
-	if !t.hasAnyColumn(field) && !t.hasAnyColumn(alternatives...) {
+	if !t.hasAnyColumn(field) && !t.hasAnyColumn(alternatives...) && !slices.Contains(t.missingFields, field) {
+		t.missingFields = append(t.missingFields, field)
 		t.addColumnProblem(noColumn, apperror.Invalid("missing_column", "no column is read as %s", field).WithParams(apperror.Params{"field": field}))
 	}
 }
@@ -114,7 +125,7 @@ func (t *table) listAlignedRows() []spreadsheet.Row {
 func parseCell[T any](t *table, row spreadsheet.Row, field api.ImportField, parseText func(string) (T, error)) T {
 	text := t.getCell(row, field)
 	if text == "" {
-		t.addProblem(row, field, newMissingValueError(field))
+		t.addEmptyCellProblem(row, field, newMissingValueError(field))
 		return lo.Empty[T]()
 	}
 	value, err := parseText(text)

@@ -21,6 +21,8 @@ var placeholderKeys = []string{"", "na", "none", "null"}
 // nameSuffixPattern matches what follows a comma in a name that is not written "Last, First".
 var nameSuffixPattern = regexp.MustCompile(`^(jr|sr|ii|iii|iv|md|phd|rn|lpn|lvn|np|pac|cna|bsn|msn|aprn|crna|nrp|a?emt[bip]?|esq)$`)
 
+var punctuationReplacer = strings.NewReplacer("‘", "'", "’", "'", "“", `"`, "”", `"`, "–", "-", "—", "-")
+
 // foldText removes case, accents and character width.
 func foldText(text string) string {
 	return strings.Map(func(character rune) rune {
@@ -40,9 +42,9 @@ func toKey(text string) string { return strings.Join(splitWords(text), "") }
 
 func isPlaceholder(text string) bool { return slices.Contains(placeholderKeys, toKey(text)) }
 
-// normalizeText returns stored text as it reads after an export, on one line.
+// normalizeText removes what an export or an editor can change in a text: escapes, spacing and typographic punctuation.
 func normalizeText(text string) string {
-	return organization.NormalizeName(spreadsheet.NormalizeCell(text))
+	return punctuationReplacer.Replace(organization.NormalizeName(spreadsheet.NormalizeCell(text)))
 }
 
 func truncateText(text string) string { return lo.Substring(text, 0, maxExcerptLength) }

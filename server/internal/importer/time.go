@@ -81,7 +81,7 @@ func (p timeParser) parseMinute(text string) (minute int, isValid bool) {
 	if minute, found := minutesByWord[text]; found {
 		return minute, true
 	}
-	if dayFractionPattern.MatchString(text) || (p.isWorkbook && nextDayPattern.MatchString(text)) {
+	if dayFractionPattern.MatchString(text) || (p.isWorkbook && !p.allowsBareHours && nextDayPattern.MatchString(text)) {
 		dayCount, err := strconv.ParseFloat(strings.Replace(text, ",", ".", 1), 64)
 		return int(math.Round(dayCount * minutesPerDay)), err == nil && dayCount < 2
 	}

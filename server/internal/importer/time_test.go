@@ -57,6 +57,12 @@ func TestParseTime_ReadsWorkbookSerialOneAsEndOfDay(t *testing.T) {
 	assert.Equal(t, minutesPerDay, actual.minute)
 }
 
+func TestParseTime_ReadsOneAsHourAmongBareHours(t *testing.T) {
+	actual, _ := timeParser{isWorkbook: true, allowsBareHours: true}.parseTime("1")
+
+	assert.Equal(t, minutesPerHour, actual.minute)
+}
+
 func TestHasBareHours_RequiresAfternoonHourWithoutMilitaryTimes(t *testing.T) {
 	assert.True(t, hasBareHours([]string{"7", "19"}))
 	assert.False(t, hasBareHours([]string{"7", "3"}))

@@ -2,6 +2,7 @@ package importer_test
 
 import (
 	"encoding/csv"
+	"slices"
 	"strconv"
 	"strings"
 	"testing"
@@ -27,10 +28,22 @@ func parseRecords(text string) [][]string {
 }
 
 func changeDelimiter(text string, delimiter rune) string {
+	return formatRecords(parseRecords(text), delimiter)
+}
+
+func reverseColumns(text string) string {
+	records := parseRecords(text)
+	for _, record := range records {
+		slices.Reverse(record)
+	}
+	return formatRecords(records, ',')
+}
+
+func formatRecords(records [][]string, delimiter rune) string {
 	var builder strings.Builder
 	writer := csv.NewWriter(&builder)
 	writer.Comma = delimiter
-	lo.Must0(writer.WriteAll(parseRecords(text)))
+	lo.Must0(writer.WriteAll(records))
 	return builder.String()
 }
 
@@ -81,6 +94,7 @@ func buildSavedVariants(sample string) map[string]string {
 		"empty rows":         replaceAll(sample, "\n", "\n,,,\n  \n"),
 		"repeated header":    sample + header,
 		"totals row":         sample + "Total,,,,,,529\n",
+		"reversed columns":   reverseColumns(sample),
 		"extra column":       replaceAll(sample, "\n", ",Locker\n"),
 		"upper-case header":  replaceAll(sample, header, replaceAll(strings.ToUpper(header), ",", " , ")),
 		"workbook":           buildWorkbook(sample),

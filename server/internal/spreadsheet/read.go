@@ -40,6 +40,8 @@ type Sheet struct {
 	Header        []string
 	Rows          []Row
 	Uses1904Epoch bool
+	// HasGuessedEncoding is true for text in a legacy encoding, which is detected from letter frequencies.
+	HasGuessedEncoding bool
 }
 
 // ReadSheets returns the tables of a CSV or XLSX file, each with at least one row, or a refusal that names the cause.

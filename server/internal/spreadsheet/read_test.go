@@ -70,6 +70,12 @@ func TestReadSheets_DecodesLateAccent(t *testing.T) {
 	assert.Equal(t, "José Núñez", cells[1000][0])
 }
 
+func TestReadSheets_ReportsOnlyLegacyEncodingAsGuessed(t *testing.T) {
+	assert.True(t, readSheet(t, "Name,Unit\nJos\xE9,Station 1\n").HasGuessedEncoding)
+	assert.False(t, readSheet(t, "Name,Unit\nJosé,Station 1\n").HasGuessedEncoding)
+	assert.False(t, readSheet(t, "Name,Unit\nJose,Station 1\n").HasGuessedEncoding)
+}
+
 func TestReadSheets_RemovesFormulaEscapes(t *testing.T) {
 	assert.Equal(t, [][]string{{"=1+1", "'t Hart"}}, readCells(t, "Name,Unit\n'=1+1,'t Hart\n"))
 }

@@ -30,10 +30,11 @@ type csvDialect struct {
 }
 
 func readCSV(content []byte, isKnownTitle TitlePredicate) ([]Sheet, error) {
-	text, err := decodeText(content)
+	text, charset, err := decodeText(content)
 	if err != nil {
 		return nil, newNotTableError(err)
 	}
+	sheet := Sheet{Format: FormatCSV, HasGuessedEncoding: !strings.HasPrefix(charset, "UTF-") && text != string(content)}
 	text = lineEndReplacer.Replace(strings.TrimPrefix(text, byteOrderMark))
 	delimiter, err := findDelimiter(text[:min(len(text), delimiterSampleBytes)], isKnownTitle)
 	if err != nil {
@@ -52,21 +53,21 @@ func readCSV(content []byte, isKnownTitle TitlePredicate) ([]Sheet, error) {
 		return nil, apperror.Invalid("unclosed_quote", "line %d: %s", parseError.StartLine, parseError.Err).
 			WithParams(apperror.Params{"lineNumber": parseError.StartLine})
 	}
-	sheet := Sheet{Format: FormatCSV}
 	sheet.Header, sheet.Rows = splitAtHeader(rows, isKnownTitle)
 	return []Sheet{sheet}, err
 }
 
-func decodeText(content []byte) (string, error) {
+func decodeText(content []byte) (text, charset string, err error) {
 	detected, err := chardet.NewTextDetector().DetectBest(content)
 	if err != nil {
-		return "", err
+		return "", "", err
 	}
 	encoding, err := htmlindex.Get(detected.Charset)
 	if err != nil {
-		return "", err
+		return "", "", err
 	}
-	return encoding.NewDecoder().String(string(content))
+	text, err = encoding.NewDecoder().String(string(content))
+	return text, detected.Charset, err
 }
 
 // findDelimiter returns the delimiter that gives sample the best header.

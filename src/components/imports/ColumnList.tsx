@@ -1,10 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Badge,
+  Column,
   ListGroup,
   ListRow,
+  Row,
   SectionHeader,
 } from '@/components/common';
 import type {
@@ -59,28 +62,7 @@ export function ColumnList({
             <ListRow
               key={column.index}
               title={getColumnName(column.index, column.title)}
-              subtitle={
-                <AppText
-                  variant="small"
-                  color="secondaryText"
-                  numberOfLines={1}
-                >
-                  {column.example || t('imports.columns.empty')}
-                </AppText>
-              }
-              detail={
-                <Badge
-                  tone={column.field === 'ignored' ? 'gray' : 'green'}
-                  icon={column.field === 'ignored' ? 'slash' : 'arrow-right'}
-                  label={
-                    column.ptoTypeName
-                      ? t('imports.columns.balance', {
-                          name: column.ptoTypeName,
-                        })
-                      : t(`imports.fields.${column.field}`)
-                  }
-                />
-              }
+              subtitle={<ColumnTarget column={column} />}
               onPress={() => setOpenColumn(column)}
             />
           ))}
@@ -103,3 +85,31 @@ export function ColumnList({
     </>
   );
 }
+
+function ColumnTarget({
+  column: { field, ptoTypeName, example },
+}: {
+  column: ImportColumn;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap={8} style={styles.target}>
+      <Badge
+        tone={field === 'ignored' ? 'gray' : 'green'}
+        icon={field === 'ignored' ? 'slash' : 'arrow-right'}
+        label={
+          ptoTypeName
+            ? t('imports.columns.balance', { name: ptoTypeName })
+            : t(`imports.fields.${field}`)
+        }
+      />
+      <Column isFlexible>
+        <AppText variant="small" color="secondaryText" numberOfLines={1}>
+          {example || t('imports.columns.empty')}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ target: { marginTop: 4 } });

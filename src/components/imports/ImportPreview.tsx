@@ -9,6 +9,7 @@ import { ImportCounts } from './ImportCounts';
 import { NewNamesCard } from './NewNamesCard';
 import { ProblemList } from './ProblemList';
 import { SampleRowList } from './SampleRowList';
+import { useColumnName } from './useColumnName';
 
 interface ImportPreviewProps extends PropsWithChildren {
   report: ImportReport;
@@ -24,6 +25,10 @@ export function ImportPreview({
   children,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const getColumnName = useColumnName();
+  const ignoredNames = report.columns
+    .filter(({ field, example }) => field === 'ignored' && example !== '')
+    .map(({ index, title }) => getColumnName(index, title));
   const isUnchanged =
     report.problemCount + report.addCount + report.updateCount === 0;
 
@@ -67,6 +72,17 @@ export function ImportPreview({
             count: report.keptBalanceCount,
           })}
         />
+      )}
+      {report.problemCount === 0 && ignoredNames.length > 0 && (
+        <Notice
+          text={t('imports.columns.ignored', {
+            count: ignoredNames.length,
+            names: ignoredNames.join(', '),
+          })}
+        />
+      )}
+      {report.hasGuessedEncoding && (
+        <Notice tone="amber" text={t('imports.review.guessedEncoding')} />
       )}
       {children}
       <NewNamesCard report={report} />

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  AppText,
   Avatar,
   Badge,
   Column,
   IconTile,
   ListRow,
   MetaRow,
+  Row,
   SectionHeader,
 } from '@/components/common';
 import type { ImportAction, ImportRow } from '@/services/api/schema';
@@ -55,12 +57,16 @@ function SampleRow({
           )
         }
         title={name ?? t('imports.samples.openShift')}
-        subtitle={t('imports.row', { rowNumber })}
-        detail={
-          <Badge
-            tone={actionTones[action]}
-            label={t(`imports.samples.${action}`)}
-          />
+        subtitle={
+          <Row isWrapping gap={8}>
+            <Badge
+              tone={actionTones[action]}
+              label={t(`imports.samples.${action}`)}
+            />
+            <AppText variant="small" color="secondaryText">
+              {t('imports.row', { rowNumber })}
+            </AppText>
+          </Row>
         }
       />
       {changedFields.length > 0 && (

@@ -58,6 +58,8 @@ export const imports = {
       '{{count}} balance differs from the file and stays as it is, because it is already in use. Adjust it in PTO balances.',
     keptBalances_other:
       '{{count}} balances differ from the file and stay as they are, because they are already in use. Adjust them in PTO balances.',
+    guessedEncoding:
+      'This file uses an older text format, so check letters like ñ and é below. If one is wrong, save the file as .xlsx or CSV UTF-8.',
     showMore: 'Show more',
     refused: "This file can't be imported",
     chooseAnother: 'Choose another file',
@@ -73,12 +75,12 @@ export const imports = {
   sendInvitations: {
     title: 'Send invitations',
     onHint: 'Each new member gets an email with your organization code.',
-    offHint: 'No email is sent. People sign in with your organization code.',
+    offHint: 'Off: you give people the organization code yourself.',
   },
   saveAsDrafts: {
     title: 'Save as drafts',
     onHint: 'Only administrators see the new shifts until you publish them.',
-    offHint: 'The shifts are published now, and each person is notified.',
+    offHint: 'Off: the shifts are published now, and each person is notified.',
   },
   problems: {
     summary_one:
@@ -110,6 +112,8 @@ export const imports = {
   columns: {
     title: 'Columns',
     hint: 'Tap one to change it',
+    ignored_one: 'The column {{names}} is not imported.',
+    ignored_other: 'These columns are not imported: {{names}}.',
     untitled: 'Column {{letters}}',
     empty: 'No values',
     balance: '{{name}} balance',

@@ -63,6 +63,8 @@ export const imports: typeof english = {
       '{{count}} saldo difiere del archivo y se queda como está, porque ya está en uso. Ajústalo en Saldos.',
     keptBalances_other:
       '{{count}} saldos difieren del archivo y se quedan como están, porque ya están en uso. Ajústalos en Saldos.',
+    guessedEncoding:
+      'Este archivo usa un formato de texto antiguo, así que revisa abajo letras como ñ y é. Si alguna está mal, guárdalo como .xlsx o CSV UTF-8.',
     showMore: 'Mostrar más',
     refused: 'No se puede importar este archivo',
     chooseAnother: 'Elegir otro archivo',
@@ -79,14 +81,14 @@ export const imports: typeof english = {
     title: 'Enviar invitaciones',
     onHint:
       'Cada miembro nuevo recibe un correo con el código de tu organización.',
-    offHint:
-      'No se envían correos. Inician sesión con el código de tu organización.',
+    offHint: 'Desactivado: tú les das el código de la organización.',
   },
   saveAsDrafts: {
     title: 'Guardar como borradores',
     onHint:
       'Solo los administradores ven los turnos nuevos hasta que los publiques.',
-    offHint: 'Los turnos se publican ahora y se avisa a cada persona.',
+    offHint:
+      'Desactivado: los turnos se publican ahora y se avisa a cada persona.',
   },
   problems: {
     summary_one:
@@ -118,6 +120,8 @@ export const imports: typeof english = {
   columns: {
     title: 'Columnas',
     hint: 'Toca para cambiar',
+    ignored_one: 'La columna {{names}} no se importa.',
+    ignored_other: 'Estas columnas no se importan: {{names}}.',
     untitled: 'Columna {{letters}}',
     empty: 'Sin valores',
     balance: 'Saldo de {{name}}',
@@ -222,7 +226,7 @@ export const imports: typeof english = {
     balance_unit_mismatch:
       'Esta columna y {{ptoTypeName}} no usan la misma medida (horas o días). Convierte las cantidades y el título, o no importes la columna.',
     unknown_role:
-      '«{{value}}» no es un rol. Usa trabajador, supervisor o administrador, o lee esta columna como Puestos.',
+      '«{{value}}» no es un rol. Usa personal, supervisor o administrador, o lee esta columna como Puestos.',
     email_required:
       'Esta fila no coincide con ningún miembro, y un miembro nuevo necesita un correo.',
     duplicate_member:
