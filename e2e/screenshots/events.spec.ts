@@ -29,7 +29,7 @@ test('calendar subscription', async ({ backend, phone, capture, t }) => {
   await phone.launchAs((await backend.createOrganization()).admin);
   await phone.tapTab(t('common.tabs.more'));
   await phone.tapButton(t('settings.title'));
-  await phone.tapButton(t('settings.calendar'));
+  await phone.tapButton(t('events.calendar.title'));
   await capture('calendar-off');
   await phone.tapButton(t('events.calendar.create'));
   await expect(phone.getText(/turnout\.ics$/)).toBeVisible();

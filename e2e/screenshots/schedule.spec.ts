@@ -34,10 +34,10 @@ test('worker schedules', async ({ backend, phone, page, capture, t }) => {
   await capture('schedule-organization-date');
   await phone.tapButton(t('common.close'));
 
-  await phone.tapButton(t('schedule.unit'));
+  await phone.tapButton(t('common.fields.unit'));
   await capture('schedule-organization-filter');
   await phone.tapOption('Dispatch');
-  await phone.tapButton(t('schedule.position'));
+  await phone.tapButton(t('common.fields.position'));
   await phone.tapOption('Captain');
   await capture('schedule-organization-no-matches');
 

@@ -8,7 +8,7 @@ function getDemoDate(dayOffset) {
 async function openTimeOff({ phone, t }, account) {
   await phone.launchAs(account);
   await phone.tapTab(t('common.tabs.more'));
-  await phone.tapButton(t('account.more.timeOff.title'));
+  await phone.tapButton(t('timeOff.title'));
 }
 
 test('time off as a worker', async ({ backend, phone, capture, t }) => {

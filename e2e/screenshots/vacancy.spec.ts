@@ -30,7 +30,10 @@ test('mandatory assignment', async ({ backend, phone, page, capture, t }) => {
     .getByRole('button', { name: t('vacancy.mandatory.action') })
     .nth(1)
     .click();
-  await phone.fillField(t('vacancy.reason'), 'Theo did not answer twice.');
+  await phone.fillField(
+    t('common.fields.reason'),
+    'Theo did not answer twice.',
+  );
   await capture('vacancy-order-in');
   await phone.tapButton(t('vacancy.mandatory.action'));
   await expect(phone.getText(t('vacancy.award.title'))).toBeVisible();

@@ -9,7 +9,7 @@ export function useRankReasonText(): (reason: RankReason) => string[] {
 
   function describeSeniority({ hireDate }: RankReason): string {
     return hireDate
-      ? t('bids.reasons.hired', {
+      ? t('members.detail.hired', {
           date: formatter.formatDate(hireDate, 'withYear'),
         })
       : t('bids.reasons.noHireDate');

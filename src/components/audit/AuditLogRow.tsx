@@ -33,7 +33,7 @@ function DayHeader({ date }: { date: CalendarDate }): ReactNode {
   const today = useToday();
   const relativeNames = {
     [today]: t('common.today'),
-    [addDays(today, -1)]: t('audit.yesterday'),
+    [addDays(today, -1)]: t('common.yesterday'),
   };
   const dayName =
     relativeNames[date] ?? formatter.formatDate(date, 'fullWeekday');

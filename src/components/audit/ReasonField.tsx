@@ -11,7 +11,7 @@ export function ReasonField(field: {
   return (
     <TextField
       isOptional
-      label={t('audit.reason')}
+      label={t('common.fields.reason')}
       placeholder={t('audit.reasonHint')}
       maxLength={500}
       {...field}

@@ -45,7 +45,7 @@ export function AwardSheet({
           <FormField control={control} name="reason" isRequired>
             {(field) => (
               <TextField
-                label={t('vacancy.reason')}
+                label={t('common.fields.reason')}
                 hint={t('vacancy.reasonHint')}
                 maxLength={500}
                 {...field}

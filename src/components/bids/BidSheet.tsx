@@ -49,7 +49,7 @@ export function BidSheet({
       <TextField
         isOptional
         multiline
-        label={t('bids.sheet.note')}
+        label={t('common.fields.note')}
         placeholder={t('bids.sheet.notePlaceholder')}
         hint={t('bids.sheet.noteHint')}
         maxLength={500}

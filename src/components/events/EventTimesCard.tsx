@@ -32,7 +32,7 @@ export function EventTimesCard({
   return (
     <Card>
       <FormField control={control} name="date">
-        {(field) => <DateField label={t('events.form.date')} {...field} />}
+        {(field) => <DateField label={t('common.fields.date')} {...field} />}
       </FormField>
       <FieldRow>
         <FormField control={control} name="startTime">

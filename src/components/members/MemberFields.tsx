@@ -98,7 +98,7 @@ export function MemberFields({
         <FormField control={control} name="unitIds">
           {(field) => (
             <MultiSelectField
-              label={t('members.form.units')}
+              label={t('common.fields.units')}
               icon="map-pin"
               options={toRecordOptions(units, field.value)}
               {...field}

@@ -18,15 +18,15 @@ export function MemberFilters({
   return (
     <ChipRow>
       <FilterChip
-        label={t('members.filters.unit')}
-        allLabel={t('members.filters.allUnits')}
+        label={t('common.fields.unit')}
+        allLabel={t('common.fields.allUnits')}
         records={units}
         value={filter.unitId ?? null}
         onChange={(id) => onChange({ ...filter, unitId: id ?? undefined })}
       />
       <FilterChip
-        label={t('members.filters.position')}
-        allLabel={t('members.filters.allPositions')}
+        label={t('common.fields.position')}
+        allLabel={t('common.fields.allPositions')}
         records={positions}
         value={filter.positionId ?? null}
         onChange={(id) => onChange({ ...filter, positionId: id ?? undefined })}

@@ -23,12 +23,12 @@ export function MemberRecordLinks({
       <ListGroup>
         <ListRow
           leading={<IconTile icon="file-text" />}
-          title={t('account.more.timecard.title')}
+          title={t('clock.timecard.title')}
           onPress={() => navigation.navigate('Timecard', { memberId })}
         />
         <ListRow
           leading={<IconTile icon="sun" tone="green" />}
-          title={t('account.more.timeOff.title')}
+          title={t('timeOff.title')}
           onPress={() => navigation.navigate('TimeOff', { memberId })}
         />
         {isAdmin && (

@@ -81,7 +81,7 @@ export function PayRuleForm({
           <FormField control={control} name="name" isRequired>
             {(field) => (
               <TextField
-                label={t('payroll.form.name')}
+                label={t('common.fields.name')}
                 placeholder={t('payroll.form.namePlaceholder')}
                 maxLength={80}
                 {...field}

@@ -92,15 +92,15 @@ export function CandidateSelector({
           <Column gap={0}>
             <ChipRow>
               <FilterChip
-                label={t('rotations.unit')}
-                allLabel={t('rotations.add.allUnits')}
+                label={t('common.fields.unit')}
+                allLabel={t('common.fields.allUnits')}
                 records={units}
                 value={unitId}
                 onChange={setUnitId}
               />
               <FilterChip
-                label={t('rotations.position')}
-                allLabel={t('rotations.add.allPositions')}
+                label={t('common.fields.position')}
+                allLabel={t('common.fields.allPositions')}
                 records={positions}
                 value={positionId}
                 onChange={setPositionId}

@@ -71,7 +71,7 @@ export function CrewAssignmentSheet({
       <FormField control={control} name="unitId">
         {(field) => (
           <SelectField
-            label={t('rotations.unit')}
+            label={t('common.fields.unit')}
             icon="map-pin"
             options={[ownOption, ...toRecordOptions(units)]}
             {...field}
@@ -81,7 +81,7 @@ export function CrewAssignmentSheet({
       <FormField control={control} name="positionId">
         {(field) => (
           <SelectField
-            label={t('rotations.position')}
+            label={t('common.fields.position')}
             icon="award"
             options={[ownOption, ...toRecordOptions(positions)]}
             {...field}

@@ -66,7 +66,7 @@ export function CrewDestinationCard({
         <FormField control={control} name="destination.unitId">
           {(field) => (
             <SelectField
-              label={t('rotations.unit')}
+              label={t('common.fields.unit')}
               options={toRecordOptions(units, [field.value])}
               {...field}
             />
@@ -75,7 +75,7 @@ export function CrewDestinationCard({
         <FormField control={control} name="destination.positionId">
           {(field) => (
             <SelectField
-              label={t('rotations.position')}
+              label={t('common.fields.position')}
               options={toRecordOptions(positions, [field.value])}
               {...field}
             />

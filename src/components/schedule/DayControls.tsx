@@ -57,15 +57,15 @@ export function DayControls({
             onPress={() => setIsCalendarOpen(true)}
           />
           <FilterChip
-            label={t('schedule.unit')}
-            allLabel={t('schedule.allUnits')}
+            label={t('common.fields.unit')}
+            allLabel={t('common.fields.allUnits')}
             records={units}
             value={filter.unitId}
             onChange={(unitId) => onFilterChange({ ...filter, unitId })}
           />
           <FilterChip
-            label={t('schedule.position')}
-            allLabel={t('schedule.allPositions')}
+            label={t('common.fields.position')}
+            allLabel={t('common.fields.allPositions')}
             records={positions}
             value={filter.positionId}
             onChange={(positionId) => onFilterChange({ ...filter, positionId })}

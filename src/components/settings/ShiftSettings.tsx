@@ -34,7 +34,7 @@ export function ShiftSettings(): ReactNode {
       )}
       <ListRow
         leading={<IconTile icon="calendar" tone="green" />}
-        title={t('settings.calendar')}
+        title={t('events.calendar.title')}
         subtitle={t('settings.calendarHint')}
         onPress={() => navigation.navigate('CalendarSubscription')}
       />

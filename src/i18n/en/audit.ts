@@ -3,13 +3,11 @@ import { auditFields } from './auditFields';
 
 export const audit = {
   title: 'Audit log',
-  yesterday: 'Yesterday',
   serverActor: 'Turnout',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   fromDate: 'From {{date}}',
   rank: 'No. {{rank}} of {{candidateCount}}',
-  reason: 'Reason',
   reasonHint: 'Kept in the audit log',
   filters: {
     memberId: 'Member',

@@ -41,7 +41,6 @@ export const bids = {
   reviewBids: 'Review bids',
   sheet: {
     title: 'Bid on this shift',
-    note: 'Note',
     notePlaceholder: 'Anything the approver should know',
     noteHint: 'Only approvers see your name and note.',
     submit: 'Place bid',
@@ -73,7 +72,6 @@ export const bids = {
     longest_since_mandatory: 'Longest since ordered in, then least senior',
   },
   reasons: {
-    hired: 'Hired {{date}}',
     noHireDate: 'No hire date on file',
     extraHours: '{{duration}} extra this year',
     lastAward: 'Last award {{date}}',

@@ -210,7 +210,6 @@ export const clock = {
     require: 'Require location to punch',
     requireHint: 'Phones read it only while Clock is open.',
     defaultArea: 'Default area',
-    units: 'Units',
     notSet: 'No area set',
     usesDefault: 'Uses the default area',
     effect:

@@ -26,8 +26,6 @@ export const coverage = {
     minimum: 'Min. {{minCount}}',
     add: 'Add a minimum',
     edit: 'Edit minimum',
-    unit: 'Unit',
-    position: 'Position',
     minCount: 'People on duty, at least',
     weekdays: 'Days',
     startTime: 'From',

@@ -11,10 +11,6 @@ export const members = {
       'Add people one at a time, or bring in your roster from a spreadsheet.',
   },
   filters: {
-    unit: 'Unit',
-    allUnits: 'All units',
-    position: 'Position',
-    allPositions: 'All positions',
     inactive: 'Inactive',
     supervisor: 'Supervisors',
     admin: 'Administrators',
@@ -46,7 +42,6 @@ export const members = {
     emailChangeHint: 'Changing it signs them out everywhere.',
     phone: 'Phone',
     role: 'Role',
-    units: 'Units',
     positions: 'Positions',
     positionsHint: 'They can take shifts only in these positions.',
     employeeNumber: 'Employee number',

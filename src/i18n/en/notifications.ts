@@ -1,7 +1,6 @@
 export const notifications = {
   title: 'Notifications',
   new: 'New',
-  yesterday: 'Yesterday',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   markAllRead: 'Mark all as read',

@@ -163,7 +163,6 @@ export const payroll = {
   form: {
     editNotice:
       'Edits apply to past pay periods too, and return the timecards they alter for approval. To change from a date, make a new rule and assign it.',
-    name: 'Name',
     namePlaceholder: 'Fire crews',
     kind: 'Overtime rule',
     length: 'Work period',

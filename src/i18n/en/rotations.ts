@@ -8,8 +8,6 @@ export const rotations = {
     'Pick a pattern such as 24/48 or Pitman, put members on crews, and publish a year at once.',
   crews: 'Crews',
   members: 'Members',
-  unit: 'Unit',
-  position: 'Position',
   crewName: 'Crew {{name}}',
   crewCount_one: '{{count}} crew',
   crewCount_other: '{{count}} crews',
@@ -54,7 +52,6 @@ export const rotations = {
     },
   },
   form: {
-    name: 'Name',
     anchorDate: 'First day of the cycle',
     anchorDateHint:
       'Any date on which the pattern begins. It repeats before and after.',
@@ -104,8 +101,6 @@ export const rotations = {
   add: {
     title: 'Add members',
     startDate: 'First day on the crew',
-    allUnits: 'All units',
-    allPositions: 'All positions',
     selectAll: 'Select all',
     available_one: '{{count}} member without a crew',
     available_other: '{{count}} members without a crew',

@@ -5,7 +5,6 @@ export const settings = {
   allCategoriesOff:
     'Your organization has turned off alerts on phones. You still see everything in Notifications.',
   someCategoriesOff: 'Your organization turned off the other alerts.',
-  calendar: 'Add to my calendar',
   calendarHint: 'Shifts, time off and events',
   display: 'Display',
   language: 'Language',

@@ -10,7 +10,6 @@ export const timeOff = {
     'An administrator needs to add a PTO type, such as Vacation or Sick.',
   addType: 'Add a PTO type',
   type: 'Type',
-  note: 'Note',
   total: 'Total',
   units: {
     hours: 'Hours',
@@ -148,7 +147,6 @@ export const timeOff = {
     empty: 'No accrual policies yet',
     emptyHint:
       'A policy adds time off to balances every pay period, by years of service.',
-    name: 'Name',
     namePlaceholder: 'Shift vacation',
     tiers: 'Earned each pay period',
     tiersHint:

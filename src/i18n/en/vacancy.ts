@@ -27,7 +27,6 @@ export const vacancy = {
       'They are not first on the mandatory list, so this is logged as out of order.',
     result: '{{name}} is ordered in',
   },
-  reason: 'Reason',
   reasonHint: 'Approvers can read it in the shift’s history.',
   filled: '{{name}} works this shift.',
   nextPart: 'Fill the next part',

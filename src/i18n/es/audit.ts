@@ -4,13 +4,11 @@ import { auditFields } from './auditFields';
 
 export const audit: typeof english = {
   title: 'Registro de cambios',
-  yesterday: 'Ayer',
   serverActor: 'Turnout',
   memberCount_one: '{{count}} miembro',
   memberCount_other: '{{count}} miembros',
   fromDate: 'Desde el {{date}}',
   rank: 'N.º {{rank}} de {{candidateCount}}',
-  reason: 'Motivo',
   reasonHint: 'Queda en el registro',
   filters: {
     memberId: 'Miembro',

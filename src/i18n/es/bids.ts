@@ -43,7 +43,6 @@ export const bids: typeof english = {
   reviewBids: 'Revisar',
   sheet: {
     title: 'Postularte a este turno',
-    note: 'Nota',
     notePlaceholder: 'Algo que deba saber quien decide',
     noteHint: 'Solo quienes aprueban ven tu nombre y tu nota.',
     submit: 'Enviar',
@@ -76,7 +75,6 @@ export const bids: typeof english = {
       'Más tiempo sin turno obligatorio; luego, menor antigüedad',
   },
   reasons: {
-    hired: 'Ingresó el {{date}}',
     noHireDate: 'Sin fecha de ingreso',
     extraHours: '{{duration}} adicionales este año',
     lastAward: 'Última adjudicación: {{date}}',

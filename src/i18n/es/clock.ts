@@ -220,7 +220,6 @@ export const clock: typeof english = {
     require: 'Exigir ubicación al marcar',
     requireHint: 'Solo se lee con el Reloj abierto.',
     defaultArea: 'Área predeterminada',
-    units: 'Unidades',
     notSet: 'Sin área',
     usesDefault: 'Usa el área predeterminada',
     effect:

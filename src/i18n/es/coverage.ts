@@ -32,8 +32,6 @@ export const coverage: typeof english = {
     minimum: 'Mín. {{minCount}}',
     add: 'Agregar un mínimo',
     edit: 'Editar mínimo',
-    unit: 'Unidad',
-    position: 'Puesto',
     minCount: 'Mínimo de personas en servicio',
     weekdays: 'Días',
     startTime: 'Desde',

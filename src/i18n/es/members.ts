@@ -13,10 +13,6 @@ export const members: typeof english = {
       'Agrega a las personas una por una, o importa tu plantilla desde una hoja de cálculo.',
   },
   filters: {
-    unit: 'Unidad',
-    allUnits: 'Todas las unidades',
-    position: 'Puesto',
-    allPositions: 'Todos los puestos',
     inactive: 'Inactivos',
     supervisor: 'Supervisores',
     admin: 'Administradores',
@@ -50,7 +46,6 @@ export const members: typeof english = {
     emailChangeHint: 'Si lo cambias, se cierran todas sus sesiones.',
     phone: 'Teléfono',
     role: 'Rol',
-    units: 'Unidades',
     positions: 'Puestos',
     positionsHint: 'Solo puede tomar turnos en estos puestos.',
     employeeNumber: 'Número de empleado',

@@ -3,7 +3,6 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Notificaciones',
   new: 'Nueva',
-  yesterday: 'Ayer',
   unreadCount_one: '{{count}} sin leer',
   unreadCount_other: '{{count}} sin leer',
   markAllRead: 'Marcar todo como leído',

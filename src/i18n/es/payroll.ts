@@ -168,7 +168,6 @@ export const payroll: typeof english = {
   form: {
     editNotice:
       'Los cambios también se aplican a períodos pasados, y las hojas de horas que alteren deberán aprobarse de nuevo. Para cambiar desde una fecha, crea otra regla y asígnala.',
-    name: 'Nombre',
     namePlaceholder: 'Equipos de bomberos',
     kind: 'Regla de horas extra',
     length: 'Período laboral',

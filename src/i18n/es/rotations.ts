@@ -10,8 +10,6 @@ export const rotations: typeof english = {
     'Elige un patrón como 24/48 o Pitman, forma los equipos y publica un año de una vez.',
   crews: 'Equipos',
   members: 'Miembros',
-  unit: 'Unidad',
-  position: 'Puesto',
   crewName: 'Equipo {{name}}',
   crewCount_one: '{{count}} equipo',
   crewCount_other: '{{count}} equipos',
@@ -56,7 +54,6 @@ export const rotations: typeof english = {
     },
   },
   form: {
-    name: 'Nombre',
     anchorDate: 'Primer día del ciclo',
     anchorDateHint:
       'Cualquier fecha en que empiece el patrón. Se repite antes y después.',
@@ -106,8 +103,6 @@ export const rotations: typeof english = {
   add: {
     title: 'Agregar miembros',
     startDate: 'Primer día en el equipo',
-    allUnits: 'Todas las unidades',
-    allPositions: 'Todos los puestos',
     selectAll: 'Seleccionar a todos',
     available_one: '{{count}} miembro sin equipo',
     available_other: '{{count}} miembros sin equipo',

@@ -7,7 +7,6 @@ export const settings: typeof english = {
   allCategoriesOff:
     'Tu organización desactivó los avisos en los teléfonos. Sigues viendo todo en Notificaciones.',
   someCategoriesOff: 'Tu organización desactivó los demás tipos de aviso.',
-  calendar: 'Agregar a mi calendario',
   calendarHint: 'Turnos, tiempo libre y eventos',
   display: 'Pantalla',
   language: 'Idioma',

@@ -12,7 +12,6 @@ export const timeOff: typeof english = {
     'Un administrador debe agregar un tipo de tiempo libre, como Vacaciones o Enfermedad.',
   addType: 'Agregar un tipo',
   type: 'Tipo',
-  note: 'Nota',
   total: 'Total',
   units: {
     hours: 'Horas',
@@ -153,7 +152,6 @@ export const timeOff: typeof english = {
     empty: 'Aún no hay políticas de acumulación',
     emptyHint:
       'Una política suma tiempo libre a los saldos en cada período de pago, según los años de servicio.',
-    name: 'Nombre',
     namePlaceholder: 'Vacaciones por turnos',
     tiers: 'Se acumula por período de pago',
     tiersHint:

@@ -29,7 +29,6 @@ export const vacancy: typeof english = {
       'No encabeza la lista obligatoria, así que se registra como fuera de orden.',
     result: 'Se convocó a {{name}}',
   },
-  reason: 'Motivo',
   reasonHint: 'Quienes aprueban pueden leerlo en el historial del turno.',
   filled: '{{name}} trabaja este turno.',
   nextPart: 'Cubrir la siguiente parte',

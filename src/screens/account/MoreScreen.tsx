@@ -61,19 +61,19 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {
         <ListGroup>
           <ListRow
             leading={<IconTile icon="file-text" />}
-            title={t('account.more.timecard.title')}
+            title={t('clock.timecard.title')}
             subtitle={t('account.more.timecard.hint')}
             onPress={() => navigation.navigate('Timecard')}
           />
           <ListRow
             leading={<IconTile icon="sun" tone="green" />}
-            title={t('account.more.timeOff.title')}
+            title={t('timeOff.title')}
             subtitle={t('account.more.timeOff.hint')}
             onPress={() => navigation.navigate('TimeOff')}
           />
           <ListRow
             leading={<IconTile icon="mail" tone="amber" />}
-            title={t('account.more.messages.title')}
+            title={t('messages.title')}
             subtitle={t('account.more.messages.hint')}
             detail={
               unreadCount > 0 && (
@@ -87,7 +87,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {
           />
           <ListRow
             leading={<IconTile icon="settings" tone="gray" />}
-            title={t('account.more.settings.title')}
+            title={t('settings.title')}
             subtitle={t('account.more.settings.hint')}
             onPress={() => navigation.navigate('Settings')}
           />

@@ -80,9 +80,7 @@ export function WorkAreasScreen({
         <ListGroup>
           {renderAreaRow(organization.name, organization.geofence)}
         </ListGroup>
-        {units.length > 0 && (
-          <SectionHeader title={t('clock.workAreas.units')} />
-        )}
+        {units.length > 0 && <SectionHeader title={t('common.fields.units')} />}
         <ListGroup>
           {units.map((unit) =>
             renderAreaRow(unit.name, unit.geofence, unit.id),

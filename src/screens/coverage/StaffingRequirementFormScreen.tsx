@@ -69,7 +69,7 @@ export function StaffingRequirementFormScreen({
         <FormField control={control} name="unitId" isRequired>
           {(field) => (
             <SelectField
-              label={t('coverage.requirements.unit')}
+              label={t('common.fields.unit')}
               icon="map-pin"
               options={toRecordOptions(units, [field.value])}
               {...field}
@@ -79,7 +79,7 @@ export function StaffingRequirementFormScreen({
         <FormField control={control} name="positionId" isRequired>
           {(field) => (
             <SelectField
-              label={t('coverage.requirements.position')}
+              label={t('common.fields.position')}
               icon="award"
               options={toRecordOptions(positions, [field.value])}
               {...field}

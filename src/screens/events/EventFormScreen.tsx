@@ -75,7 +75,7 @@ function EventForm({ event }: { event?: Event }): ReactNode {
         <FormField control={control} name="unitIds">
           {(field) => (
             <MultiSelectField
-              label={t('events.form.units')}
+              label={t('common.fields.units')}
               hint={t('events.form.unitsHint')}
               icon="users"
               placeholder={t('events.everyone')}
@@ -101,7 +101,7 @@ function EventForm({ event }: { event?: Event }): ReactNode {
             <TextField
               isOptional
               multiline
-              label={t('events.form.notes')}
+              label={t('common.fields.notes')}
               maxLength={2000}
               {...field}
             />

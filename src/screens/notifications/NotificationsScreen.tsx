@@ -63,7 +63,7 @@ export function NotificationsScreen({
 
   function formatDateHeader(date: CalendarDate): string {
     if (date === today) return t('common.today');
-    if (date === addDays(today, -1)) return t('notifications.yesterday');
+    if (date === addDays(today, -1)) return t('common.yesterday');
     return capitalize(formatter.formatDate(date, 'long'));
   }
 

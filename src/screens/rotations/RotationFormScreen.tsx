@@ -63,7 +63,7 @@ export function RotationFormScreen({
         <FormField control={control} name="name" isRequired>
           {(field) => (
             <TextField
-              label={t('rotations.form.name')}
+              label={t('common.fields.name')}
               maxLength={80}
               {...field}
             />

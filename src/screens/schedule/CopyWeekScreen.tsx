@@ -84,8 +84,8 @@ export function CopyWeekScreen({
         <FormField control={control} name="unitIds">
           {(field) => (
             <MultiSelectField
-              label={t('schedule.copyWeek.units')}
-              placeholder={t('schedule.allUnits')}
+              label={t('common.fields.units')}
+              placeholder={t('common.fields.allUnits')}
               options={toRecordOptions(units)}
               {...field}
             />

@@ -73,7 +73,7 @@ export function AccrualPolicyFormScreen({
         <FormField control={control} name="name" isRequired>
           {(field) => (
             <TextField
-              label={t('timeOff.accrual.name')}
+              label={t('common.fields.name')}
               placeholder={t('timeOff.accrual.namePlaceholder')}
               maxLength={80}
               {...field}

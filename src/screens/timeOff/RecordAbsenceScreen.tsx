@@ -188,7 +188,7 @@ function AbsenceForm({
           {(field) => (
             <TextField
               isOptional
-              label={t('timeOff.note')}
+              label={t('common.fields.note')}
               hint={t('timeOff.absence.noteHint')}
               maxLength={500}
               {...field}

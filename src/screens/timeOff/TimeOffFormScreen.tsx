@@ -163,7 +163,7 @@ function TimeOffForm({
             <TextField
               isOptional
               multiline
-              label={t('timeOff.note')}
+              label={t('common.fields.note')}
               hint={t('timeOff.form.noteHint')}
               maxLength={500}
               {...field}

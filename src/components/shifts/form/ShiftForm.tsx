@@ -137,7 +137,7 @@ export function ShiftForm({
             <TextField
               isOptional
               multiline
-              label={t('schedule.form.notes')}
+              label={t('common.fields.notes')}
               placeholder={t('schedule.form.notesPlaceholder')}
               maxLength={2000}
               {...field}

@@ -44,7 +44,7 @@ export function ShiftTimesCard({
   return (
     <Card>
       <FormField control={control} name="date">
-        {(field) => <DateField label={t('schedule.form.date')} {...field} />}
+        {(field) => <DateField label={t('common.fields.date')} {...field} />}
       </FormField>
       <FieldRow>
         <FormField control={control} name="startTime">

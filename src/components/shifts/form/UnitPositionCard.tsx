@@ -24,7 +24,7 @@ export function UnitPositionCard({
         <FormField control={control} name="unitId" isRequired>
           {(field) => (
             <SelectField
-              label={t('schedule.unit')}
+              label={t('common.fields.unit')}
               options={toRecordOptions(units, [field.value])}
               {...field}
             />
@@ -33,7 +33,7 @@ export function UnitPositionCard({
         <FormField control={control} name="positionId" isRequired>
           {(field) => (
             <SelectField
-              label={t('schedule.position')}
+              label={t('common.fields.position')}
               options={toRecordOptions(positions, [field.value])}
               {...field}
             />
