@@ -5,8 +5,8 @@ import {
   useMemo,
 } from 'react';
 import { LaunchState } from '@/components/common/LaunchState';
+import { organizationQuery } from '@/hooks/resources/useOrganizationSettings';
 import { type ApiQuery, useGlobalApiQuery } from '@/hooks/useApiQuery';
-import { organizationQuery } from '@/hooks/useOrganizationSettings';
 import { unwrapResponse } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Member } from '@/services/api/schema';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '@/components/common';
-import { useWaitingRequestCount } from '@/hooks/useRequestCounts';
+import { useWaitingRequestCount } from '@/hooks/resources/useRequestCounts';
 import { type Theme, useStyles } from '@/theme';
 import type { TabParamList } from './types';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton, Notice } from '@/components/common';
 import { useSession } from '@/contexts/SessionContext';
-import { useUnsentPunchCount } from '@/hooks/useUnsentPunchCount';
+import { useUnsentPunchCount } from '@/hooks/device/useUnsentPunchCount';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();

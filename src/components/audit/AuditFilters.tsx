@@ -7,9 +7,9 @@ import {
   OptionSheet,
 } from '@/components/common';
 import { MemberPickerSheet } from '@/components/members/MemberPicker';
-import type { AuditFilter } from '@/hooks/useAuditLog';
+import type { AuditFilter } from '@/hooks/resources/useAuditLog';
+import { useMember } from '@/hooks/resources/useMembers';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMember } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useNow';
 import type { AuditKind } from '@/services/api/schema';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestActions } from '@/components/requests/RequestActions';
-import { useBidAction } from '@/hooks/useBids';
+import { useBidAction } from '@/hooks/resources/useBids';
 import type { Bid } from '@/services/api/schema';
 import { AwardSheet } from './AwardSheet';
 

@@ -7,7 +7,7 @@ import {
   TextField,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { useCreateBid } from '@/hooks/useBids';
+import { useCreateBid } from '@/hooks/resources/useBids';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import type { Shift } from '@/services/api/schema';
 import { BiddingSummary } from './BiddingSummary';

@@ -9,7 +9,7 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { useShiftBids } from '@/hooks/useBids';
+import { useShiftBids } from '@/hooks/resources/useBids';
 import type { Shift } from '@/services/api/schema';
 import { BiddingSummary } from './BiddingSummary';
 import { RankCriterionRow } from './RankCriterionRow';

@@ -9,7 +9,7 @@ import {
 import {
   useCreateCalendarSubscription,
   useDeleteCalendarSubscription,
-} from '@/hooks/useCalendarSubscription';
+} from '@/hooks/resources/useCalendarSubscription';
 
 interface SubscriptionActionsProps {
   /** Receives the new address, or null when the subscription is turned off. */

@@ -7,9 +7,9 @@ import {
 } from '@/components/timecard/timecardDays';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useQueueContents } from '@/contexts/PunchQueueContext';
+import { useTimecard } from '@/hooks/resources/useTimecard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow, useToday } from '@/hooks/useNow';
-import { useTimecard } from '@/hooks/useTimecard';
 import { countMinutesBetween, getDate } from '@/utils/dates';
 import { findPayPeriod } from '@/utils/payPeriod';
 import { ClockRing, RingFigure } from './ClockRing';

@@ -11,7 +11,7 @@ import {
 import { RequestActions } from '@/components/requests/RequestActions';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useDecideCorrection } from '@/hooks/useCorrections';
+import { useDecideCorrection } from '@/hooks/resources/useCorrections';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import type { Correction } from '@/services/api/schema';

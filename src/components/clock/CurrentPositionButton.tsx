@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/common';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCurrentPosition } from '@/hooks/device/useLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useCurrentPosition } from '@/hooks/useLocation';
 import type { DevicePosition } from '@/services/device/location';
 import { formatDistance } from './locationText';
 

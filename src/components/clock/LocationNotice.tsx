@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/common';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { useServices } from '@/contexts/ServicesContext';
+import type { ClockLocation } from '@/hooks/device/useLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { ClockLocation } from '@/hooks/useLocation';
 import { findNearestWorkArea, listWorkAreas } from '@/utils/geofence';
 import { formatDistance } from './locationText';
 

@@ -8,7 +8,7 @@ import {
   Notice,
 } from '@/components/common';
 import { useQueueContents } from '@/contexts/PunchQueueContext';
-import { useDiscardPunches } from '@/hooks/useClock';
+import { useDiscardPunches } from '@/hooks/resources/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isWaiting } from '@/services/punchQueue/entryStore';
 import { RefusedPunchCard } from './RefusedPunchCard';

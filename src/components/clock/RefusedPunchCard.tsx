@@ -11,10 +11,10 @@ import {
   ListRow,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useDiscardPunches } from '@/hooks/useClock';
+import { useDiscardPunches } from '@/hooks/resources/useClock';
+import { useTimecard } from '@/hooks/resources/useTimecard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useTimecard } from '@/hooks/useTimecard';
 import type { RefusedEntry } from '@/services/punchQueue/entryStore';
 import { getDate } from '@/utils/dates';
 import { findPayPeriod } from '@/utils/payPeriod';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useUnsentPunchCount } from '@/hooks/device/useUnsentPunchCount';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useNow';
-import { useUnsentPunchCount } from '@/hooks/useUnsentPunchCount';
 import { getDate } from '@/utils/dates';
 import { Notice } from './Notice';
 import type { QueryState } from './queryState';

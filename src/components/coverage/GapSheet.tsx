@@ -10,7 +10,7 @@ import {
   Sheet,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { usePostCoverageGap } from '@/hooks/useCoverage';
+import { usePostCoverageGap } from '@/hooks/resources/useCoverage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRecordName } from '@/hooks/useRecordName';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common';
-import { useCoverage } from '@/hooks/useCoverage';
+import { useCoverage } from '@/hooks/resources/useCoverage';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { CalendarDate } from '@/utils/dates';
 

@@ -9,7 +9,7 @@ import {
   ListGroup,
   ListRow,
 } from '@/components/common';
-import { useCancelEvent } from '@/hooks/useEvents';
+import { useCancelEvent } from '@/hooks/resources/useEvents';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Event } from '@/services/api/schema';
 

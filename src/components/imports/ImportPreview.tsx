@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, SelectField } from '@/components/common';
-import type { ReadOptions } from '@/hooks/useImports';
+import type { ReadOptions } from '@/hooks/resources/useImports';
 import type { ImportReport } from '@/services/api/schema';
 import { ColumnList } from './ColumnList';
 import { DateOrderCard } from './DateOrderCard';

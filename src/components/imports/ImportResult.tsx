@@ -12,7 +12,7 @@ import {
   SectionHeader,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import type { WriteOptions } from '@/hooks/useImports';
+import type { WriteOptions } from '@/hooks/resources/useImports';
 import type { ScreenProps } from '@/navigation/types';
 import type { ImportKind, ImportReport } from '@/services/api/schema';
 import { getDate } from '@/utils/dates';

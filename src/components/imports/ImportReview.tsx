@@ -14,7 +14,7 @@ import {
   useImportFile,
   useImportPreview,
   type WriteOptions,
-} from '@/hooks/useImports';
+} from '@/hooks/resources/useImports';
 import { useProblemText } from '@/hooks/useProblemText';
 import { ApiError } from '@/services/api/errors';
 import type { ImportReport } from '@/services/api/schema';

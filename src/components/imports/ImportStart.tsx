@@ -11,7 +11,7 @@ import {
   ScrollContent,
   SectionHeader,
 } from '@/components/common';
-import { useShareTemplate } from '@/hooks/useExports';
+import { useShareTemplate } from '@/hooks/resources/useExports';
 import type { ImportKind } from '@/services/api/schema';
 import { formatTiles, tableFormats } from './formats';
 import { KindChoice } from './KindChoice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, SwitchRow } from '@/components/common';
-import type { WriteOptions } from '@/hooks/useImports';
+import type { WriteOptions } from '@/hooks/resources/useImports';
 import type { ImportKind } from '@/services/api/schema';
 
 interface WriteOptionsCardProps {

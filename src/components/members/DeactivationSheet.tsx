@@ -14,7 +14,10 @@ import {
   QueryFallback,
   Sheet,
 } from '@/components/common';
-import { useDeactivationPreview, useUpdateMember } from '@/hooks/useMembers';
+import {
+  useDeactivationPreview,
+  useUpdateMember,
+} from '@/hooks/resources/useMembers';
 import type { DeactivationPreview, Member } from '@/services/api/schema';
 
 export interface MemberSheetProps {

@@ -5,7 +5,7 @@ import {
   useInviteMember,
   useSignOutMember,
   useUpdateMember,
-} from '@/hooks/useMembers';
+} from '@/hooks/resources/useMembers';
 import type { Member } from '@/services/api/schema';
 import { DeactivationSheet, type MemberSheetProps } from './DeactivationSheet';
 

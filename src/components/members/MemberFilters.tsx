@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, FilterChip } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import type { MemberFilter } from '@/hooks/useMemberList';
+import type { MemberFilter } from '@/hooks/resources/useMemberList';
 
 interface MemberFiltersProps {
   filter: MemberFilter;

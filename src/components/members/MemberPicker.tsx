@@ -10,7 +10,10 @@ import {
   SearchSheet,
   useNoResultsState,
 } from '@/components/common';
-import { type MemberFilter, useMemberList } from '@/hooks/useMemberList';
+import {
+  type MemberFilter,
+  useMemberList,
+} from '@/hooks/resources/useMemberList';
 import { useSearch } from '@/hooks/useSearch';
 import type { Member } from '@/services/api/schema';
 import { useMemberSummary } from './useMemberSummary';

@@ -13,7 +13,7 @@ import {
   Notice,
   Row,
 } from '@/components/common';
-import { useContactLinks } from '@/hooks/useContactLinks';
+import { useContactLinks } from '@/hooks/device/useContactLinks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { Member } from '@/services/api/schema';

@@ -9,7 +9,10 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
-import { upcomingWeekCount, useUpcomingShifts } from '@/hooks/useMembers';
+import {
+  upcomingWeekCount,
+  useUpcomingShifts,
+} from '@/hooks/resources/useMembers';
 import { useNow } from '@/hooks/useNow';
 
 const collapsedShiftCount = 3;

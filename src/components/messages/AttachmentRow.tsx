@@ -7,7 +7,7 @@ import {
   ListRow,
   type ListRowProps,
 } from '@/components/common';
-import { useOpenAttachment } from '@/hooks/useAttachments';
+import { useOpenAttachment } from '@/hooks/resources/useAttachments';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Attachment } from '@/services/api/schema';
 import type { Formatter } from '@/utils/formatter';

@@ -15,7 +15,10 @@ import {
 } from '@/components/common';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import type { AttachmentUploads, Upload } from '@/hooks/useAttachments';
+import type {
+  AttachmentUploads,
+  Upload,
+} from '@/hooks/resources/useAttachments';
 import { useProblemText } from '@/hooks/useProblemText';
 import { ApiError } from '@/services/api/errors';
 import { AttachmentRow } from './AttachmentRow';

@@ -8,7 +8,7 @@ import {
   ConfirmSheet,
   Inset,
 } from '@/components/common';
-import { useDeleteMessage } from '@/hooks/useMessages';
+import { useDeleteMessage } from '@/hooks/resources/useMessages';
 import type { Message } from '@/services/api/schema';
 import { ReadProgress } from './ReadProgress';
 

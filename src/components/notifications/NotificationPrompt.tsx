@@ -8,8 +8,8 @@ import {
   ListRow,
 } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useNotificationSetupStep } from '@/hooks/useNotificationSetupStep';
-import { useStoredValue } from '@/hooks/useStoredValue';
+import { useNotificationSetupStep } from '@/hooks/device/useNotificationSetupStep';
+import { useStoredValue } from '@/hooks/device/useStoredValue';
 
 /** Offers the next step toward working notifications, until the member dismisses it. */
 export function NotificationPrompt(): ReactNode {

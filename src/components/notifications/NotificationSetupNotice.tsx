@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
-import { useNotificationSetupStep } from '@/hooks/useNotificationSetupStep';
+import { useNotificationSetupStep } from '@/hooks/device/useNotificationSetupStep';
 
 const stepAppearances = {
   request: { tone: 'blue', icon: 'bell' },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
-import { useUnreadNotificationCount } from '@/hooks/useNotifications';
+import { useUnreadNotificationCount } from '@/hooks/resources/useNotifications';
 
 export function NotificationsButton(): ReactNode {
   const { t } = useTranslation();

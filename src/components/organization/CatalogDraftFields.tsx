@@ -11,7 +11,7 @@ import {
   Row,
   TextField,
 } from '@/components/common';
-import type { CatalogKind } from '@/hooks/useCatalog';
+import type { CatalogKind } from '@/hooks/resources/useCatalog';
 import { catalogIcons } from './catalogs';
 import { PtoUnitControl } from './PtoUnitControl';
 import {

@@ -8,7 +8,7 @@ import {
   FormField,
   TextField,
 } from '@/components/common';
-import type { CatalogKind, CatalogValues } from '@/hooks/useCatalog';
+import type { CatalogKind, CatalogValues } from '@/hooks/resources/useCatalog';
 import { catalogIcons } from './catalogs';
 import { PtoUnitControl } from './PtoUnitControl';
 

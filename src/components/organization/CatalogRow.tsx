@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconTile, ListGroup, ListRow } from '@/components/common';
-import type { CatalogKind, CatalogRecord } from '@/hooks/useCatalog';
+import type { CatalogKind, CatalogRecord } from '@/hooks/resources/useCatalog';
 import { joinDetails } from '@/utils/text';
 import { catalogIcons } from './catalogs';
 

@@ -1,5 +1,5 @@
 import type { IconAppearance } from '@/components/common';
-import type { CatalogKind } from '@/hooks/useCatalog';
+import type { CatalogKind } from '@/hooks/resources/useCatalog';
 
 export const catalogKinds: CatalogKind[] = ['units', 'positions', 'ptoTypes'];
 

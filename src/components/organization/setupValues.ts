@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/common';
-import type { CatalogKind } from '@/hooks/useCatalog';
+import type { CatalogKind } from '@/hooks/resources/useCatalog';
 import type {
   Organization,
   OrganizationSetup,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, MetaRow } from '@/components/common';
+import { useApproveTimecard } from '@/hooks/resources/useTeamTimecards';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useApproveTimecard } from '@/hooks/useTeamTimecards';
 import type {
   BlockedReason,
   PayTotals,

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '@/components/common';
-import { useApproveCleanTimecards } from '@/hooks/useTeamTimecards';
+import { useApproveCleanTimecards } from '@/hooks/resources/useTeamTimecards';
 import type { CalendarDate } from '@/utils/dates';
 
 export function ApproveCleanButton({

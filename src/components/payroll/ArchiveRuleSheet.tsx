@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common';
-import { useSavePayRule } from '@/hooks/usePayRules';
+import { useSavePayRule } from '@/hooks/resources/usePayRules';
 import type { PayRule } from '@/services/api/schema';
 
 /** Archives a rule, or restores an archived one. */

@@ -7,8 +7,8 @@ import {
   SegmentedControl,
   StepperField,
 } from '@/components/common';
+import { useElectCompTime } from '@/hooks/resources/useOvertime';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useElectCompTime } from '@/hooks/useOvertime';
 import type { CompTime, Overtime } from '@/services/api/schema';
 
 /** The largest election that the API takes. No pay period has more overtime. */

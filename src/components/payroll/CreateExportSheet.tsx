@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '@/components/common';
+import { useCreatePayrollExport } from '@/hooks/resources/usePayrollExports';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
-import { useCreatePayrollExport } from '@/hooks/usePayrollExports';
 import type { PayrollExportSummary } from '@/services/api/schema';
 
 export function CreateExportSheet({

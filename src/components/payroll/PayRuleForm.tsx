@@ -12,9 +12,9 @@ import {
   TextField,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useSavePayRule } from '@/hooks/resources/usePayRules';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useToday } from '@/hooks/useNow';
-import { useSavePayRule } from '@/hooks/usePayRules';
 import type {
   HoursSource,
   PayRule,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
-import { useSharePayrollExport } from '@/hooks/usePayrollExports';
+import { useSharePayrollExport } from '@/hooks/resources/usePayrollExports';
 import type { PayrollExport } from '@/services/api/schema';
 
 export function ShareExportButtons({

@@ -9,7 +9,7 @@ import {
   SectionHeader,
   TimeZoneNote,
 } from '@/components/common';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/resources/useInbox';
 import type { InboxItem, InboxTab } from '@/services/api/schema';
 import { InboxItemCard } from './InboxItemCard';
 

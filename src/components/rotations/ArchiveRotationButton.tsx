@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/common';
-import { useSetRotationArchived } from '@/hooks/useRotations';
+import { useSetRotationArchived } from '@/hooks/resources/useRotations';
 import type { Rotation } from '@/services/api/schema';
 
 export function ArchiveRotationButton({

@@ -11,10 +11,10 @@ import {
   Notice,
   Row,
 } from '@/components/common';
+import { useRotationCalendar } from '@/hooks/resources/useRotations';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useToday } from '@/hooks/useNow';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useRotationCalendar } from '@/hooks/useRotations';
 import { NetworkError } from '@/services/api/errors';
 import type { Crew, RotationCycle } from '@/services/api/schema';
 import {

@@ -10,7 +10,7 @@ import {
   toRecordOptions,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useRotations } from '@/hooks/useRotations';
+import { useRotations } from '@/hooks/resources/useRotations';
 import type { CrewDestination } from '@/services/api/schema';
 import type { CalendarDate } from '@/utils/dates';
 import { toCrewOptions } from './crewOptions';

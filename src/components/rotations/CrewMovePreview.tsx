@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ListGroup, Notice, SectionHeader } from '@/components/common';
 import { TimeOffRow } from '@/components/timeOff/TimeOffRow';
-import { useCrewMovePreview } from '@/hooks/useCrewMemberships';
+import { useCrewMovePreview } from '@/hooks/resources/useCrewMemberships';
 import type { CrewMoveInput } from '@/services/api/schema';
 import { hasChanges, PlanSummary } from './PlanSummary';
 import { PreviewSection } from './PreviewSection';

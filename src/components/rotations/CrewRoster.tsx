@@ -7,7 +7,7 @@ import {
   SectionHeader,
   TimeZoneNote,
 } from '@/components/common';
-import { useCrewMemberships } from '@/hooks/useCrewMemberships';
+import { useCrewMemberships } from '@/hooks/resources/useCrewMemberships';
 import type { Rotation } from '@/services/api/schema';
 import { ArchiveRotationButton } from './ArchiveRotationButton';
 import { CrewCalendarCard } from './CrewCalendarCard';

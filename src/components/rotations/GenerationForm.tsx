@@ -10,7 +10,7 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '@/components/common';
-import { useGenerationPreview } from '@/hooks/useGeneration';
+import { useGenerationPreview } from '@/hooks/resources/useGeneration';
 import { useToday } from '@/hooks/useNow';
 import type {
   GenerationInput,

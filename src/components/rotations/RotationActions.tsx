@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/common';
-import { useSetRotationArchived } from '@/hooks/useRotations';
+import { useSetRotationArchived } from '@/hooks/resources/useRotations';
 import type { Rotation } from '@/services/api/schema';
 
 export function RotationActions({

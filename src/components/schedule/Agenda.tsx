@@ -13,7 +13,7 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
-import { useAgenda } from '@/hooks/useAgenda';
+import { useAgenda } from '@/hooks/resources/useAgenda';
 import { useToday } from '@/hooks/useNow';
 import { useWeekTitle } from '@/hooks/useWeekTitle';
 import type { Shift } from '@/services/api/schema';

@@ -13,9 +13,9 @@ import {
   Row,
   TimeZoneNote,
 } from '@/components/common';
+import { useMonthSchedule } from '@/hooks/resources/useSchedule';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
-import { useMonthSchedule } from '@/hooks/useSchedule';
 import { type CalendarDate, getDateRange } from '@/utils/dates';
 import { containsDate, listEntries, listShifts } from '@/utils/scheduleEntries';
 import { EntryCard } from './EntryCard';

@@ -9,8 +9,8 @@ import {
 } from '@/components/common';
 import { StaffingBadge } from '@/components/coverage/StaffingBadge';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
+import { useOrganizationSchedule } from '@/hooks/resources/useSchedule';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useOrganizationSchedule } from '@/hooks/useSchedule';
 import { spacing } from '@/theme';
 import {
   buildOrganizationRows,

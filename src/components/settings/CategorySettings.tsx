@@ -4,7 +4,7 @@ import { AppText, ListGroup, Notice } from '@/components/common';
 import { notificationCategories } from '@/components/notifications/categories';
 import { CategorySwitch } from '@/components/notifications/CategorySwitch';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdatePreferences } from '@/hooks/usePreferences';
+import { useUpdatePreferences } from '@/hooks/resources/usePreferences';
 import type { NotificationCategory, Preferences } from '@/services/api/schema';
 
 /** A switch for each category that the organization allows. */

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '@/components/common';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useNow } from '@/hooks/useNow';
-import { usePreferences } from '@/hooks/usePreferences';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import {
   useReminderAvailability,
   useReminderOverrides,
-} from '@/hooks/useReminders';
+} from '@/hooks/device/useReminders';
+import { usePreferences } from '@/hooks/resources/usePreferences';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
 import type { Shift } from '@/services/api/schema';
 import { planReminder } from '@/services/reminders';
 import { ReminderSheet } from './ReminderSheet';

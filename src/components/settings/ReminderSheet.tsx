@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Sheet } from '@/components/common';
 import { NotificationSetupNotice } from '@/components/notifications/NotificationSetupNotice';
 import { useShowToast } from '@/contexts/ToastContext';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useReminderOverrides } from '@/hooks/device/useReminders';
+import { usePreferences } from '@/hooks/resources/usePreferences';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useNow';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useReminderOverrides } from '@/hooks/useReminders';
 import type { ReminderOffset, Shift } from '@/services/api/schema';
 import { getFireTime, reminderOffsets } from '@/services/reminders';
 

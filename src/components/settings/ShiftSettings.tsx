@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListGroup, ListRow } from '@/components/common';
 import { useServices } from '@/contexts/ServicesContext';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
-import { useReminderAvailability } from '@/hooks/useReminders';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useReminderAvailability } from '@/hooks/device/useReminders';
+import {
+  usePreferences,
+  useUpdatePreferences,
+} from '@/hooks/resources/usePreferences';
 import type { ReminderOffset } from '@/services/api/schema';
 import { reminderOffsets } from '@/services/reminders';
 import { ChoiceRow } from './ChoiceRow';

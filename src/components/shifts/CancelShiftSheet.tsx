@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from '@/components/audit/ReasonField';
 import { ConfirmSheet } from '@/components/common';
-import { useUpdateShift } from '@/hooks/useShiftEditing';
+import { useUpdateShift } from '@/hooks/resources/useShiftEditing';
 import type { Shift } from '@/services/api/schema';
 import { ShiftCard } from './ShiftCard';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Inset, MetaRow } from '@/components/common';
-import { type DraftAction, useDraftAction } from '@/hooks/useDrafts';
+import { type DraftAction, useDraftAction } from '@/hooks/resources/useDrafts';
 import type { Shift } from '@/services/api/schema';
 
 interface DraftActionSheetProps {

@@ -9,7 +9,7 @@ import {
   SectionHeader,
 } from '@/components/common';
 import { ReminderRow } from '@/components/settings/ReminderRow';
-import type { DraftAction } from '@/hooks/useDrafts';
+import type { DraftAction } from '@/hooks/resources/useDrafts';
 import type { Shift, ShiftAction } from '@/services/api/schema';
 import { CancelShiftSheet } from './CancelShiftSheet';
 import { DraftActionSheet } from './DraftActionSheet';

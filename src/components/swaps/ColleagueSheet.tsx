@@ -7,9 +7,9 @@ import {
   SectionHeader,
   useNoResultsState,
 } from '@/components/common';
+import { useSwapColleagueOptions } from '@/hooks/resources/useSwaps';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSearch } from '@/hooks/useSearch';
-import { useSwapColleagueOptions } from '@/hooks/useSwaps';
 import type { SwapColleagueOption } from '@/services/api/schema';
 import { ColleagueRow } from './ColleagueRow';
 

@@ -7,7 +7,7 @@ import {
   Notice,
   QueryFallback,
 } from '@/components/common';
-import { useSwapShiftOptions } from '@/hooks/useSwaps';
+import { useSwapShiftOptions } from '@/hooks/resources/useSwaps';
 import type { MemberRef } from '@/services/api/schema';
 import { ShiftOptionCard } from './ShiftOptionCard';
 import { ShiftOptionSheet } from './ShiftOptionSheet';

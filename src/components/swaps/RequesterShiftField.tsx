@@ -9,8 +9,8 @@ import {
 } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useShiftWithFallback } from '@/hooks/useShifts';
-import { useSwapShiftOptions } from '@/hooks/useSwaps';
+import { useShiftWithFallback } from '@/hooks/resources/useShifts';
+import { useSwapShiftOptions } from '@/hooks/resources/useSwaps';
 import { ShiftOptionSheet } from './ShiftOptionSheet';
 
 interface RequesterShiftFieldProps {

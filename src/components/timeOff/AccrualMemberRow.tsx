@@ -7,7 +7,7 @@ import {
   ListGroup,
   ListRow,
 } from '@/components/common';
-import { useUnassignAccrualMember } from '@/hooks/useAccrualPolicies';
+import { useUnassignAccrualMember } from '@/hooks/resources/useAccrualPolicies';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import type { AccrualMember, AccrualPolicy } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Field, ListRow } from '@/components/common';
+import type { DayChoice } from '@/hooks/resources/useTimeOff';
 import { usePtoType } from '@/hooks/usePtoTypes';
-import type { DayChoice } from '@/hooks/useTimeOff';
 import type { TimeOffCost } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';
 

@@ -11,10 +11,10 @@ import {
 import { RequestActions } from '@/components/requests/RequestActions';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
+import { useTimeOffAction } from '@/hooks/resources/useTimeOff';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProblemText } from '@/hooks/useProblemText';
 import { usePtoType } from '@/hooks/usePtoTypes';
-import { useTimeOffAction } from '@/hooks/useTimeOff';
 import type { TimeOffRequest } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';
 import { AffectedShifts } from './AffectedShifts';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { DateRangeField, type FieldProps } from '@/components/common';
 import { useDayMarks } from '@/components/schedule/useDayMarks';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import {
   buildMemberScheduleQuery,
   useScheduleScope,
-} from '@/hooks/useSchedule';
+} from '@/hooks/resources/useSchedule';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { addDays, type DateRange } from '@/utils/dates';
 
 interface TimeOffDatesFieldProps extends FieldProps {

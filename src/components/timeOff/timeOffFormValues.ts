@@ -1,4 +1,4 @@
-import type { DayChoice } from '@/hooks/useTimeOff';
+import type { DayChoice } from '@/hooks/resources/useTimeOff';
 import type { TimeOffInput } from '@/services/api/schema';
 import type { DateRange, TimeOfDay } from '@/utils/dates';
 import { parsePtoAmount } from '@/utils/pto';

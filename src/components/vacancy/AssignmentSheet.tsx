@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwardSheet } from '@/components/bids/AwardSheet';
+import { useAssignShift } from '@/hooks/resources/useVacancy';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
-import { useAssignShift } from '@/hooks/useVacancy';
 import type {
   Shift,
   VacancyAssignmentKind,

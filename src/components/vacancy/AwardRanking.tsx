@@ -13,8 +13,8 @@ import {
   QueryFallback,
   SectionHeader,
 } from '@/components/common';
+import { useShiftAwards } from '@/hooks/resources/useVacancy';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useShiftAwards } from '@/hooks/useVacancy';
 import type { Award, RankingEntry } from '@/services/api/schema';
 
 /** Each award of a shift with the ranking stored at that moment, for approvers. Renders nothing without an award. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, IconTile, Touchable } from '@/components/common';
-import { useContactLinks } from '@/hooks/useContactLinks';
+import { useContactLinks } from '@/hooks/device/useContactLinks';
 import { minTargetSize } from '@/theme';
 
 export function CallLink({

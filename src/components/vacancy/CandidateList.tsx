@@ -9,8 +9,8 @@ import {
   TimeZoneNote,
   useNoResultsState,
 } from '@/components/common';
+import { useVacancyCandidates } from '@/hooks/resources/useVacancy';
 import { useSearch } from '@/hooks/useSearch';
-import { useVacancyCandidates } from '@/hooks/useVacancy';
 import type { Shift, VacancyAssignmentKind } from '@/services/api/schema';
 import { AssignmentSheet } from './AssignmentSheet';
 import { CandidateCard } from './CandidateCard';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice } from '@/components/common';
+import { useAcknowledgeShift } from '@/hooks/resources/useVacancy';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useAcknowledgeShift } from '@/hooks/useVacancy';
 import type { Shift } from '@/services/api/schema';
 
 /** Asks the assignee to acknowledge a mandatory assignment, and tells approvers whether they have. */

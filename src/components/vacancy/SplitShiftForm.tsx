@@ -14,7 +14,7 @@ import {
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { ShiftInstantField } from '@/components/shifts/ShiftInstantField';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSplitShift } from '@/hooks/useVacancy';
+import { useSplitShift } from '@/hooks/resources/useVacancy';
 import type { Shift } from '@/services/api/schema';
 import { buildEvenStarts, buildParts } from './shiftParts';
 

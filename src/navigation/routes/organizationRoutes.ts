@@ -1,4 +1,4 @@
-import type { CatalogKind } from '@/hooks/useCatalog';
+import type { CatalogKind } from '@/hooks/resources/useCatalog';
 import { CatalogFormScreen } from '@/screens/organization/CatalogFormScreen';
 import { CatalogScreen } from '@/screens/organization/CatalogScreen';
 import { OrganizationFormScreen } from '@/screens/organization/OrganizationFormScreen';

@@ -14,7 +14,7 @@ import {
 import { RoleBadge } from '@/components/members/RoleBadge';
 import { useMemberSummary } from '@/components/members/useMemberSummary';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
-import { useUnreadMessageCount } from '@/hooks/useMessages';
+import { useUnreadMessageCount } from '@/hooks/resources/useMessages';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {

@@ -15,8 +15,8 @@ import {
   TextField,
 } from '@/components/common';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSignIn } from '@/hooks/useSignIn';
-import { useUnsentPunchCount } from '@/hooks/useUnsentPunchCount';
+import { useUnsentPunchCount } from '@/hooks/device/useUnsentPunchCount';
+import { useSignIn } from '@/hooks/resources/useSignIn';
 import { loadLastOrganizationCode } from '@/services/signIn';
 import { spacing, type Theme, useStyles } from '@/theme';
 

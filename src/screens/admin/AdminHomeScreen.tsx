@@ -7,11 +7,11 @@ import { TeamSummary } from '@/components/admin/TeamSummary';
 import { TileMenu } from '@/components/admin/TileMenu';
 import { Notice, Screen, ScrollContent } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useCoverage, useScheduleStatus } from '@/hooks/useCoverage';
+import { useCoverage, useScheduleStatus } from '@/hooks/resources/useCoverage';
+import { useOnDuty } from '@/hooks/resources/useOnDuty';
+import { useRequestCounts } from '@/hooks/resources/useRequestCounts';
 import { useToday } from '@/hooks/useNow';
-import { useOnDuty } from '@/hooks/useOnDuty';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useRequestCounts } from '@/hooks/useRequestCounts';
 import { addDays } from '@/utils/dates';
 
 /** Admin Home, and the smaller Team home of a supervisor. */

@@ -5,7 +5,7 @@ import { AuditLogRow } from '@/components/audit/AuditLogRow';
 import { buildLogRows } from '@/components/audit/logRows';
 import { QueryList, Screen, TimeZoneNote } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { type AuditFilter, useAuditLog } from '@/hooks/useAuditLog';
+import { type AuditFilter, useAuditLog } from '@/hooks/resources/useAuditLog';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactNode {

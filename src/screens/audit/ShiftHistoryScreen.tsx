@@ -5,9 +5,9 @@ import { AuditEntryRow } from '@/components/audit/AuditEntryRow';
 import { MetaRow, QueryList, Screen, TimeZoneNote } from '@/components/common';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { AwardRanking } from '@/components/vacancy/AwardRanking';
-import { useShiftHistory } from '@/hooks/useAuditLog';
+import { useShiftHistory } from '@/hooks/resources/useAuditLog';
+import { useShift } from '@/hooks/resources/useShifts';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useShift } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 import type { AuditEntry } from '@/services/api/schema';
 

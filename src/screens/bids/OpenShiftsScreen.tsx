@@ -12,7 +12,7 @@ import {
   TimeZoneNote,
 } from '@/components/common';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
-import { useOpenShifts } from '@/hooks/useBids';
+import { useOpenShifts } from '@/hooks/resources/useBids';
 import type { OpenShiftFilter } from '@/services/api/schema';
 
 const filters: OpenShiftFilter[] = ['my_positions', 'my_bids', 'all'];

@@ -11,7 +11,7 @@ import {
   MetaRow,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
+import { useUpdateOrganization } from '@/hooks/resources/useOrganizationSettings';
 import type { RankingPolicy } from '@/services/api/schema';
 import type { ToneName } from '@/theme';
 

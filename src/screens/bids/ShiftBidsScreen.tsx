@@ -4,7 +4,7 @@ import { RankedBidList } from '@/components/bids/RankedBidList';
 import { Button, IconButton, QueryContent, Screen } from '@/components/common';
 import { VacancyOutcome } from '@/components/vacancy/VacancyOutcome';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useShift } from '@/hooks/useShifts';
+import { useShift } from '@/hooks/resources/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ShiftBidsScreen({

@@ -16,7 +16,7 @@ import {
 import {
   useCalendarSubscription,
   useCreateCalendarSubscription,
-} from '@/hooks/useCalendarSubscription';
+} from '@/hooks/resources/useCalendarSubscription';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 

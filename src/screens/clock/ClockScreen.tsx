@@ -27,9 +27,9 @@ import {
 } from '@/components/common';
 import { getExceptionBadge } from '@/components/timecard/exceptionBadges';
 import { usePunchQueue, useQueueContents } from '@/contexts/PunchQueueContext';
-import { useClockStatus } from '@/hooks/useClock';
+import { useClockLocation } from '@/hooks/device/useLocation';
+import { useClockStatus } from '@/hooks/resources/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useClockLocation } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
 import { capitalize } from '@/utils/text';
 

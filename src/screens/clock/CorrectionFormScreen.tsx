@@ -24,8 +24,8 @@ import {
   TextField,
   TimeZoneNote,
 } from '@/components/common';
-import { useDiscardPunches } from '@/hooks/useClock';
-import { useCreateCorrection } from '@/hooks/useCorrections';
+import { useDiscardPunches } from '@/hooks/resources/useClock';
+import { useCreateCorrection } from '@/hooks/resources/useCorrections';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useNow } from '@/hooks/useNow';

@@ -11,8 +11,8 @@ import {
   StatCards,
   TimeZoneNote,
 } from '@/components/common';
+import { useOnDuty } from '@/hooks/resources/useOnDuty';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
-import { useOnDuty } from '@/hooks/useOnDuty';
 import type { DutyStatus, OnDutyMember } from '@/services/api/schema';
 
 /** Whoever needs the approver's attention comes first. */

@@ -28,11 +28,11 @@ import {
 import { TimecardSummary } from '@/components/timecard/TimecardSummary';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { useQueueContents } from '@/contexts/PunchQueueContext';
-import { useCorrections } from '@/hooks/useCorrections';
+import { useCorrections } from '@/hooks/resources/useCorrections';
+import { useOvertime } from '@/hooks/resources/useOvertime';
+import { useTimecard } from '@/hooks/resources/useTimecard';
 import { useToday } from '@/hooks/useNow';
-import { useOvertime } from '@/hooks/useOvertime';
 import { usePayPeriod } from '@/hooks/usePayPeriod';
-import { useTimecard } from '@/hooks/useTimecard';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TimecardScreen({

@@ -12,8 +12,8 @@ import {
   TextField,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useSaveGeofence } from '@/hooks/resources/useWorkAreas';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useSaveGeofence } from '@/hooks/useWorkAreas';
 import type { ScreenProps } from '@/navigation/types';
 import type { Geofence } from '@/services/api/schema';
 import type { DevicePosition } from '@/services/device/location';

@@ -16,9 +16,9 @@ import {
   SwitchRow,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useUpdateOrganization } from '@/hooks/resources/useOrganizationSettings';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
-import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
 import type { ScreenProps } from '@/navigation/types';
 import type { Geofence } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';

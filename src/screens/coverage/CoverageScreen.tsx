@@ -17,7 +17,7 @@ import {
 } from '@/components/coverage/CoverageRow';
 import { GapSheet } from '@/components/coverage/GapSheet';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useCoverage } from '@/hooks/useCoverage';
+import { useCoverage } from '@/hooks/resources/useCoverage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
 import { useToday } from '@/hooks/useNow';

@@ -15,11 +15,11 @@ import {
   WeekdaysField,
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useNewRecordId } from '@/hooks/useNewRecordId';
 import {
   useDeleteStaffingRequirement,
   useSaveStaffingRequirement,
-} from '@/hooks/useStaffingRequirements';
+} from '@/hooks/resources/useStaffingRequirements';
+import { useNewRecordId } from '@/hooks/useNewRecordId';
 import type { ScreenProps } from '@/navigation/types';
 import type { StaffingRequirementInput } from '@/services/api/schema';
 

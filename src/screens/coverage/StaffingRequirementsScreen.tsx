@@ -10,10 +10,10 @@ import {
   Screen,
   SectionHeader,
 } from '@/components/common';
+import { useStaffingRequirements } from '@/hooks/resources/useStaffingRequirements';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
 import { useRecordName } from '@/hooks/useRecordName';
-import { useStaffingRequirements } from '@/hooks/useStaffingRequirements';
 import type { ScreenProps } from '@/navigation/types';
 
 export function StaffingRequirementsScreen({

@@ -15,7 +15,7 @@ import {
 } from '@/components/common';
 import { EventActions } from '@/components/events/EventActions';
 import { useEventText } from '@/components/events/useEventText';
-import { useEventWithFallback } from '@/hooks/useEvents';
+import { useEventWithFallback } from '@/hooks/resources/useEvents';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import type { Event } from '@/services/api/schema';

@@ -17,7 +17,7 @@ import {
   toEventValues,
 } from '@/components/events/eventValues';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useEvent, useSaveEvent } from '@/hooks/useEvents';
+import { useEvent, useSaveEvent } from '@/hooks/resources/useEvents';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 import type { Event } from '@/services/api/schema';

@@ -8,7 +8,7 @@ import {
   TopTabs,
 } from '@/components/common';
 import { EventListCard } from '@/components/events/EventListCard';
-import { useAllEvents } from '@/hooks/useEvents';
+import { useAllEvents } from '@/hooks/resources/useEvents';
 import type { ScreenProps } from '@/navigation/types';
 
 const tabs = ['upcoming', 'past'] as const;

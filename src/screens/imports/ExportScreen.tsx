@@ -18,7 +18,10 @@ import {
 import { formatTiles, tableFormats } from '@/components/imports/formats';
 import { KindChoice } from '@/components/imports/KindChoice';
 import { useOrganization } from '@/contexts/MemberContext';
-import { type ExportRequest, useShareExport } from '@/hooks/useExports';
+import {
+  type ExportRequest,
+  useShareExport,
+} from '@/hooks/resources/useExports';
 import { useToday } from '@/hooks/useNow';
 import { getDateRange } from '@/utils/dates';
 

@@ -5,7 +5,7 @@ import { ImportReview } from '@/components/imports/ImportReview';
 import { ImportStart } from '@/components/imports/ImportStart';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import type { ImportSource, WriteOptions } from '@/hooks/useImports';
+import type { ImportSource, WriteOptions } from '@/hooks/resources/useImports';
 import type { ScreenProps } from '@/navigation/types';
 import type { ImportReport } from '@/services/api/schema';
 

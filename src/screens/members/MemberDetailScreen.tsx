@@ -6,7 +6,7 @@ import { MemberProfile } from '@/components/members/MemberProfile';
 import { MemberRecordLinks } from '@/components/members/MemberRecordLinks';
 import { UpcomingShifts } from '@/components/members/UpcomingShifts';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { useMember } from '@/hooks/useMembers';
+import { useMember } from '@/hooks/resources/useMembers';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MemberDetailScreen({

@@ -13,7 +13,7 @@ import {
   useCreateMember,
   useMember,
   useUpdateMember,
-} from '@/hooks/useMembers';
+} from '@/hooks/resources/useMembers';
 import type { ScreenProps } from '@/navigation/types';
 import type { Member } from '@/services/api/schema';
 

@@ -18,7 +18,10 @@ import { MemberFilters } from '@/components/members/MemberFilters';
 import { RoleBadge } from '@/components/members/RoleBadge';
 import { useMemberSummary } from '@/components/members/useMemberSummary';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { type MemberFilter, useMemberList } from '@/hooks/useMemberList';
+import {
+  type MemberFilter,
+  useMemberList,
+} from '@/hooks/resources/useMemberList';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';

@@ -10,8 +10,11 @@ import {
   emptyComposeValues,
 } from '@/components/messages/composeValues';
 import { useShowToast } from '@/contexts/ToastContext';
-import { useAttachmentUploads } from '@/hooks/useAttachments';
-import { useRecipientCount, useSendMessage } from '@/hooks/useMessages';
+import { useAttachmentUploads } from '@/hooks/resources/useAttachments';
+import {
+  useRecipientCount,
+  useSendMessage,
+} from '@/hooks/resources/useMessages';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import type { ScreenProps } from '@/navigation/types';
 

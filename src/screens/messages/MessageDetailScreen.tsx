@@ -15,8 +15,8 @@ import {
 import { DownloadRow } from '@/components/messages/AttachmentRow';
 import { SenderActions } from '@/components/messages/SenderActions';
 import { useAudienceText } from '@/components/messages/useAudienceText';
+import { useOpenedMessage } from '@/hooks/resources/useMessages';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useOpenedMessage } from '@/hooks/useMessages';
 import type { ScreenProps } from '@/navigation/types';
 import type { Message } from '@/services/api/schema';
 

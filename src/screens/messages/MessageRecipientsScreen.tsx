@@ -12,8 +12,11 @@ import {
   SegmentedControl,
 } from '@/components/common';
 import { ReadProgress } from '@/components/messages/ReadProgress';
+import {
+  useMessage,
+  useMessageRecipients,
+} from '@/hooks/resources/useMessages';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMessage, useMessageRecipients } from '@/hooks/useMessages';
 import type { ScreenProps } from '@/navigation/types';
 import type { MessageRecipient } from '@/services/api/schema';
 

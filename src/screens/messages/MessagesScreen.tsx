@@ -7,7 +7,7 @@ import {
   useReceivedMessages,
   useSentMessages,
   useUnreadMessageCount,
-} from '@/hooks/useMessages';
+} from '@/hooks/resources/useMessages';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MessagesScreen({

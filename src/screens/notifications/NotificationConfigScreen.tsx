@@ -6,7 +6,7 @@ import { AppText, FormScreen, ListGroup, Notice } from '@/components/common';
 import { notificationCategories } from '@/components/notifications/categories';
 import { CategorySwitch } from '@/components/notifications/CategorySwitch';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
+import { useUpdateOrganization } from '@/hooks/resources/useOrganizationSettings';
 import { spacing } from '@/theme';
 
 export function NotificationConfigScreen(): ReactNode {

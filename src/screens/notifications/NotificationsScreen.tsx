@@ -9,15 +9,15 @@ import {
 } from '@/components/common';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { NotificationSetupNotice } from '@/components/notifications/NotificationSetupNotice';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useNotificationSetupStep } from '@/hooks/device/useNotificationSetupStep';
 import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
   useNotifications,
   useUnreadNotificationCount,
-} from '@/hooks/useNotifications';
-import { useNotificationSetupStep } from '@/hooks/useNotificationSetupStep';
+} from '@/hooks/resources/useNotifications';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { buildNotificationAction } from '@/navigation/notificationLinks';
 import type { ScreenProps } from '@/navigation/types';

@@ -9,7 +9,7 @@ import {
   type CatalogValues,
   useCatalog,
   useChangeCatalog,
-} from '@/hooks/useCatalog';
+} from '@/hooks/resources/useCatalog';
 import type { ScreenProps } from '@/navigation/types';
 
 function toCatalogValues(

@@ -10,8 +10,8 @@ import {
 } from '@/components/common';
 import { CatalogRow } from '@/components/organization/CatalogRow';
 import { catalogIcons } from '@/components/organization/catalogs';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useOrganizationQuery } from '@/hooks/useOrganizationSettings';
+import { useCatalog } from '@/hooks/resources/useCatalog';
+import { useOrganizationQuery } from '@/hooks/resources/useOrganizationSettings';
 import type { ScreenProps } from '@/navigation/types';
 import { matchesSearch } from '@/utils/text';
 

@@ -8,7 +8,7 @@ import { PayPeriodFields } from '@/components/organization/PayPeriodFields';
 import { toSettings } from '@/components/organization/settingsValues';
 import { SwapCreditFields } from '@/components/organization/SwapCreditFields';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useUpdateOrganization } from '@/hooks/useOrganizationSettings';
+import { useUpdateOrganization } from '@/hooks/resources/useOrganizationSettings';
 import type { ScreenProps } from '@/navigation/types';
 
 const fieldsBySection = {

@@ -10,7 +10,7 @@ import {
 } from '@/components/organization/setupValues';
 import { useDisplaySettings } from '@/contexts/DisplaySettingsContext';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useSetUpOrganization } from '@/hooks/useOrganizationSettings';
+import { useSetUpOrganization } from '@/hooks/resources/useOrganizationSettings';
 import type { ScreenProps } from '@/navigation/types';
 
 // Each step is a screen of its own stack, so that Android back and the iOS swipe return to the previous one.

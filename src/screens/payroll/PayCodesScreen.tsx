@@ -9,7 +9,7 @@ import {
   SectionHeader,
   TextField,
 } from '@/components/common';
-import { useSavePayCodes } from '@/hooks/usePayCodes';
+import { useSavePayCodes } from '@/hooks/resources/usePayCodes';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { ScreenProps } from '@/navigation/types';
 

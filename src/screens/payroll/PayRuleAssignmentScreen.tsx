@@ -16,8 +16,8 @@ import {
 } from '@/components/members/audienceValues';
 import { usePayRuleText } from '@/components/payroll/usePayRuleText';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useAssignPayRule } from '@/hooks/resources/usePayRules';
 import { useToday } from '@/hooks/useNow';
-import { useAssignPayRule } from '@/hooks/usePayRules';
 import type { ScreenProps } from '@/navigation/types';
 import type { CalendarDate } from '@/utils/dates';
 import { findPayPeriod } from '@/utils/payPeriod';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFallbackScreen } from '@/components/common';
 import { PayRuleForm } from '@/components/payroll/PayRuleForm';
-import { usePayRuleLimits } from '@/hooks/usePayRules';
+import { usePayRuleLimits } from '@/hooks/resources/usePayRules';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PayRuleFormScreen({

@@ -12,8 +12,8 @@ import {
 } from '@/components/common';
 import { ArchiveRuleSheet } from '@/components/payroll/ArchiveRuleSheet';
 import { PayRuleCard } from '@/components/payroll/PayRuleCard';
+import { usePayRuleMembers, usePayRules } from '@/hooks/resources/usePayRules';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePayRuleMembers, usePayRules } from '@/hooks/usePayRules';
 import type { ScreenProps } from '@/navigation/types';
 import type { PayRuleMember } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, QueryContent, Screen } from '@/components/common';
 import { PayRuleCard } from '@/components/payroll/PayRuleCard';
-import { usePayRules } from '@/hooks/usePayRules';
+import { usePayRules } from '@/hooks/resources/usePayRules';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PayRulesScreen({

@@ -12,7 +12,7 @@ import {
 } from '@/components/common';
 import { ShareExportButtons } from '@/components/payroll/ShareExportButtons';
 import { StoredExportCard } from '@/components/payroll/StoredExportCard';
-import { usePayrollExport } from '@/hooks/usePayrollExports';
+import { usePayrollExport } from '@/hooks/resources/usePayrollExports';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PayrollExportScreen({

@@ -12,12 +12,12 @@ import {
 } from '@/components/common';
 import { ExportPreview } from '@/components/payroll/ExportPreview';
 import { StoredExportCard } from '@/components/payroll/StoredExportCard';
-import { usePayCodes } from '@/hooks/usePayCodes';
-import { usePayPeriod } from '@/hooks/usePayPeriod';
+import { usePayCodes } from '@/hooks/resources/usePayCodes';
 import {
   usePayrollExportPreview,
   usePayrollExports,
-} from '@/hooks/usePayrollExports';
+} from '@/hooks/resources/usePayrollExports';
+import { usePayPeriod } from '@/hooks/usePayPeriod';
 import type { ScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/text';
 

@@ -13,9 +13,9 @@ import {
 import { ApproveCleanButton } from '@/components/payroll/ApproveCleanButton';
 import { TeamTimecardCard } from '@/components/payroll/TeamTimecardCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
+import { useTeamTimecards } from '@/hooks/resources/useTeamTimecards';
 import { usePayPeriod } from '@/hooks/usePayPeriod';
 import { useSearch } from '@/hooks/useSearch';
-import { useTeamTimecards } from '@/hooks/useTeamTimecards';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TeamTimecardsScreen({

@@ -13,7 +13,7 @@ import {
 import { InboxItemCard } from '@/components/requests/InboxItemCard';
 import { RequestTimeline } from '@/components/requests/RequestTimeline';
 import { SwapShifts } from '@/components/swaps/SwapShifts';
-import { useRequestDetail } from '@/hooks/useInbox';
+import { useRequestDetail } from '@/hooks/resources/useInbox';
 import type { ScreenProps } from '@/navigation/types';
 
 export function RequestDetailScreen({

@@ -5,11 +5,11 @@ import { IconButton, Screen, TopTabs } from '@/components/common';
 import { InboxList } from '@/components/requests/InboxList';
 import { NewRequestSheet } from '@/components/requests/NewRequestSheet';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { listInboxTabs } from '@/hooks/useInbox';
+import { listInboxTabs } from '@/hooks/resources/useInbox';
 import {
   useRequestCounts,
   useWaitingRequestCount,
-} from '@/hooks/useRequestCounts';
+} from '@/hooks/resources/useRequestCounts';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function RequestsScreen({

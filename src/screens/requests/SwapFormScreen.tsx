@@ -11,8 +11,8 @@ import { ColleagueField } from '@/components/swaps/ColleagueField';
 import { CounterpartShiftField } from '@/components/swaps/CounterpartShiftField';
 import { RequesterShiftField } from '@/components/swaps/RequesterShiftField';
 import { SwapCredits } from '@/components/swaps/SwapCredits';
+import { useCreateSwap, useSwapPreview } from '@/hooks/resources/useSwaps';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
-import { useCreateSwap, useSwapPreview } from '@/hooks/useSwaps';
 import type { ScreenProps } from '@/navigation/types';
 import type { SwapColleagueOption, SwapType } from '@/services/api/schema';
 

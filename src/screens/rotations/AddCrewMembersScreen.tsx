@@ -6,7 +6,7 @@ import { CrewAssignmentSheet } from '@/components/rotations/CrewAssignmentSheet'
 import {
   useAddCrewMembers,
   useCrewCandidates,
-} from '@/hooks/useCrewMemberships';
+} from '@/hooks/resources/useCrewMemberships';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 

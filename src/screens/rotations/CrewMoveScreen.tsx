@@ -13,7 +13,7 @@ import {
   type CrewMoveValues,
 } from '@/components/rotations/CrewDestinationCard';
 import { CrewMovePreview } from '@/components/rotations/CrewMovePreview';
-import { useMoveCrewMember } from '@/hooks/useCrewMemberships';
+import { useMoveCrewMember } from '@/hooks/resources/useCrewMemberships';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 

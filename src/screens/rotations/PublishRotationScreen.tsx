@@ -9,7 +9,7 @@ import {
 } from '@/components/common';
 import { GenerationForm } from '@/components/rotations/GenerationForm';
 import { GenerationProgress } from '@/components/rotations/GenerationProgress';
-import { useGenerationRun } from '@/hooks/useGeneration';
+import { useGenerationRun } from '@/hooks/resources/useGeneration';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PublishRotationScreen({

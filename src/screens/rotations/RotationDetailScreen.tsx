@@ -8,7 +8,7 @@ import {
 } from '@/components/common';
 import { CrewRoster } from '@/components/rotations/CrewRoster';
 import { RotationActions } from '@/components/rotations/RotationActions';
-import { useRotation } from '@/hooks/useRotations';
+import { useRotation } from '@/hooks/resources/useRotations';
 import type { ScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/text';
 

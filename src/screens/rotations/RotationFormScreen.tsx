@@ -19,7 +19,7 @@ import {
   resizeCycle,
 } from '@/components/rotations/cycleEdits';
 import { ShiftTypesCard } from '@/components/rotations/ShiftTypesCard';
-import { useSaveRotation } from '@/hooks/useRotations';
+import { useSaveRotation } from '@/hooks/resources/useRotations';
 import type { ScreenProps } from '@/navigation/types';
 import type { RotationCycle, RotationInput } from '@/services/api/schema';
 

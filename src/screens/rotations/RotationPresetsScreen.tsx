@@ -12,8 +12,8 @@ import { ContinuityRow } from '@/components/rotations/ContinuityRow';
 import { CycleCard } from '@/components/rotations/CycleCard';
 import { buildCustomCycle } from '@/components/rotations/cycleEdits';
 import { useServices } from '@/contexts/ServicesContext';
+import { useRotationPresets } from '@/hooks/resources/useRotations';
 import { useToday } from '@/hooks/useNow';
-import { useRotationPresets } from '@/hooks/useRotations';
 import type { ScreenProps } from '@/navigation/types';
 import type { RotationInput } from '@/services/api/schema';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryList, Screen } from '@/components/common';
 import { RotationCard } from '@/components/rotations/RotationCard';
-import { useRotations } from '@/hooks/useRotations';
+import { useRotations } from '@/hooks/resources/useRotations';
 import type { ScreenProps } from '@/navigation/types';
 
 export function RotationsScreen({

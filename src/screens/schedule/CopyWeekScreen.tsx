@@ -17,10 +17,10 @@ import {
 } from '@/components/common';
 import { PlanConflictNotice } from '@/components/shifts/PlanConflictNotice';
 import { useOrganization } from '@/contexts/MemberContext';
+import { useCopyWeek, useWeekCopyPreview } from '@/hooks/resources/useWeekCopy';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useCopyWeek, useWeekCopyPreview } from '@/hooks/useWeekCopy';
 import type { ScreenProps } from '@/navigation/types';
 import type { WeekCopyInput } from '@/services/api/schema';
 import { addDays, getDateRange } from '@/utils/dates';

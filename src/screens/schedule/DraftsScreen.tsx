@@ -16,7 +16,7 @@ import {
 import { DraftActionSheet } from '@/components/shifts/DraftActionSheet';
 import { DraftCard } from '@/components/shifts/DraftCard';
 import { useOrganization } from '@/contexts/MemberContext';
-import { type DraftAction, useDrafts } from '@/hooks/useDrafts';
+import { type DraftAction, useDrafts } from '@/hooks/resources/useDrafts';
 import { useWeekTitle } from '@/hooks/useWeekTitle';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shift } from '@/services/api/schema';

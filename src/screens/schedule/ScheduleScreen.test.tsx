@@ -9,7 +9,7 @@ import {
   listOfflineScheduleQueries,
   useScheduleQueries,
   useScheduleScope,
-} from '@/hooks/useSchedule';
+} from '@/hooks/resources/useSchedule';
 import { ScheduleScreen } from './ScheduleScreen';
 import { ShiftDetailScreen } from './ShiftDetailScreen';
 

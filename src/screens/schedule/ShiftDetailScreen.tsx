@@ -17,8 +17,8 @@ import {
 } from '@/components/shifts/ShiftActions';
 import { ShiftOverviewCard } from '@/components/shifts/ShiftOverviewCard';
 import { MandatoryNotice } from '@/components/vacancy/MandatoryNotice';
+import { useShiftWithFallback } from '@/hooks/resources/useShifts';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useShiftWithFallback } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ShiftDetailScreen({

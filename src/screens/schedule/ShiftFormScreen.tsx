@@ -9,10 +9,13 @@ import {
   toShiftPatch,
 } from '@/components/shifts/form/shiftFormValues';
 import { useOrganization } from '@/contexts/MemberContext';
+import {
+  useCreateShiftSeries,
+  useUpdateShift,
+} from '@/hooks/resources/useShiftEditing';
+import { useShift } from '@/hooks/resources/useShifts';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useToday } from '@/hooks/useNow';
-import { useCreateShiftSeries, useUpdateShift } from '@/hooks/useShiftEditing';
-import { useShift } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shift } from '@/services/api/schema';
 import { addDays, type CalendarDate } from '@/utils/dates';

@@ -14,7 +14,7 @@ import { CategorySettings } from '@/components/settings/CategorySettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ShiftSettings } from '@/components/settings/ShiftSettings';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/resources/usePreferences';
 
 /** Display settings and sign-out work without the server, so only the switches wait for the preferences. */
 export function SettingsScreen(): ReactNode {

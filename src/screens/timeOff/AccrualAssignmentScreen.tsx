@@ -7,7 +7,7 @@ import {
   defaultAudienceValues,
   toAudience,
 } from '@/components/members/audienceValues';
-import { useAssignAccrualMembers } from '@/hooks/useAccrualPolicies';
+import { useAssignAccrualMembers } from '@/hooks/resources/useAccrualPolicies';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryList, Screen } from '@/components/common';
 import { AccrualPolicyCard } from '@/components/timeOff/AccrualPolicyCard';
-import { useAccrualPolicies } from '@/hooks/useAccrualPolicies';
+import { useAccrualPolicies } from '@/hooks/resources/useAccrualPolicies';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AccrualPoliciesScreen({

@@ -18,7 +18,7 @@ import { AccrualTiersCard } from '@/components/timeOff/AccrualTiersCard';
 import { AmountField } from '@/components/timeOff/AmountField';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { PtoTypeField } from '@/components/timeOff/PtoTypeField';
-import { useSaveAccrualPolicy } from '@/hooks/useAccrualPolicies';
+import { useSaveAccrualPolicy } from '@/hooks/resources/useAccrualPolicies';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useActivePtoTypes, usePtoType } from '@/hooks/usePtoTypes';
 import type { ScreenProps } from '@/navigation/types';

@@ -14,7 +14,7 @@ import {
   useAccrualMembers,
   useAccrualPolicy,
   useDeleteAccrualPolicy,
-} from '@/hooks/useAccrualPolicies';
+} from '@/hooks/resources/useAccrualPolicies';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AccrualPolicyScreen({

@@ -14,9 +14,9 @@ import {
 import { AmountField } from '@/components/timeOff/AmountField';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { PtoTypeField } from '@/components/timeOff/PtoTypeField';
+import { useAdjustBalance, usePto } from '@/hooks/resources/usePto';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
-import { useAdjustBalance, usePto } from '@/hooks/usePto';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { ScreenProps } from '@/navigation/types';

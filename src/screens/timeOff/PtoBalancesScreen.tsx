@@ -12,7 +12,7 @@ import {
 import { MemberBalancesCard } from '@/components/timeOff/MemberBalancesCard';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { useOrganization } from '@/contexts/MemberContext';
-import { useMemberBalances } from '@/hooks/usePto';
+import { useMemberBalances } from '@/hooks/resources/usePto';
 import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -4,7 +4,7 @@ import { Button, QueryList, Screen, SectionHeader } from '@/components/common';
 import { BalanceCard } from '@/components/timeOff/BalanceCard';
 import { LedgerEntryRow } from '@/components/timeOff/LedgerEntryRow';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { usePto, usePtoLedger } from '@/hooks/usePto';
+import { usePto, usePtoLedger } from '@/hooks/resources/usePto';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PtoLedgerScreen({

@@ -20,11 +20,14 @@ import { ShiftInstantField } from '@/components/shifts/ShiftInstantField';
 import { AbsenceSummary } from '@/components/timeOff/AbsenceSummary';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { PtoTypeField } from '@/components/timeOff/PtoTypeField';
-import { useAbsencePreview, useRecordAbsence } from '@/hooks/useAbsence';
+import {
+  useAbsencePreview,
+  useRecordAbsence,
+} from '@/hooks/resources/useAbsence';
+import { useShift } from '@/hooks/resources/useShifts';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
 import { useNow } from '@/hooks/useNow';
 import { useActivePtoTypes } from '@/hooks/usePtoTypes';
-import { useShift } from '@/hooks/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shift, ShiftSummary } from '@/services/api/schema';
 import {

@@ -23,10 +23,13 @@ import {
   toTimeOffInput,
 } from '@/components/timeOff/timeOffFormValues';
 import { TotalRow } from '@/components/timeOff/TotalRow';
+import { usePto } from '@/hooks/resources/usePto';
+import {
+  useCreateTimeOff,
+  useTimeOffPreview,
+} from '@/hooks/resources/useTimeOff';
 import { useNewRecordId } from '@/hooks/useNewRecordId';
-import { usePto } from '@/hooks/usePto';
 import { useActivePtoTypes, usePtoType } from '@/hooks/usePtoTypes';
-import { useCreateTimeOff, useTimeOffPreview } from '@/hooks/useTimeOff';
 import type { ScreenProps } from '@/navigation/types';
 import type { CalendarDate } from '@/utils/dates';
 import { getRemainingAmount } from '@/utils/pto';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, QueryList, Screen } from '@/components/common';
 import { TimeOffRow } from '@/components/timeOff/TimeOffRow';
-import { useTimeOffRequests } from '@/hooks/useTimeOff';
+import { useTimeOffRequests } from '@/hooks/resources/useTimeOff';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TimeOffRequestsScreen({

@@ -13,7 +13,7 @@ import { BalanceCard } from '@/components/timeOff/BalanceCard';
 import { NoPtoTypesState } from '@/components/timeOff/NoPtoTypesState';
 import { TimeOffRow } from '@/components/timeOff/TimeOffRow';
 import { useCurrentMember } from '@/contexts/MemberContext';
-import { usePto } from '@/hooks/usePto';
+import { usePto } from '@/hooks/resources/usePto';
 import { useActivePtoTypes } from '@/hooks/usePtoTypes';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { ScreenProps } from '@/navigation/types';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryContent, Screen, TopTabs } from '@/components/common';
 import { CandidateList } from '@/components/vacancy/CandidateList';
 import { VacancyOutcome } from '@/components/vacancy/VacancyOutcome';
-import { useShift } from '@/hooks/useShifts';
+import { useShift } from '@/hooks/resources/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 
 export function FillVacancyScreen({

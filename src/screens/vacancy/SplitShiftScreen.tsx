@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFallbackScreen } from '@/components/common';
 import { SplitShiftForm } from '@/components/vacancy/SplitShiftForm';
-import { useShift } from '@/hooks/useShifts';
+import { useShift } from '@/hooks/resources/useShifts';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shift } from '@/services/api/schema';
 

@@ -9,13 +9,13 @@ import {
   SearchSheet,
   useNoResultsState,
 } from '@/components/common';
-import { useProblemText } from '@/hooks/useProblemText';
-import { useRecordName } from '@/hooks/useRecordName';
-import { useSearch } from '@/hooks/useSearch';
 import {
   type AssigneeFilter,
   useAssigneeOptions,
-} from '@/hooks/useShiftEditing';
+} from '@/hooks/resources/useShiftEditing';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useRecordName } from '@/hooks/useRecordName';
+import { useSearch } from '@/hooks/useSearch';
 import type { MemberRef } from '@/services/api/schema';
 
 interface AssigneeSheetProps {

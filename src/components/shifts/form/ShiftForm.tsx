@@ -15,7 +15,7 @@ import {
 } from '@/components/common';
 import { useOrganization } from '@/contexts/MemberContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import { useShiftSeriesPreview } from '@/hooks/useShiftEditing';
+import { useShiftSeriesPreview } from '@/hooks/resources/useShiftEditing';
 import type { Shift, ShiftSeriesPreview } from '@/services/api/schema';
 import { AssigneeCard } from './AssigneeCard';
 import { BiddingCard } from './BiddingCard';
