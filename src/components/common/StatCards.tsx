@@ -4,7 +4,7 @@ import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
 import { Row } from './Layout';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   color?: TextColor;

@@ -10,7 +10,6 @@ export { DateBlock } from './DateBlock';
 export {
   type EmptyStateProps,
   EmptyState,
-  ErrorState,
   useNoResultsState,
 } from './EmptyState';
 export { FilterChip } from './FilterChip';
@@ -29,7 +28,6 @@ export { ProgressBar } from './ProgressBar';
 export { QueryContent, QueryFallback } from './QueryContent';
 export { QueryList } from './QueryList';
 export { ScreenFrame, Screen } from './Screen';
-export { ScreenHeader } from './ScreenHeader';
 export { ScrollContent } from './ScrollContent';
 export { SearchSheet } from './SearchSheet';
 export { SectionHeader } from './SectionHeader';
@@ -39,7 +37,7 @@ export { Sheet } from './Sheet';
 export { runAfterSheetDismissal } from './sheetDismissal';
 export { Skeleton } from './Skeleton';
 export { StaleNotice } from './StaleNotice';
-export { type Stat, StatCards } from './StatCards';
+export { StatCards } from './StatCards';
 export { TimeZoneNote } from './TimeZoneNote';
 export { TopTabs } from './TopTabs';
 export { Touchable } from './Touchable';

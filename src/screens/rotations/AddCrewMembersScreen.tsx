@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DateField, DiscardGuard, Screen } from '@/components/common';
+import {
+  Button,
+  DateField,
+  DiscardGuard,
+  runAfterSheetDismissal,
+  Screen,
+} from '@/components/common';
 import { CandidateSelector } from '@/components/rotations/CandidateSelector';
 import { CrewAssignmentSheet } from '@/components/rotations/CrewAssignmentSheet';
 import {
@@ -31,7 +37,7 @@ export function AddCrewMembersScreen({
 
   // An effect, so that DiscardGuard has seen the success before the screen is removed.
   useEffect(() => {
-    if (addMembers.isSuccess) navigation.goBack();
+    if (addMembers.isSuccess) return runAfterSheetDismissal(navigation.goBack);
   }, [addMembers.isSuccess, navigation]);
 
   return (
