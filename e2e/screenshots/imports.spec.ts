@@ -41,7 +41,7 @@ test('import shifts', async ({ backend, phone, capture, t }) => {
     phone,
     t('imports.start.chooseFile'),
     'Balances.csv',
-    'Name,Vacation\nDana Whitlock,1',
+    Buffer.from('Name,Vacation,Town\nDana Whitlock,1,San José', 'latin1'),
   );
   await phone.getText(t('imports.review.unchanged')).waitFor();
   await capture('imports-unchanged');

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Badge,
-  Column,
   ListGroup,
   ListRow,
   Row,
@@ -93,7 +92,7 @@ function ColumnTarget({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap={8} style={styles.target}>
+    <Row isWrapping gap={6} style={styles.target}>
       <Badge
         tone={field === 'ignored' ? 'gray' : 'green'}
         icon={field === 'ignored' ? 'slash' : 'arrow-right'}
@@ -103,11 +102,9 @@ function ColumnTarget({
             : t(`imports.fields.${field}`)
         }
       />
-      <Column isFlexible>
-        <AppText variant="small" color="secondaryText" numberOfLines={1}>
-          {example || t('imports.columns.empty')}
-        </AppText>
-      </Column>
+      <AppText variant="small" color="secondaryText" numberOfLines={1}>
+        {example || t('imports.columns.empty')}
+      </AppText>
     </Row>
   );
 }

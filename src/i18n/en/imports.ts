@@ -177,7 +177,6 @@ export const imports = {
   export: {
     title: 'Export',
     dates: 'Dates',
-    allUnits: 'All units',
     format: 'File type',
     csvHint: 'Plain text for other software',
   },

@@ -185,7 +185,6 @@ export const imports: typeof english = {
   export: {
     title: 'Exportar',
     dates: 'Fechas',
-    allUnits: 'Todas las unidades',
     format: 'Tipo de archivo',
     csvHint: 'Texto simple para otros programas',
   },

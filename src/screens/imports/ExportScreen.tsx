@@ -70,9 +70,9 @@ export function ExportScreen(): ReactNode {
             />
             <SelectField<string | null>
               icon="map-pin"
-              label={t('imports.fields.unit')}
+              label={t('common.fields.unit')}
               options={[
-                { value: null, label: t('imports.export.allUnits') },
+                { value: null, label: t('common.fields.allUnits') },
                 ...toRecordOptions(units),
               ]}
               value={request.unitId}
