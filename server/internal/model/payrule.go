@@ -9,6 +9,9 @@ import (
 	"turnout/server/internal/orgtime"
 )
 
+// MaxWorkPeriodDays is the longest work period that a rule can have.
+const MaxWorkPeriodDays = 28
+
 // PayRule says which of a member's minutes are credited, and when they become overtime.
 type PayRule struct {
 	ID                       uuid.UUID

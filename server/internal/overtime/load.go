@@ -57,22 +57,27 @@ func LoadRecords(tx *database.Tx, selection Selection) (map[uuid.UUID]*Record, e
 	if selection.IncludesWholeWorkPeriods {
 		workRange.End = workPeriodsRange.End
 	}
-
-	if err := addShifts(tx, records, workRange); err != nil {
-		return nil, err
-	}
-	if err := addPairs(tx, records, workRange); err != nil {
-		return nil, err
-	}
-	return records, addDaysOff(tx, records, workPeriodsRange)
+	return records, addWorkAndTimeOff(tx, records, workRange)
 }
 
-func addPairs(tx *database.Tx, records recordsByMember, interval orgtime.Interval) error {
+// addWorkAndTimeOff follows a pair that outlasts interval to its end, because the shifts and time off there affect its minutes.
+func addWorkAndTimeOff(tx *database.Tx, records recordsByMember, interval orgtime.Interval) error {
 	rows, err := timecard.LoadPunchTimes(tx, lo.Keys(records), interval)
+	if err != nil {
+		return err
+	}
+	for _, row := range rows {
+		if lastOutIndex := lo.LastIndexOf(row.IsIn, false); lastOutIndex >= 0 {
+			interval.End = lo.Latest(interval.End, time.Unix(row.UnixTimes[lastOutIndex], 0))
+		}
+	}
+	if err := addShifts(tx, records, interval); err != nil {
+		return err
+	}
 	for _, row := range rows {
 		records[row.MemberID].SetPunches(row.ListPunches(), timecard.GetGrace(tx.Organization))
 	}
-	return err
+	return addDaysOff(tx, records, orgtime.Interval{Start: interval.Start, End: interval.End.AddDate(0, 0, model.MaxWorkPeriodDays)})
 }
 
 // SetPunches pairs punches and matches the pairs to Shifts. Both are in time order.

@@ -68,6 +68,21 @@ func TestGetOvertime_AddsCorrectedHoldoverToSchedule(t *testing.T) {
 	assert.Equal(t, 1440+150, getOvertime(f.dana).CreditedMinutes)
 }
 
+func TestGetOvertime_ReportsRestOfSplitShiftOnItsDate(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.assignNewRule(useSchedule)
+	ptoType := f.CreatePtoType("Vacation", api.PtoUnitHours)
+	f.adjustBalance(ptoType, 8)
+	f.CreateShift(f.dana, "01-16 19:00", "01-17 07:00")
+	request := testserver.Decode[api.TimeOffRequest](
+		f.dana.Post("/timeoff", api.TimeOffInput{PtoTypeID: ptoType.ID, StartDate: "2027-01-16", EndDate: "2027-01-16", HoursPerDay: new(8.0)}))
+
+	f.omar.PostAction("/timeoff/%s/approve", request.ID).RequireSuccess()
+
+	assert.Equal(t, []string{"2027-01-16 regular 240", "2027-01-16 time_off 480"}, describeLines(getOvertime(f.dana)))
+}
+
 func TestGetOvertime_ReportsDaysOffInHours(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

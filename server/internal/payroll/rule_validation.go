@@ -15,10 +15,7 @@ import (
 	"turnout/server/internal/timeoff"
 )
 
-const (
-	maxRuleCount      = 200
-	maxWorkPeriodDays = 28
-)
+const maxRuleCount = 200
 
 // The caps of 29 CFR 553.22.
 const (
@@ -34,7 +31,7 @@ var ruleKinds = []api.PayRuleKind{
 func (s *Service) GetRuleLimits(actor authorization.Actor) (api.PayRuleLimits, error) {
 	limits := api.PayRuleLimits{MaxCompTimeHours: maxCompTimeHours, MaxPublicSafetyCompTimeHours: maxPublicSafetyCompTimeHours}
 	for _, kind := range ruleKinds {
-		for dayCount := 1; dayCount <= maxWorkPeriodDays; dayCount++ {
+		for dayCount := 1; dayCount <= model.MaxWorkPeriodDays; dayCount++ {
 			if threshold, isAllowed := overtime.FindLegalThreshold(kind, dayCount); isAllowed {
 				limits.Thresholds = append(limits.Thresholds, api.LegalThreshold{
 					Kind:                  kind,

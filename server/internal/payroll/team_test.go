@@ -49,6 +49,30 @@ func TestListTimecards_FindsDeactivatedMemberWithHours(t *testing.T) {
 	assert.Equal(t, []string{"Dana Whitlock"}, listNames(listTimecards(f.omar, "search=whit")))
 }
 
+func TestListTimecards_SubtractsScheduledShiftFromPairThatOutlastsPeriod(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.server.SetClock("01-27 09:00")
+	f.assignNewRule(useSchedule)
+	f.CreateShift(f.dana, "01-25 07:00", "01-26 07:00")
+	createPair(f.dana, "01-16 07:00", "01-26 07:00")
+
+	totals := listTimecards(f.omar, "search=dana").Items[0].Totals
+
+	assert.Equal(t, 9*24*60, totals.RegularMinutes+totals.OvertimeMinutes)
+}
+
+func TestListTimecards_FindsExceptionOfPunchWithoutLocation(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.UpdateSettings(testserver.JSON{"requireLocationForClock": true})
+	f.CreateShift(f.dana, "01-04 07:00", "01-04 15:00")
+
+	createPair(f.dana, "01-04 07:00", "01-04 15:00")
+
+	assert.Equal(t, api.TimecardCounts{Total: 1, Attention: 1}, listTimecards(f.omar, "search=dana").Counts)
+}
+
 func TestApproveCleanTimecards_SkipsOwnAndThoseWithIssues(t *testing.T) {
 	t.Parallel()
 	f := startWithTeam(t)

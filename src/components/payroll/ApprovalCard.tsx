@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Card, MetaRow, Row } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Overtime } from '@/services/api/schema';
-import { PayTotalsRow } from './PayTotalsRow';
 import { TimecardIssues } from './TimecardIssues';
 import { TimecardStatusBadge } from './TimecardStatusBadge';
 
@@ -38,12 +37,14 @@ export function ApprovalCard({ overtime }: { overtime: Overtime }): ReactNode {
             {
               name: approval.approver.displayName,
               date: formatter.formatDateOf(approval.approvedAt, 'monthDay'),
+              regular: formatter.formatDuration(approval.totals.regularMinutes),
+              overtime: formatter.formatDuration(
+                approval.totals.overtimeMinutes,
+              ),
+              timeOff: formatter.formatDuration(approval.totals.timeOffMinutes),
             },
           )}
         />
-      )}
-      {approval && status === 'changed' && (
-        <PayTotalsRow totals={approval.totals} />
       )}
       {status !== 'changed' && isExported && (
         <MetaRow icon="send" text={t('payroll.approval.exported')} />

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Icon, IconTile, ListRow } from '@/components/common';
+import { Card, Icon, IconTile, ListRow } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PayrollExportSummary } from '@/services/api/schema';
+import { joinDetails } from '@/utils/text';
 import { PayTotalsRow } from './PayTotalsRow';
 
 interface ExportCardProps extends PropsWithChildren {
@@ -34,19 +35,15 @@ export function ExportCard({
           startDate: periodStart,
           endDate: periodEnd,
         })}
-        subtitle={t(
-          isRevision ? 'payroll.exports.changeCount' : 'payroll.memberCount',
-          { count: memberCount },
+        subtitle={joinDetails(
+          isRevision
+            ? t('payroll.exports.revision', { revision })
+            : t('payroll.exports.original'),
+          t(
+            isRevision ? 'payroll.exports.changeCount' : 'payroll.memberCount',
+            { count: memberCount },
+          ),
         )}
-        detail={
-          <Badge
-            label={
-              isRevision
-                ? t('payroll.exports.revision', { revision })
-                : t('payroll.exports.original')
-            }
-          />
-        }
         trailing={onPress && <Icon name="chevron-right" />}
       />
       <PayTotalsRow totals={totals} />

@@ -57,23 +57,19 @@ export function PayRuleCard({
         leading={<IconTile {...kindAppearances[kind]} />}
         title={getRuleName(rule)}
         subtitle={t(`payroll.kinds.${kind}`)}
-        detail={
-          memberCount !== undefined && (
-            <Badge
-              label={
-                rule.archived
-                  ? t('payroll.rules.archived')
-                  : t('payroll.memberCount', { count: memberCount })
-              }
-            />
-          )
-        }
+        detail={rule.archived && <Badge label={t('payroll.rules.archived')} />}
         trailing={onPress && <Icon name="chevron-right" />}
       />
       <Inset>
         <AppText variant="label">{describeThreshold(rule)}</AppText>
       </Inset>
       <Column gap={6}>
+        {memberCount !== undefined && (
+          <MetaRow
+            icon="users"
+            text={t('payroll.memberCount', { count: memberCount })}
+          />
+        )}
         {kind !== 'exempt' && <MetaRow icon="repeat" text={startText} />}
         <MetaRow
           icon="clock"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Avatar, Card, ListRow } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, ListRow, Row } from '@/components/common';
 import type { TeamTimecard } from '@/services/api/schema';
 import type { ToneName } from '@/theme';
 import type { CalendarDate } from '@/utils/dates';
@@ -31,8 +32,12 @@ export function TeamTimecardCard({
         isCompact
         leading={<Avatar name={member.displayName} />}
         title={member.displayName}
-        detail={
-          status !== 'in_progress' && <TimecardStatusBadge status={status} />
+        subtitle={
+          status !== 'in_progress' && (
+            <Row style={styles.status}>
+              <TimecardStatusBadge status={status} />
+            </Row>
+          )
         }
         onPress={() =>
           navigation.navigate('Timecard', { memberId: member.id, period })
@@ -52,3 +57,5 @@ export function TeamTimecardCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginTop: 4 } });

@@ -11,6 +11,7 @@ import {
   TimeField,
 } from '@/components/common';
 import { AmountField } from '@/components/timeOff/AmountField';
+import { useOrganization } from '@/contexts/MemberContext';
 import type { PayRuleLimits } from '@/services/api/schema';
 import {
   findLegalThreshold,
@@ -29,6 +30,7 @@ export function WorkPeriodFields({
   limits: PayRuleLimits;
 }): ReactNode {
   const { t } = useTranslation();
+  const { isPublicAgency } = useOrganization();
   const { describeThreshold } = usePayRuleText();
   const [kind, workPeriodDays, contractHours] = useWatch({
     control,
@@ -46,6 +48,9 @@ export function WorkPeriodFields({
   );
   return (
     <>
+      {!isPublicAgency && (kind === 'fire' || kind === 'law_enforcement') && (
+        <Notice tone="amber" text={t('payroll.form.publicAgencyOnly')} />
+      )}
       <Card>
         {dayCounts.length > 1 && (
           <FormField control={control} name="workPeriodDays">

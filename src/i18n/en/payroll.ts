@@ -1,6 +1,7 @@
 export const payroll = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
+  hoursTitle: 'Hours for payroll',
   categories: {
     regular: 'Regular',
     overtime: 'Overtime',
@@ -61,7 +62,7 @@ export const payroll = {
     runningTotal: 'Total {{duration}}',
     otherPeriod: 'Other pay period',
     empty: 'No worked hours count in this pay period yet.',
-    lines: 'Hours for payroll',
+    lines: 'By day',
     footnote:
       'The total counts regular hours only. Seconds are dropped from each punch. Hours are reported on the day their clock-in or shift began.',
   },
@@ -106,7 +107,8 @@ export const payroll = {
   approval: {
     title: 'Approval',
     approved: 'Approved by {{name}} on {{date}}',
-    changed: 'Needs approval again. On {{date}} {{name}} approved:',
+    changed:
+      'Needs approval again. On {{date}} {{name}} approved {{regular}} regular, {{overtime}} overtime and {{timeOff}} time off.',
     exported: 'Exported for payroll',
     done: 'Timecard approved for {{name}}',
   },
@@ -165,6 +167,8 @@ export const payroll = {
       'Edits apply to past pay periods too, and return the timecards they alter for approval. To change from a date, make a new rule and assign it.',
     namePlaceholder: 'Fire crews',
     kind: 'Overtime rule',
+    publicAgencyOnly:
+      'The law allows 7(k) only in a public agency, and your organization is not set up as one.',
     length: 'Work period',
     contractHours: 'Contract threshold in hours',
     contractHoursHint:

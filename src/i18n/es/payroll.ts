@@ -3,6 +3,7 @@ import type { payroll as english } from '../en/payroll';
 export const payroll: typeof english = {
   memberCount_one: '{{count}} miembro',
   memberCount_other: '{{count}} miembros',
+  hoursTitle: 'Horas para la nómina',
   categories: {
     regular: 'Regulares',
     overtime: 'Horas extra',
@@ -63,7 +64,7 @@ export const payroll: typeof english = {
     runningTotal: 'Total {{duration}}',
     otherPeriod: 'Otro período de pago',
     empty: 'Todavía no cuenta ninguna hora trabajada en este período de pago.',
-    lines: 'Horas para la nómina',
+    lines: 'Por día',
     footnote:
       'El total solo cuenta las horas regulares. Los segundos de cada marcación se descartan. Las horas se informan en el día de su entrada o del inicio de su turno.',
   },
@@ -108,7 +109,8 @@ export const payroll: typeof english = {
   approval: {
     title: 'Aprobación',
     approved: 'Aprobada por {{name}} el {{date}}',
-    changed: 'Debe aprobarse de nuevo. El {{date}} {{name}} aprobó:',
+    changed:
+      'Debe aprobarse de nuevo. El {{date}} {{name}} aprobó {{regular}} regulares, {{overtime}} extra y {{timeOff}} de tiempo libre.',
     exported: 'Exportada a la nómina',
     done: 'Hoja de horas de {{name}} aprobada',
   },
@@ -170,6 +172,8 @@ export const payroll: typeof english = {
       'Los cambios también se aplican a períodos pasados, y las hojas de horas que alteren deberán aprobarse de nuevo. Para cambiar desde una fecha, crea otra regla y asígnala.',
     namePlaceholder: 'Equipos de bomberos',
     kind: 'Regla de horas extra',
+    publicAgencyOnly:
+      'La ley solo permite la regla 7(k) en una agencia pública, y tu organización no está configurada como tal.',
     length: 'Período laboral',
     contractHours: 'Umbral del contrato en horas',
     contractHoursHint:

@@ -81,6 +81,7 @@ export function TimecardScreen({
       );
     return (
       <>
+        <SectionHeader title={t('payroll.hoursTitle')} />
         <PayHoursCard overtime={overtime} onOpenDetail={openOvertimeDetail} />
         {overtime.rule.hoursSource === 'schedule' && (
           <PayLineList lines={overtime.lines} />
