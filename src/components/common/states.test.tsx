@@ -1,5 +1,7 @@
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { pressButton, quitApp } from '@test/interactions';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { createTestContext, renderScreen } from '@test/renderScreen';
 import { buildShift, parseTime } from '@test/fakeServer/builders';
@@ -226,4 +228,26 @@ it('hides a sheet while another screen covers its own', async () => {
   expect(
     screen.queryByText('Options', { includeHiddenElements: true }),
   ).not.toBeOnTheScreen();
+});
+
+it('passes the hardware back button to onBack only on Android', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onBack = jest.fn();
+  function StepScreen() {
+    const [isSecondStep, setIsSecondStep] = useState(false);
+    return (
+      <Screen title="Steps" onBack={isSecondStep ? onBack : undefined}>
+        <Button label="Next" onPress={() => setIsSecondStep(true)} />
+      </Screen>
+    );
+  }
+  await renderScreen(createTestContext(), StepScreen);
+  await pressButton('Next');
+
+  // BackHandler calls the latest listener first, and stops at the first that returns true.
+  await act(async () =>
+    addListener.mock.calls.findLast(([, listener]) => listener()),
+  );
+
+  expect(onBack).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
