@@ -87,12 +87,18 @@ func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
 		return err
 	}
 
+	// Shifts with the same position and times have the same conflicts, so each group is checked once.
+	groupsByPosition := lo.MapValues(shiftsByPosition, func(shifts []model.Shift, _ uuid.UUID) [][]model.Shift {
+		return lo.PartitionBy(shifts, func(shift model.Shift) [3]int64 {
+			return [3]int64{shift.StartAt.UnixMicro(), shift.EndAt.UnixMicro(), shift.AnchorAt.UnixMicro()}
+		})
+	})
 	digest := ShiftDigest{}
 	for _, member := range members {
 		for _, positionID := range member.PositionIDs {
-			for _, shift := range shiftsByPosition[positionID] {
-				if availability.FindConflict(member, shift) == nil {
-					digest.Add(member.ID, "shift_opened", shift)
+			for _, group := range groupsByPosition[positionID] {
+				if availability.FindConflict(member, group[0]) == nil {
+					digest.Add(member.ID, "shift_opened", group...)
 				}
 			}
 		}
@@ -109,12 +115,12 @@ type shiftDigestEntry struct {
 	shiftCount int
 }
 
-// Add counts shift for the member. kind is the notification that they get if it is their only one.
-func (d ShiftDigest) Add(memberID uuid.UUID, kind string, shift model.Shift) {
+// Add counts shifts for the member. kind is the notification that they get if it is their only one.
+func (d ShiftDigest) Add(memberID uuid.UUID, kind string, shifts ...model.Shift) {
 	if d[memberID] == nil {
-		d[memberID] = &shiftDigestEntry{firstKind: kind, firstShift: shift}
+		d[memberID] = &shiftDigestEntry{firstKind: kind, firstShift: shifts[0]}
 	}
-	d[memberID].shiftCount++
+	d[memberID].shiftCount += len(shifts)
 }
 
 // Store writes the notifications.
