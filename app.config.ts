@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.APPLICATION_ID ?? 'org.turnout.app';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 
 const config: ExpoConfig = {
   name: 'Turnout',
@@ -14,6 +15,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: {
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
