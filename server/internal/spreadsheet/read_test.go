@@ -100,3 +100,15 @@ func TestReadSheets_RefusesUnusableFiles(t *testing.T) {
 		t.Run(name, func(t *testing.T) { assertRefusal(t, testCase.expectedCode, testCase.content) })
 	}
 }
+
+func TestReadSheets_ReadsShortWindows1252ListsOfSpanishNames(t *testing.T) {
+	for _, firstName := range []string{"José", "María", "Iñaki", "Raúl", "Zoë", "Andrés"} {
+		for _, lastName := range []string{"Núñez", "Peña", "Ibáñez", "Muñoz", "Ordóñez", "Castañeda"} {
+			name := firstName + " " + lastName
+			content, err := charmap.Windows1252.NewEncoder().String("Name,Email\n" + name + ",member@example.org\n")
+			require.NoError(t, err)
+
+			assert.Equal(t, name, readCells(t, content)[0][0])
+		}
+	}
+}

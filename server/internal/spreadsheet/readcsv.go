@@ -57,10 +57,18 @@ func readCSV(content []byte, isKnownTitle TitlePredicate) ([]Sheet, error) {
 	return []Sheet{sheet}, err
 }
 
+// supportedCharsets are chardet's names for the encodings that an import reads. Among all that it knows, it ranks
+// a short list of Spanish names as Central European.
+var supportedCharsets = []string{"UTF-8", "UTF-16LE", "UTF-16BE", "ISO-8859-1", "windows-1252"}
+
 func decodeText(content []byte) (text, charset string, err error) {
-	detected, err := chardet.NewTextDetector().DetectBest(content)
+	candidates, err := chardet.NewTextDetector().DetectAll(content)
 	if err != nil {
 		return "", "", err
+	}
+	detected, found := lo.Find(candidates, func(candidate chardet.Result) bool { return lo.Contains(supportedCharsets, candidate.Charset) })
+	if !found {
+		return "", "", errors.New("encoding is not UTF-8, UTF-16 or Windows-1252")
 	}
 	encoding, err := htmlindex.Get(detected.Charset)
 	if err != nil {

@@ -68,6 +68,9 @@ func readVisibleSheets(content []byte, isKnownTitle TitlePredicate) (sheets []Sh
 			return nil, err
 		}
 		titles, dataRows := splitAtHeader(rows, isKnownTitle)
+		if err := fillMergedCells(workbook, name, dataRows); err != nil {
+			return nil, err
+		}
 		header := make([]string, lo.Max(lo.Map(rows, func(row Row, _ int) int { return len(row.Cells) })))
 		copy(header, titles)
 		sheets = append(sheets, Sheet{Name: name, Format: FormatXLSX, Header: header, Rows: dataRows, Uses1904Epoch: lo.FromPtr(properties.Date1904)})

@@ -77,3 +77,11 @@ func TestReadSheets_RefusesLargeUnpackedSize(t *testing.T) {
 func TestReadSheets_RefusesArchiveWithoutWorkbook(t *testing.T) {
 	assertRefusal(t, "file_not_table", buildArchive(t, zip.FileHeader{Name: "word/document.xml"}))
 }
+
+func TestReadSheets_RepeatsCellMergedDownward(t *testing.T) {
+	workbook := buildWorkbook(t, "first", "@")
+	require.NoError(t, workbook.SetCellValue("Sheet1", "B4", "second"))
+	require.NoError(t, workbook.MergeCell("Sheet1", "A3", "A4"))
+
+	assert.Equal(t, [][]string{{"Dana", "first"}, {"Dana", "second"}}, readCells(t, encodeWorkbook(workbook)))
+}
