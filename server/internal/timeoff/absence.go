@@ -108,3 +108,9 @@ func insertAbsence(tx *database.Tx, request model.TimeOffRequest, draft absenceD
 	}
 	return applyShiftChanges(tx, draft.schedule.planShiftChanges(request.ID, draft.days))
 }
+
+// isAbsenceRecordedBy reports whether request is another member's absence that the actor recorded. The supervisor
+// of the shift's unit need not be one of the member's approvers, and can still read and cancel it.
+func isAbsenceRecordedBy(request model.TimeOffRequest, actor authorization.Actor) bool {
+	return request.IsAbsence && actor.IsApprover() && model.IsSameID(request.ApproverID, &actor.ID) && request.MemberID != actor.ID
+}

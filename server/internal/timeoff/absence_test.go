@@ -130,3 +130,18 @@ func TestRecordAbsence_RefusesInputThatDoesNotMatchShift(t *testing.T) {
 	f.postAbsence(missedShift, JSON{"memberId": f.Admin.ID}).RequireError(http.StatusConflict, "absence_shift_changed")
 	f.postAbsence(missedShift, JSON{"end": testserver.ParseTime("01-08 15:01")}).RequireError(http.StatusBadRequest, "absence_outside_shift")
 }
+
+func TestCancel_AllowsOnlyRecorderAmongSupervisorsOfShiftUnit(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t, 40)
+	otherUnit := f.CreateUnit("Station 2")
+	recorder, otherSupervisor := f.CreateSupervisor("Jo Kimura", otherUnit), f.CreateSupervisor("Theo Marsh", otherUnit)
+	missedShift := f.CreateShift(f.dana, "01-08 07:00", "01-08 15:00", func(input *api.ShiftInput) { input.UnitID = otherUnit.ID })
+	absence := testserver.Decode[api.RecordedAbsence](recorder.Post("/absences", f.buildAbsenceInput(missedShift))).Request
+
+	otherSupervisor.PostAction("/timeoff/%s/cancel", absence.ID).RequireError(http.StatusForbidden, "forbidden")
+	recorder.PostAction("/timeoff/%s/cancel", absence.ID).RequireSuccess()
+
+	assert.Equal(t, api.TimeOffStatusCancelled, testserver.Decode[api.TimeOffRequest](recorder.Get("/timeoff/%s", absence.ID)).Status)
+	assert.Equal(t, "40/0/0", f.getBalance())
+}

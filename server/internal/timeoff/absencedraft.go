@@ -2,8 +2,6 @@ package timeoff
 
 import (
 	"cmp"
-	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -16,7 +14,6 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/shift"
-	"turnout/server/internal/timecard"
 )
 
 // absenceDraft is an authorized and planned absence that is not stored yet.
@@ -76,35 +73,9 @@ func (d *absenceDraft) loadPlan(tx *database.Tx, missedShift model.Shift, input 
 	if d.schedule, err = loadSchedule(tx, d.member.ID, period); err != nil {
 		return err
 	}
-	workedIntervals, err := loadWorkedIntervals(tx, d.member.ID, interval)
-	if err != nil {
-		return err
-	}
-	d.workedMinutes = lo.SumBy(workedIntervals, func(worked orgtime.Interval) int { return worked.Intersect(interval).Minutes() })
-	d.requestPlan, err = d.schedule.planAbsence(absenceTerms{
-		shift:           missedShift,
-		interval:        interval,
-		workedIntervals: workedIntervals,
-		gracePeriod:     time.Duration(tx.Organization.ClockGraceMin) * time.Minute,
-		unit:            ptoType.Unit,
-	})
+	d.workedMinutes = int(d.schedule.measureWorkedTime(interval).Minutes())
+	d.requestPlan, err = d.schedule.planAbsence(absenceTerms{shift: missedShift, interval: interval, unit: ptoType.Unit})
 	return err
-}
-
-// loadWorkedIntervals returns the member's punched time around interval. A member who is on the clock has worked until now.
-func loadWorkedIntervals(tx *database.Tx, memberID uuid.UUID, interval orgtime.Interval) ([]orgtime.Interval, error) {
-	punches, err := timecard.LoadPunches(tx, []uuid.UUID{memberID}, interval)
-	if err != nil {
-		return nil, err
-	}
-	pairsByMember, err := timecard.MatchPunches(tx, punches)
-	return lo.Map(pairsByMember[memberID], func(pair timecard.Pair, _ int) orgtime.Interval {
-		worked := pair.Interval()
-		if pair.Out == nil && !slices.Contains(pair.In.Exceptions, api.PunchExceptionMissingOut) {
-			worked.End = tx.Now.Truncate(time.Minute)
-		}
-		return worked
-	}), err
 }
 
 func (d *absenceDraft) loadSpendableAmount(tx *database.Tx, ptoTypeID uuid.UUID) error {

@@ -15,18 +15,15 @@ import (
 
 // absenceTerms describe the time that a member misses of one shift.
 type absenceTerms struct {
-	shift           model.Shift
-	interval        orgtime.Interval
-	workedIntervals []orgtime.Interval
-	// gracePeriod is the longest remainder beside worked time that is not an absence, such as a clock-in at 07:03.
-	gracePeriod time.Duration
-	unit        api.PtoUnit
+	shift    model.Shift
+	interval orgtime.Interval
+	unit     api.PtoUnit
 }
 
 // planAbsence calculates the days and the amount of an absence, or fails with 409 when all of its time was worked.
 func (s memberSchedule) planAbsence(terms absenceTerms) (requestPlan, error) {
-	missedParts := lo.Filter(terms.interval.Subtract(terms.workedIntervals...), func(part orgtime.Interval, _ int) bool {
-		return part.Equal(terms.interval) || part.Duration() > terms.gracePeriod
+	missedParts := lo.Filter(terms.interval.Subtract(s.workedIntervals...), func(part orgtime.Interval, _ int) bool {
+		return part.Equal(terms.interval) || part.Duration() > s.gracePeriod
 	})
 	var days []model.TimeOffDay
 	for _, shiftDay := range terms.shift.SplitIntoDays(s.location) {
@@ -53,12 +50,11 @@ func (s memberSchedule) planAbsenceDay(shiftDay model.ShiftDay, missedParts []or
 		_, isCovered := fullDay.FindCoveredPart(shift, s.location)
 		return isCovered
 	})
-	hasTimeOff := lo.SomeBy(s.daysOff, func(day model.TimeOffDay) bool { return day.IsApproved && day.Date == shiftDay.Date })
 
 	var days []model.TimeOffDay
 	for _, missedPart := range missedParts {
 		part := missedPart.Intersect(shiftDay.Interval)
-		if part.Equal(shiftDay.Interval) && coveredShiftCount == 1 && !hasTimeOff {
+		if part.Equal(shiftDay.Interval) && coveredShiftCount == 1 && !s.hasApprovedTimeOff(shiftDay.Date) {
 			return []model.TimeOffDay{fullDay}
 		}
 		if !part.IsEmpty() {

@@ -2,7 +2,6 @@ package timeoff
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -13,15 +12,16 @@ import (
 	"turnout/server/internal/orgtime"
 )
 
-func buildAbsenceTerms(missedShift model.Shift, workedIntervals ...orgtime.Interval) absenceTerms {
-	return absenceTerms{missedShift, missedShift.Interval(), workedIntervals, 10 * time.Minute, api.PtoUnitHours}
+func buildAbsenceTerms(missedShift model.Shift) absenceTerms {
+	return absenceTerms{missedShift, missedShift.Interval(), api.PtoUnitHours}
 }
 
 func TestPlanAbsence_IgnoresLateClockInWithinGracePeriod(t *testing.T) {
 	t.Parallel()
 	s := buildSchedule(buildShift("01-11 07:00", "01-11 19:00"))
+	s.workedIntervals = []orgtime.Interval{parseInterval("01-11 07:10", "01-11 11:20")}
 
-	plan, err := s.planAbsence(buildAbsenceTerms(s.shifts[0], parseInterval("01-11 07:10", "01-11 11:20")))
+	plan, err := s.planAbsence(buildAbsenceTerms(s.shifts[0]))
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{"01-11 11:20 to 01-11 19:00"}, listOpenedParts(s, plan))
@@ -31,8 +31,9 @@ func TestPlanAbsence_IgnoresLateClockInWithinGracePeriod(t *testing.T) {
 func TestPlanAbsence_RefusesShiftThatWasWorked(t *testing.T) {
 	t.Parallel()
 	s := buildSchedule(buildShift("01-11 07:00", "01-11 19:00"))
+	s.workedIntervals = []orgtime.Interval{parseInterval("01-11 06:55", "01-11 18:58")}
 
-	_, err := s.planAbsence(buildAbsenceTerms(s.shifts[0], parseInterval("01-11 06:55", "01-11 18:58")))
+	_, err := s.planAbsence(buildAbsenceTerms(s.shifts[0]))
 
 	assert.True(t, apperror.HasCode(err, "absence_already_worked"), "err=%v", err)
 }

@@ -174,3 +174,28 @@ func TestApplyAction_RefusesForbiddenTransitions(t *testing.T) {
 
 	assert.Equal(t, "32/0/8", f.getBalance())
 }
+
+func TestApprove_RefusesTimeThatWasWorkedSinceSubmission(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t, 40)
+	f.CreateShift(f.dana, "01-11 07:00", "01-11 15:00")
+	request := f.createRequest("01-11")
+	f.createPunch("in", "01-11 07:00")
+	f.createPunch("out", "01-11 15:00")
+
+	f.postApproval(request).RequireError(http.StatusConflict, "time_off_already_worked")
+
+	assert.Equal(t, []api.TimeOffAction{api.TimeOffActionDeny}, f.getRequest(request.ID).AllowedActions)
+}
+
+func TestApprove_TakesFirstHalfOfShiftAfterSecondHalf(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t, 40)
+	f.CreateShift(f.dana, "01-11 07:00", "01-11 15:00")
+	firstHalf := f.createRequest("01-11", JSON{"hoursPerDay": 4})
+	f.createApprovedRequest("01-11", JSON{"hoursPerDay": 4, "startTime": "11:00"})
+
+	f.postApproval(firstHalf).RequireSuccess()
+
+	assert.Equal(t, []string{"01-11 07:00-11:00 open", "01-11 11:00-15:00 open"}, f.listShifts())
+}

@@ -47,15 +47,17 @@ func loadRequestPage(tx *database.Tx, actor authorization.Actor, memberID uuid.U
 	return api.TimeOffRequestList{Items: items, NextCursor: nextCursor}, err
 }
 
-// GetRequest returns one request to its member or their approvers.
+// GetRequest returns one request to its member, their approvers, or the approver who recorded it as an absence.
 func (s *Service) GetRequest(ctx context.Context, actor authorization.Actor, id uuid.UUID) (api.TimeOffRequest, error) {
 	tx := s.store.Read(ctx, actor.Scope())
 	request, err := database.GetByID[model.TimeOffRequest](tx, id)
 	if err != nil {
 		return api.TimeOffRequest{}, err
 	}
-	if _, err := authorization.GetReadableMember(tx, actor, &request.MemberID); err != nil {
-		return api.TimeOffRequest{}, err
+	if !isAbsenceRecordedBy(request, actor) {
+		if _, err := authorization.GetReadableMember(tx, actor, &request.MemberID); err != nil {
+			return api.TimeOffRequest{}, err
+		}
 	}
 	return loadAPIRequest(tx, actor, request)
 }

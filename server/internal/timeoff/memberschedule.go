@@ -14,6 +14,7 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/schedule"
+	"turnout/server/internal/timecard"
 )
 
 // scheduleMarginDays is how far past its date a day off can reach: a partial day on a night shift ends two dates later.
@@ -28,9 +29,13 @@ type memberSchedule struct {
 	creditedShifts []model.Shift
 	// daysOff are the charged days of the member's pending and approved requests.
 	daysOff []model.TimeOffDay
+	// workedIntervals are the member's punched time.
+	workedIntervals []orgtime.Interval
+	// gracePeriod is how far punched time can differ from scheduled time without effect, such as a clock-in at 07:03.
+	gracePeriod time.Duration
 }
 
-// loadSchedules loads the schedule of each of memberIDs around period, with two queries.
+// loadSchedules loads the schedule of each of memberIDs around period, with at most four queries.
 func loadSchedules(tx *database.Tx, memberIDs model.IDList, period orgtime.Period) (map[uuid.UUID]memberSchedule, error) {
 	period = orgtime.Period{StartDate: period.StartDate.AddDays(-scheduleMarginDays), EndDate: period.EndDate.AddDays(scheduleMarginDays)}
 	shifts, err := database.FindAll[model.Shift](schedule.QueryPublishedShifts(tx, period.Interval(tx.Location())).
@@ -46,11 +51,22 @@ func loadSchedules(tx *database.Tx, memberIDs model.IDList, period orgtime.Perio
 		return nil, err
 	}
 
+	workedIntervals, err := loadWorkedIntervals(tx, memberIDs, period.Interval(tx.Location()))
+	if err != nil {
+		return nil, err
+	}
 	shiftsByAssignee := lo.GroupBy(shifts, func(shift model.Shift) uuid.UUID { return *shift.AssigneeID })
 	shiftsByCreditedMember := lo.GroupBy(shifts, func(shift model.Shift) uuid.UUID { return lo.FromPtr(shift.CreditedMemberID) })
 	daysByMember := lo.GroupBy(daysOff, func(day model.TimeOffDay) uuid.UUID { return day.MemberID })
 	return lo.SliceToMap(memberIDs, func(id uuid.UUID) (uuid.UUID, memberSchedule) {
-		return id, memberSchedule{tx.Location(), shiftsByAssignee[id], shiftsByCreditedMember[id], daysByMember[id]}
+		return id, memberSchedule{
+			location:        tx.Location(),
+			shifts:          shiftsByAssignee[id],
+			creditedShifts:  shiftsByCreditedMember[id],
+			daysOff:         daysByMember[id],
+			workedIntervals: workedIntervals[id],
+			gracePeriod:     timecard.GetGrace(tx.Organization),
+		}
 	}), nil
 }
 
@@ -63,7 +79,7 @@ func queryPendingRequests(tx *database.Tx, memberIDs ...uuid.UUID) *gorm.DB {
 	return tx.Query().Where("member_id = ANY(?) AND status = ?", model.IDList(memberIDs), api.TimeOffStatusPending)
 }
 
-// requireNoConflicts fails with 409 when days overlap other time off or hours credited through a swap or cover.
+// requireNoConflicts fails with 409 when days overlap other time off, hours credited through a swap or cover, or punched time.
 func (s memberSchedule) requireNoConflicts(days []model.TimeOffDay) error {
 	if other, found := lo.First(s.listOverlappedDays(days)); found {
 		return apperror.Conflict("time_off_already_requested", "overlaps time-off request %s on %s", other.RequestID, other.Date).
@@ -75,7 +91,11 @@ func (s memberSchedule) requireNoConflicts(days []model.TimeOffDay) error {
 				WithParams(apperror.Params{"shiftId": shift.ID, "date": orgtime.DateOf(shift.AnchorAt, s.location)})
 		}
 	}
-	return nil
+	return s.requireNotWorked(days)
+}
+
+func (s memberSchedule) hasApprovedTimeOff(date orgtime.Date) bool {
+	return lo.SomeBy(s.daysOff, func(day model.TimeOffDay) bool { return day.IsApproved && day.Date == date })
 }
 
 // listOverlappedDays returns those of daysOff that share time with days.

@@ -49,6 +49,8 @@ type workday struct {
 	// anchor is start as it was before the shift was split.
 	anchor          time.Time
 	wallClockLength time.Duration
+	// isPartlyOff is true when approved time off has already taken some of the date's shift time.
+	isPartlyOff bool
 }
 
 // parseTerms validates the dates of input.
@@ -102,6 +104,7 @@ func (s memberSchedule) groupWorkdays() map[orgtime.Date]workday {
 		for _, part := range shift.SplitIntoDays(s.location) {
 			day := lo.ValueOr(workdays, part.Date, workday{start: part.Interval.Start, anchor: part.Date.At(anchorTime, s.location)})
 			day.wallClockLength = min(day.wallClockLength+part.Interval.WallClockDuration(s.location), maxDayLength)
+			day.isPartlyOff = s.hasApprovedTimeOff(part.Date)
 			workdays[part.Date] = day
 		}
 	}
@@ -112,7 +115,9 @@ func planDay(terms requestTerms, date orgtime.Date, work workday, location *time
 	if slices.Contains(terms.excludedDates, date) {
 		return model.TimeOffDay{Date: date, IsExcluded: true}
 	}
-	length := convertToDuration(terms.hoursPerDay)
+	length, workLength := convertToDuration(terms.hoursPerDay), work.wallClockLength.Truncate(time.Minute)
+	// As a full day, the rest of a date would overlap the part that is already off.
+	isRestOfDay := work.isPartlyOff && length == workLength
 	switch {
 	case terms.startTime != nil:
 		start := date.At(*terms.startTime, location)
@@ -120,7 +125,7 @@ func planDay(terms requestTerms, date orgtime.Date, work workday, location *time
 			start = date.AddDays(1).At(*terms.startTime, location)
 		}
 		return newPartialDay(date, orgtime.Interval{Start: start, End: start.Add(length)})
-	case terms.unit == api.PtoUnitHours && length < work.wallClockLength.Truncate(time.Minute):
+	case isRestOfDay, terms.unit == api.PtoUnitHours && length < workLength:
 		return newPartialDay(date, orgtime.Interval{Start: work.start, End: work.start.Add(length)})
 	default:
 		return newFullDay(date, length)

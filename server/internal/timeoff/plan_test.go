@@ -29,7 +29,7 @@ func buildShift(start, end string) model.Shift {
 }
 
 func buildSchedule(shifts ...model.Shift) memberSchedule {
-	return memberSchedule{location: chicago, shifts: shifts}
+	return memberSchedule{location: chicago, shifts: shifts, gracePeriod: 10 * time.Minute}
 }
 
 // buildTerms describes one date of 2027. Zero hours take the proposed length, and an empty startTime is none.

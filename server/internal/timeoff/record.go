@@ -68,6 +68,9 @@ func (a authorizer) authorizeAction(record requestRecord, action api.TimeOffActi
 	isCancel := action == api.TimeOffActionCancel
 	isOwnCancel := isCancel && a.actor.ID == record.MemberID
 	isSelfDecision, approverErr := a.approvers.AuthorizeDecision(a.actor, record.member.UnitIDs, []uuid.UUID{record.MemberID})
+	if isAbsenceRecordedBy(record.TimeOffRequest, a.actor) {
+		approverErr = nil
+	}
 
 	switch {
 	case approverErr != nil && !isOwnCancel:

@@ -200,6 +200,8 @@ export const timeOff = {
     negative_balance: 'A balance cannot go below zero.',
     time_off_already_requested:
       'This overlaps time off that is already requested or approved.',
+    time_off_already_worked:
+      'The timecard shows some of that time as worked. Time off can cover only the hours that were missed.',
     time_off_hours_credited:
       'These hours are already credited through a swap or cover, so they cannot be taken as time off.',
     time_off_already_decided: 'This request was already decided or cancelled.',

@@ -206,6 +206,8 @@ export const timeOff: typeof english = {
     negative_balance: 'Un saldo no puede quedar por debajo de cero.',
     time_off_already_requested:
       'Coincide con tiempo libre ya solicitado o aprobado.',
+    time_off_already_worked:
+      'La hoja de horas muestra parte de ese tiempo como trabajado. El tiempo libre solo puede cubrir las horas no trabajadas.',
     time_off_hours_credited:
       'Estas horas ya se acreditan por un intercambio o reemplazo, así que no se pueden tomar como tiempo libre.',
     time_off_already_decided: 'Esta solicitud ya se decidió o se canceló.',
