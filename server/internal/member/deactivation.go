@@ -122,7 +122,7 @@ func (s *Service) PreviewDeactivation(ctx context.Context, actor authorization.A
 }
 
 func countPendingRequests(tx *database.Tx, memberID uuid.UUID) (api.DeactivationPreview, error) {
-	bidCount, bidErr := database.Count(tx.Query().Model(&model.Bid{}).Where("member_id = ? AND status = ?", memberID, api.BidStatusPending))
+	bidCount, bidErr := database.Count(bid.QueryActionableBids(tx).Model(&model.Bid{}).Where("member_id = ?", memberID))
 	swapCount, swapErr := database.Count(schedule.QueryPendingSwaps(tx).Model(&model.SwapRequest{}).Where("? IN (requester_id, counterpart_id)", memberID))
 	timeOffCount, timeOffErr := database.Count(tx.Query().Model(&model.TimeOffRequest{}).Where("member_id = ? AND status = ?", memberID, api.TimeOffStatusPending))
 	return api.DeactivationPreview{BidCount: bidCount, SwapCount: swapCount, TimeOffCount: timeOffCount}, errors.Join(bidErr, swapErr, timeOffErr)

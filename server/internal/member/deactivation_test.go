@@ -53,6 +53,17 @@ func TestPreviewDeactivation_CountsCommitments(t *testing.T) {
 	assert.Equal(t, api.DeactivationPreview{IsLastAdmin: true}, getPreview(server, server.Admin))
 }
 
+func TestPreviewDeactivation_LeavesOutBidOnEndedShift(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	dana := server.CreateMember("Dana Whitlock")
+	dana.CreateBid(server.CreateShift(nil, "01-11 07:00", "01-11 15:00"))
+
+	server.SetClock("01-11 15:00")
+
+	assert.Zero(t, getPreview(server, dana).BidCount)
+}
+
 func TestDeactivateMember_OpensFutureShiftsAndLeavesNothingPending(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -40,6 +40,8 @@ type Shift struct {
 	CrewMembershipID *uuid.UUID
 	// CreationEntryID is the audit entry of the generation or import that created the shift.
 	CreationEntryID *uuid.UUID
+	// CopiedFromID is the shift that a week copy made this one from.
+	CopiedFromID *uuid.UUID
 	// IsModified is true once the shift has changed after its creation.
 	IsModified bool
 	// IsDiscarded marks a shift that was cancelled as a draft. Only admins see it.

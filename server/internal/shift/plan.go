@@ -41,7 +41,7 @@ func copyShift(shift model.Shift, dayCount int, location *time.Location) model.S
 		return orgtime.AddWallClock(instant, time.Duration(dayCount)*24*time.Hour, location)
 	}
 	draft := model.NewShift(shift.UnitID, shift.PositionID, orgtime.Interval{Start: addDays(shift.StartAt), End: addDays(shift.EndAt)})
-	draft.AssigneeID, draft.Notes = shift.AssigneeID, shift.Notes
+	draft.AnchorAt, draft.AssigneeID, draft.Notes = addDays(shift.AnchorAt), shift.AssigneeID, shift.Notes
 	if shift.BidCloseAt != nil && shift.AssigneeID == nil {
 		draft.BidCloseAt = new(addDays(*shift.BidCloseAt))
 	}

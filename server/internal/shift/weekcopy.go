@@ -53,7 +53,7 @@ func planWeekCopy(tx *database.Tx, input api.WeekCopyInput) ([]schedule.Change, 
 	if err != nil {
 		return nil, api.WeekCopyResult{}, err
 	}
-	changes := lo.Map(removeDuplicates(copies, existing), func(shift model.Shift, _ int) schedule.Change { return schedule.Change{After: shift} })
+	changes := lo.Map(removeDuplicates(removeEarlierCopies(copies, existing)), func(shift model.Shift, _ int) schedule.Change { return schedule.Change{After: shift} })
 
 	conflicts, hasConflict, err := findPlanConflicts(tx, changes)
 	for index, change := range changes {
@@ -85,19 +85,33 @@ func buildWeekCopies(tx *database.Tx, input api.WeekCopyInput) ([]model.Shift, e
 	if err != nil {
 		return nil, err
 	}
-	copies := lo.Map(sources, func(shift model.Shift, _ int) model.Shift { return copyShift(shift, dayOffset, tx.Location()) })
+	copies := lo.Map(sources, func(shift model.Shift, _ int) model.Shift {
+		draft := copyShift(shift, dayOffset, tx.Location())
+		draft.CopiedFromID = &shift.ID
+		return draft
+	})
 	return copies, validateShiftCount(len(copies))
 }
 
 // queryWeek starts a query for the shifts that start in the 7 days from startDate and are not cancelled.
+// Every part of a split shift is in the week of the whole.
 func queryWeek(tx *database.Tx, startDate orgtime.Date, unitIDs model.IDList) *gorm.DB {
 	week := orgtime.Period{StartDate: startDate, EndDate: startDate.AddDays(daysPerWeek - 1)}.Interval(tx.Location())
 	statuses := []api.ShiftStatus{api.ShiftStatusDraft, api.ShiftStatusPublished, api.ShiftStatusOpen}
-	query := tx.Query().Where("status IN ? AND start_at >= ? AND start_at < ?", statuses, week.Start, week.End)
+	// The bounds on start_at follow from those on anchor_at; they limit the index scan.
+	query := tx.Query().Where("status IN ? AND anchor_at >= ? AND anchor_at < ?", statuses, week.Start, week.End).
+		Where("start_at >= ? AND start_at < ?", week.Start, week.End.Add(model.MaxShiftDuration))
 	if len(unitIDs) > 0 {
 		query = query.Where("unit_id = ANY(?)", unitIDs)
 	}
 	return query
+}
+
+// removeEarlierCopies drops the copies and the existing shifts that have the same source, however the latter have changed.
+func removeEarlierCopies(copies, existing []model.Shift) (newCopies, otherShifts []model.Shift) {
+	getSourceID := func(shift model.Shift) uuid.UUID { return lo.FromPtr(shift.CopiedFromID) }
+	listSourceIDs := func(shifts []model.Shift) []uuid.UUID { return lo.Keys(lo.KeyBy(shifts, getSourceID)) }
+	return lo.WithoutBy(copies, getSourceID, listSourceIDs(existing)...), lo.WithoutBy(existing, getSourceID, listSourceIDs(copies)...)
 }
 
 // duplicateKey holds the fields by which a copy matches an existing shift.
@@ -107,7 +121,7 @@ type duplicateKey struct {
 }
 
 // removeDuplicates drops one of copies for each existing shift with its unit, position and time. Shifts with the
-// same assignee are matched first; the rest match too, because an earlier copy may since have been opened or swapped.
+// same assignee are matched first; the rest match too, because they fill the same position at that time.
 func removeDuplicates(copies, existing []model.Shift) []model.Shift {
 	getKeyWithoutAssignee := func(shift model.Shift) duplicateKey {
 		return duplicateKey{unitID: shift.UnitID, positionID: shift.PositionID, startUnix: shift.StartAt.Unix(), endUnix: shift.EndAt.Unix()}

@@ -109,3 +109,28 @@ func TestPreviewWeekCopy_MatchesTheCopy(t *testing.T) {
 	assert.Len(t, preview.Conflicts, 1)
 	assert.Equal(t, preview, copyWeek(server, januaryWeekCopy))
 }
+
+func TestCopyWeek_SkipsCopyThatWasRetimed(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.CreateShift(nil, "01-11 07:00", "01-11 15:00")
+	copyWeek(server, januaryWeekCopy)
+	patchShift(server.Admin, listShifts(server.Admin, draftsPath)[0], testserver.JSON{"start": testserver.ParseTime("01-18 08:00")}).RequireSuccess()
+
+	result := copyWeek(server, januaryWeekCopy)
+
+	assert.Equal(t, []int{0, 1}, []int{result.ShiftCount, result.DuplicateCount})
+}
+
+func TestCopyWeek_CopiesPartOfSplitShiftThatStartsAfterTheWeek(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	whole := server.CreateShift(nil, "01-16 19:00", "01-17 07:00")
+	split := api.ShiftSplitInput{NewParts: []api.ShiftPartInput{{Start: testserver.ParseTime("01-17 01:00")}}}
+	server.Admin.Post("/shifts/"+whole.ID.String()+"/split", split).RequireSuccess()
+
+	copyWeek(server, januaryWeekCopy)
+	copyWeek(server, januaryWeekCopy)
+
+	assert.Equal(t, []string{"01-23 19:00", "01-24 01:00"}, listLocalStarts(listShifts(server.Admin, draftsPath)))
+}
