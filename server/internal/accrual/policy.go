@@ -3,7 +3,6 @@ package accrual
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"reflect"
 	"slices"
 	"strings"
@@ -101,8 +100,8 @@ func (s *Service) DeletePolicy(ctx context.Context, actor authorization.Actor, i
 		if err != nil {
 			return policy, err
 		}
-		if err := tx.Query().Delete(&policy).Error; err != nil {
-			return policy, fmt.Errorf("delete accrual policy id=%s: %w", id, err)
+		if err := database.Delete[model.AccrualPolicy](tx.Query().Where("id = ?", id)); err != nil {
+			return policy, err
 		}
 		tx.PublishToOrganization(api.LiveTopicPto)
 		return policy, recordPolicyChange(tx, id, "deleted", toAuditValues(policy), nil)

@@ -2,7 +2,6 @@ package accrual
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"maps"
 
@@ -22,14 +21,7 @@ import (
 // PostAccruals posts every pay period that has ended and is not posted yet, in every organization.
 // Servers can run it at the same time: each assignment's AccruesFrom advances under the organization lock.
 func (s *Service) PostAccruals(ctx context.Context) error {
-	organizations, err := database.FindAll[model.Organization](
-		s.store.DB.WithContext(ctx).Where("id IN (SELECT organization_id FROM accrual_policies)"))
-	for _, organization := range organizations {
-		if postErr := s.postOrganizationAccruals(ctx, database.Scope{Organization: organization}); postErr != nil {
-			err = errors.Join(err, fmt.Errorf("post accruals of organization id=%s: %w", organization.ID, postErr))
-		}
-	}
-	return err
+	return s.store.ForEachOrganization(ctx, s.store.DB.Model(&model.AccrualPolicy{}), s.postOrganizationAccruals)
 }
 
 // postOrganizationAccruals takes the organization lock only when a period is due.
@@ -38,8 +30,7 @@ func (s *Service) postOrganizationAccruals(ctx context.Context, scope database.S
 	if err != nil || dueAssignment == nil {
 		return err
 	}
-	_, err = database.WriteLocked(ctx, s.store, scope, func(tx *database.Tx) (struct{}, error) { return struct{}{}, postDuePeriods(tx) })
-	return err
+	return database.ExecLocked(ctx, s.store, scope, postDuePeriods)
 }
 
 func getCurrentPeriod(tx *database.Tx) orgtime.Period {
@@ -102,7 +93,7 @@ func loadDueAccounts(tx *database.Tx) ([]dueAccount, error) {
 	}
 	balances, err := timeoff.LoadBalances(tx, memberIDs)
 
-	membersByID := lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })
+	membersByID := model.IndexMembers(members)
 	policiesByID := lo.KeyBy(policies, func(policy model.AccrualPolicy) uuid.UUID { return policy.ID })
 	return lo.FilterMap(assignments, func(assignment model.AccrualAssignment, _ int) (dueAccount, bool) {
 		member, isActive := membersByID[assignment.MemberID]

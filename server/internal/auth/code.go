@@ -16,6 +16,7 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
+	"turnout/server/internal/database"
 	"turnout/server/internal/mail"
 	"turnout/server/internal/model"
 )
@@ -101,6 +102,6 @@ func (s *Service) deliverCode(ctx context.Context, challenge model.SignInChallen
 	default:
 		// The challenge is deleted so that an SMTP outage uses up none of the address's codes.
 		refusal := apperror.New(http.StatusServiceUnavailable, "mail_unavailable", "the SMTP server is unavailable")
-		return errors.Join(refusal, err, db.Delete(&challenge).Error)
+		return errors.Join(refusal, err, database.Delete[model.SignInChallenge](db.Where("id = ?", challenge.ID)))
 	}
 }

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"github.com/samber/lo"
-	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -88,11 +87,10 @@ func (s *Service) parseSessionToken(token string) (uuid.UUID, error) {
 
 // SignOut revokes the session of the actor's request.
 func (s *Service) SignOut(ctx context.Context, actor authorization.Actor) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
 		tx.PublishToMembers(api.LiveTopicSession, actor.ID)
-		return struct{}{}, deleteSessions(tx.Query().Where("id = ?", actor.SessionID))
+		return database.Delete[model.Session](tx.Query().Where("id = ?", actor.SessionID))
 	})
-	return err
 }
 
 // RevokeSessions revokes every session of members.
@@ -102,21 +100,14 @@ func RevokeSessions(tx *database.Tx, members ...model.Member) error {
 	}
 	tx.PublishToMembers(api.LiveTopicSession, model.ListMemberIDs(members)...)
 	emails := lo.Map(members, func(member model.Member, _ int) string { return member.Email })
-	return deleteSessions(tx.Query().Where("email = ANY(?)", pq.StringArray(emails)))
-}
-
-func deleteSessions(query *gorm.DB) error {
-	if err := query.Delete(&model.Session{}).Error; err != nil {
-		return fmt.Errorf("delete sessions: %w", err)
-	}
-	return nil
+	return database.Delete[model.Session](tx.Query().Where("email = ANY(?)", pq.StringArray(emails)))
 }
 
 // DeleteExpiredRecords deletes expired sessions, and the challenges that no rate limit counts any longer.
 func (s *Service) DeleteExpiredRecords(ctx context.Context) error {
 	db, now := s.store.DB.WithContext(ctx), s.store.Now()
-	if err := db.Where("created_at <= ?", now.Add(-rateLimitWindow)).Delete(&model.SignInChallenge{}).Error; err != nil {
-		return fmt.Errorf("delete sign-in challenges: %w", err)
+	if err := database.Delete[model.SignInChallenge](db.Where("created_at <= ?", now.Add(-rateLimitWindow))); err != nil {
+		return err
 	}
-	return deleteSessions(db.Where("expires_at <= ?", now))
+	return database.Delete[model.Session](db.Where("expires_at <= ?", now))
 }

@@ -2,10 +2,8 @@ package bid
 
 import (
 	"context"
-	"errors"
 	"time"
 
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
@@ -18,18 +16,9 @@ import (
 // NotifyClosedBidding tells approvers, once, of each open shift whose bidCloseAt has passed.
 // Several servers can run it at the same time.
 func (s *Service) NotifyClosedBidding(ctx context.Context) error {
-	db := s.store.DB.WithContext(ctx)
-	organizations, err := database.FindAll[model.Organization](
-		db.Where("id IN (?)", filterNewlyClosedShifts(db, s.store.Now()).Select("organization_id")))
-	if err != nil {
-		return err
-	}
-	return errors.Join(lo.Map(organizations, func(organization model.Organization, _ int) error {
-		_, err := database.WriteLocked(ctx, s.store, database.Scope{Organization: organization}, func(tx *database.Tx) (struct{}, error) {
-			return struct{}{}, notifyApprovers(tx)
-		})
-		return err
-	})...)
+	return s.store.ForEachOrganization(ctx, filterNewlyClosedShifts(s.store.DB, s.store.Now()), func(ctx context.Context, scope database.Scope) error {
+		return database.ExecLocked(ctx, s.store, scope, notifyApprovers)
+	})
 }
 
 func filterNewlyClosedShifts(query *gorm.DB, now time.Time) *gorm.DB {

@@ -63,9 +63,7 @@ func (r review) toAPIBid(bid model.Bid, names database.Names) api.Bid {
 	}
 	ranking := r.rankingsByShiftID[bid.ShiftID]
 	result.Rank, result.RankReason, result.BidCount = &bidder.Rank, &bidder.Reason, new(len(ranking))
-	if bidder.Conflict != nil {
-		result.BlockedReason = &api.BlockedReason{Code: string(bidder.Conflict.Code), Conflict: bidder.Conflict}
-	}
+	result.BlockedReason = schedule.ToBlockedReason(bidder.Conflict)
 	if r.actor.IsUnitApprover(shift.UnitID) {
 		result.IsOutOfOrder = new(ranking.IsOutOfOrder(bidder))
 	}

@@ -48,19 +48,18 @@ func (s *Service) DeleteSubscription(ctx context.Context, actor authorization.Ac
 
 // replaceSubscription revokes the actor's subscription, and stores replacement unless it is nil.
 func (s *Service) replaceSubscription(ctx context.Context, actor authorization.Actor, replacement *model.CalendarSubscription) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (any, error) {
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
 		if err := tx.LockMembers(actor.ID); err != nil {
-			return nil, err
+			return err
 		}
 		if err := RevokeSubscription(tx, actor.ID); err != nil || replacement == nil {
-			return nil, err
+			return err
 		}
 		if err := database.Insert(tx, *replacement); err != nil {
-			return nil, err
+			return err
 		}
-		return nil, recordChange(tx, actor.ID, "calendar_subscribed")
+		return recordChange(tx, actor.ID, "calendar_subscribed")
 	})
-	return err
 }
 
 // RevokeSubscription makes the member's feed address, if there is one, stop working for good.

@@ -2,7 +2,6 @@ package coverage
 
 import (
 	"context"
-	"fmt"
 	"reflect"
 	"slices"
 
@@ -96,17 +95,16 @@ func (s *Service) DeleteStaffingRequirement(ctx context.Context, actor authoriza
 	if err := authorization.RequireAdmin(actor); err != nil {
 		return err
 	}
-	_, err := database.WriteLocked(ctx, s.store, actor.Scope(), func(tx *database.Tx) (model.StaffingRequirement, error) {
+	return database.ExecLocked(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
 		requirement, err := database.GetByID[model.StaffingRequirement](tx, id)
 		if err != nil {
-			return requirement, err
+			return err
 		}
-		if err := tx.Query().Where("id = ?", id).Delete(&model.StaffingRequirement{}).Error; err != nil {
-			return requirement, fmt.Errorf("delete staffing requirement id=%s: %w", id, err)
+		if err := database.Delete[model.StaffingRequirement](tx.Query().Where("id = ?", id)); err != nil {
+			return err
 		}
-		return requirement, recordChange(tx, id, "deleted", toAuditValues(requirement), nil)
+		return recordChange(tx, id, "deleted", toAuditValues(requirement), nil)
 	})
-	return err
 }
 
 func recordChange(tx *database.Tx, id uuid.UUID, verb string, oldValues, newValues audit.Values) error {

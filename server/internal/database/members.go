@@ -29,3 +29,9 @@ func FilterByWords(query *gorm.DB, foldedExpression string, search *string) *gor
 	}
 	return query
 }
+
+// GetMembersByID is GetByIDs for members, with the result keyed by id.
+func GetMembersByID(tx *Tx, memberIDs []uuid.UUID) (map[uuid.UUID]model.Member, error) {
+	members, err := GetByIDs[model.Member](tx, memberIDs)
+	return model.IndexMembers(members), err
+}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/apperror"
 	"turnout/server/internal/model"
@@ -94,4 +95,23 @@ func Count(query *gorm.DB) (int, error) {
 		return 0, fmt.Errorf("count rows of %s: %w", query.Statement.Table, err)
 	}
 	return int(rowCount), nil
+}
+
+// Upsert inserts rows, or overwrites the stored rows that have their primary keys. It does nothing when rows is empty.
+func Upsert[T any](tx *Tx, rows ...T) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error; err != nil {
+		return fmt.Errorf("upsert %d %s rows: %w", len(rows), getTypeName[T](), err)
+	}
+	return nil
+}
+
+// Delete removes the rows that query matches.
+func Delete[T any](query *gorm.DB) error {
+	if err := query.Delete(new(T)).Error; err != nil {
+		return fmt.Errorf("delete %s rows: %w", getTypeName[T](), err)
+	}
+	return nil
 }

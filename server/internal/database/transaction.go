@@ -75,6 +75,22 @@ func WriteLocked[T any](ctx context.Context, store *Store, scope Scope, operatio
 	})
 }
 
+// Exec is Write for an operation without a result.
+func Exec(ctx context.Context, store *Store, scope Scope, operation func(*Tx) error) error {
+	_, err := Write(ctx, store, scope, addEmptyResult(operation))
+	return err
+}
+
+// ExecLocked is WriteLocked for an operation without a result.
+func ExecLocked(ctx context.Context, store *Store, scope Scope, operation func(*Tx) error) error {
+	_, err := WriteLocked(ctx, store, scope, addEmptyResult(operation))
+	return err
+}
+
+func addEmptyResult(operation func(*Tx) error) func(*Tx) (struct{}, error) {
+	return func(tx *Tx) (struct{}, error) { return struct{}{}, operation(tx) }
+}
+
 // LockMembers locks member rows in id order. Punches, corrections and timecard approvals take this lock.
 // A transaction that also needs the organization lock takes that one first.
 func (tx *Tx) LockMembers(memberIDs ...uuid.UUID) error {

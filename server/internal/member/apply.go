@@ -1,10 +1,7 @@
 package member
 
 import (
-	"fmt"
-
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/audit"
@@ -60,11 +57,7 @@ func writeMembers(tx *database.Tx, changes []Change) error {
 	if err := tx.LockMembers(model.ListMemberIDs(updates)...); err != nil {
 		return err
 	}
-	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, UpdateAll: true}
-	if err := tx.DB.Clauses(upsert).Create(&updates).Error; err != nil {
-		return fmt.Errorf("update %d members: %w", len(updates), err)
-	}
-	return nil
+	return database.Upsert(tx, updates...)
 }
 
 // revokeAccess deletes the tokens and the invitations of the stored addresses of members.
@@ -72,8 +65,8 @@ func revokeAccess(tx *database.Tx, members []model.Member) error {
 	if len(members) == 0 {
 		return nil
 	}
-	if err := tx.Query().Where("member_id = ANY(?)", model.ListMemberIDs(members)).Delete(&model.Invitation{}).Error; err != nil {
-		return fmt.Errorf("delete invitations of %d members: %w", len(members), err)
+	if err := database.Delete[model.Invitation](tx.Query().Where("member_id = ANY(?)", model.ListMemberIDs(members))); err != nil {
+		return err
 	}
 	return revokeTokens(tx, members...)
 }

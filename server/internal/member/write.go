@@ -57,12 +57,11 @@ func (s *Service) writeMember(ctx context.Context, actor authorization.Actor, id
 	if err := authorization.RequireAdmin(actor); err != nil {
 		return err
 	}
-	_, err := database.WriteLocked(ctx, s.store, actor.Scope(), func(tx *database.Tx) (model.Member, error) {
+	return database.ExecLocked(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
 		member, err := database.GetByID[model.Member](tx, id)
 		if err != nil {
-			return member, err
+			return err
 		}
-		return member, operation(tx, member)
+		return operation(tx, member)
 	})
-	return err
 }

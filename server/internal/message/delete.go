@@ -15,10 +15,9 @@ import (
 
 // DeleteMessage removes a message that the actor sent, for everyone. DeleteUnusedAttachments removes its files later.
 func (s *Service) DeleteMessage(ctx context.Context, actor authorization.Actor, id uuid.UUID) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (any, error) {
-		return nil, deleteMessage(tx, actor, id)
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
+		return deleteMessage(tx, actor, id)
 	})
-	return err
 }
 
 func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) error {
@@ -34,11 +33,11 @@ func deleteMessage(tx *database.Tx, actor authorization.Actor, id uuid.UUID) err
 		return fmt.Errorf("load recipients of message id=%s: %w", id, err)
 	}
 	// The notifications go too, because they repeat the subject.
-	if err := queryNotifications(tx, message, recipientIDs...).Delete(&model.Notification{}).Error; err != nil {
-		return fmt.Errorf("delete notifications of message id=%s: %w", id, err)
+	if err := database.Delete[model.Notification](queryNotifications(tx, message, recipientIDs...)); err != nil {
+		return err
 	}
-	if err := tx.DB.Delete(&message).Error; err != nil {
-		return fmt.Errorf("delete message id=%s: %w", id, err)
+	if err := database.Delete[model.Message](tx.Query().Where("id = ?", id)); err != nil {
+		return err
 	}
 	tx.PublishToMembers(api.LiveTopicNotifications, recipientIDs...)
 	tx.PublishToMembers(api.LiveTopicMessages, append(recipientIDs, actor.ID)...)

@@ -34,6 +34,11 @@ func ListMemberIDs(members []Member) IDList {
 	return lo.Map(members, func(member Member, _ int) uuid.UUID { return member.ID })
 }
 
+// IndexMembers returns members keyed by id.
+func IndexMembers(members []Member) map[uuid.UUID]Member {
+	return lo.KeyBy(members, func(member Member) uuid.UUID { return member.ID })
+}
+
 // Invitation is a member's latest invitation mail.
 type Invitation struct {
 	MemberID       uuid.UUID `gorm:"primaryKey"`

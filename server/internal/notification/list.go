@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -81,11 +80,10 @@ func (s *Service) MarkAllNotificationsRead(ctx context.Context, actor authorizat
 }
 
 func (s *Service) markRead(ctx context.Context, actor authorization.Actor, filters ...func(*gorm.DB) *gorm.DB) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
 		tx.PublishToMembers(api.LiveTopicNotifications, actor.ID)
-		return struct{}{}, queryUnread(tx, actor.ID).Scopes(filters...).Update("read_at", tx.Now).Error
+		return queryUnread(tx, actor.ID).Scopes(filters...).Update("read_at", tx.Now).Error
 	})
-	return err
 }
 
 func queryUnread(tx *database.Tx, memberID uuid.UUID) *gorm.DB {
@@ -95,8 +93,5 @@ func queryUnread(tx *database.Tx, memberID uuid.UUID) *gorm.DB {
 // DeleteExpiredNotifications deletes every organization's notifications that are older than retentionPeriod.
 func (s *Service) DeleteExpiredNotifications(ctx context.Context) error {
 	cutoff := s.store.Now().Add(-retentionPeriod)
-	if err := s.store.DB.WithContext(ctx).Where("created_at < ?", cutoff).Delete(&model.Notification{}).Error; err != nil {
-		return fmt.Errorf("delete notifications created before %s: %w", cutoff, err)
-	}
-	return nil
+	return database.Delete[model.Notification](s.store.DB.WithContext(ctx).Where("created_at < ?", cutoff))
 }

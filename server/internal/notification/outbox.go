@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/database"
@@ -29,29 +30,29 @@ type outboxBatch struct {
 // DrainOutbox attempts the push of every unclaimed notification, once. Any number of calls can run together.
 // When ctx ends it finishes the batch that it has claimed, since no other call will.
 func (s *Service) DrainOutbox(ctx context.Context) error {
-	organizations, err := database.FindAll[model.Organization](s.store.DB.WithContext(ctx).
-		Where("id IN (SELECT organization_id FROM notifications WHERE push_claimed_at IS NULL)"))
-	if err != nil {
-		return err
-	}
-	for _, organization := range organizations {
-		for {
-			batch, err := database.Write(ctx, s.store, database.Scope{Organization: organization}, s.claimBatch)
-			if err != nil {
-				return err
-			}
-			s.sendMessages(context.WithoutCancel(ctx), batch.messages)
-			if batch.claimedCount < outboxBatchSize {
-				break
-			}
+	return s.store.ForEachOrganization(ctx, s.queryUnclaimedNotifications(ctx), s.drainOrganizationOutbox)
+}
+
+func (s *Service) drainOrganizationOutbox(ctx context.Context, scope database.Scope) error {
+	for {
+		batch, err := database.Write(ctx, s.store, scope, s.claimBatch)
+		if err != nil {
+			return err
+		}
+		s.sendMessages(context.WithoutCancel(ctx), batch.messages)
+		if batch.claimedCount < outboxBatchSize {
+			return nil
 		}
 	}
-	return nil
 }
 
 // CountUnclaimedNotifications returns the size of the push outbox, over all organizations.
 func (s *Service) CountUnclaimedNotifications(ctx context.Context) (int, error) {
-	return database.Count(s.store.DB.WithContext(ctx).Model(&model.Notification{}).Where("push_claimed_at IS NULL"))
+	return database.Count(s.queryUnclaimedNotifications(ctx))
+}
+
+func (s *Service) queryUnclaimedNotifications(ctx context.Context) *gorm.DB {
+	return s.store.DB.WithContext(ctx).Model(&model.Notification{}).Where("push_claimed_at IS NULL")
 }
 
 func (s *Service) claimBatch(tx *database.Tx) (outboxBatch, error) {

@@ -2,12 +2,10 @@ package notification
 
 import (
 	"context"
-	"fmt"
 	"maps"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -70,8 +68,8 @@ func savePreference(tx *database.Tx, current, updated model.NotificationPreferen
 	if !changesLanguage && !changesDelivery {
 		return nil
 	}
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&updated).Error; err != nil {
-		return fmt.Errorf("save preferences of member id=%s: %w", updated.MemberID, err)
+	if err := database.Upsert(tx, updated); err != nil {
+		return err
 	}
 	tx.PublishToMembers(api.LiveTopicPreferences, updated.MemberID)
 	if changesLanguage {

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -16,8 +15,8 @@ import (
 
 // RegisterPushToken makes input the one push token of the actor's session. Whoever had the token before loses it.
 func (s *Service) RegisterPushToken(ctx context.Context, actor authorization.Actor, input api.PushTokenInput) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
-		return struct{}{}, replacePushToken(tx, model.PushToken{
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
+		return replacePushToken(tx, model.PushToken{
 			Token:          input.Token,
 			Platform:       input.Platform,
 			OrganizationID: actor.OrganizationID,
@@ -25,7 +24,6 @@ func (s *Service) RegisterPushToken(ctx context.Context, actor authorization.Act
 			SessionID:      actor.SessionID,
 		})
 	})
-	return err
 }
 
 func replacePushToken(tx *database.Tx, token model.PushToken) error {
@@ -38,21 +36,17 @@ func replacePushToken(tx *database.Tx, token model.PushToken) error {
 	if session == nil {
 		return apperror.Unauthenticated("session is revoked")
 	}
-	if err := tx.Query().Where("session_id = ? AND token <> ?", session.ID, token.Token).Delete(&model.PushToken{}).Error; err != nil {
-		return fmt.Errorf("delete previous push token of member id=%s: %w", token.MemberID, err)
+	if err := database.Delete[model.PushToken](tx.Query().Where("session_id = ? AND token <> ?", session.ID, token.Token)); err != nil {
+		return err
 	}
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&token).Error; err != nil {
-		return fmt.Errorf("save push token of member id=%s: %w", token.MemberID, err)
-	}
-	return nil
+	return database.Upsert(tx, token)
 }
 
 // UnregisterPushToken removes token if it is one of the actor's.
 func (s *Service) UnregisterPushToken(ctx context.Context, actor authorization.Actor, token string) error {
-	_, err := database.Write(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
-		return struct{}{}, tx.Query().Where("member_id = ? AND token = ?", actor.ID, token).Delete(&model.PushToken{}).Error
+	return database.Exec(ctx, s.store, actor.Scope(), func(tx *database.Tx) error {
+		return database.Delete[model.PushToken](tx.Query().Where("member_id = ? AND token = ?", actor.ID, token))
 	})
-	return err
 }
 
 func loadPushTokens(tx *database.Tx, memberIDs ...uuid.UUID) ([]model.PushToken, error) {

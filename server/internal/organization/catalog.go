@@ -2,7 +2,6 @@ package organization
 
 import (
 	"context"
-	"fmt"
 	"reflect"
 	"strings"
 
@@ -135,8 +134,8 @@ func (c catalog[Row]) deleteRow(tx *database.Tx, id uuid.UUID) (Row, error) {
 	if err := c.requireUnreferenced(tx, entry, codeRecordInUse); err != nil {
 		return row, err
 	}
-	if err := tx.DB.Delete(&row).Error; err != nil {
-		return row, fmt.Errorf("delete %s id=%s: %w", c.recordType, id, err)
+	if err := database.Delete[Row](tx.Query().Where("id = ?", id)); err != nil {
+		return row, err
 	}
 	tx.PublishToOrganization(api.LiveTopicOrganization)
 	return row, audit.Record(tx, audit.Entry{RecordType: c.recordType, RecordID: id, Verb: "deleted", OldValues: entry.toAuditValues()})

@@ -62,7 +62,7 @@ func (c catalog[Row]) requireUnreferenced(tx *database.Tx, entry catalogEntry, e
 	if err := tx.DB.SavePoint(savepoint).Error; err != nil {
 		return fmt.Errorf("create savepoint %s: %w", savepoint, err)
 	}
-	deleteErr := tx.Query().Where("id = ?", entry.id).Delete(new(Row)).Error
+	deleteErr := database.Delete[Row](tx.Query().Where("id = ?", entry.id))
 	if err := tx.DB.RollbackTo(savepoint).Error; err != nil {
 		return fmt.Errorf("roll back to savepoint %s: %w", savepoint, err)
 	}

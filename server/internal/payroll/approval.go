@@ -2,12 +2,10 @@ package payroll
 
 import (
 	"context"
-	"fmt"
 	"maps"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -114,8 +112,8 @@ func storeApprovals(tx *database.Tx, timecards []memberTimecard) error {
 		ledgerEntries = append(ledgerEntries, timecard.buildLedgerEntries(approval.CompTime)...)
 	}
 
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&approvals).Error; err != nil {
-		return fmt.Errorf("upsert %d timecard approvals: %w", len(approvals), err)
+	if err := database.Upsert(tx, approvals...); err != nil {
+		return err
 	}
 	if err := database.Update(tx, new(tx.Organization.WithClosedPeriod(timecards[0].period))); err != nil {
 		return err

@@ -2,12 +2,10 @@ package payroll
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -62,8 +60,8 @@ func (t memberTimecard) validateElection(isExported bool) error {
 
 func storeElection(tx *database.Tx, timecard memberTimecard, minutes int) error {
 	election := model.CompTimeElection{MemberID: timecard.member.ID, PeriodStart: timecard.period.StartDate, OrganizationID: tx.Organization.ID, Minutes: minutes}
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&election).Error; err != nil {
-		return fmt.Errorf("upsert comp-time election of member id=%s: %w", election.MemberID, err)
+	if err := database.Upsert(tx, election); err != nil {
+		return err
 	}
 	entry := timecard.buildAuditEntry("comp_time_elected", audit.Values{"electedMinutes": minutes})
 	entry.OldValues = audit.Values{"electedMinutes": timecard.electedMinutes}

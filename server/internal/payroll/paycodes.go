@@ -3,7 +3,6 @@ package payroll
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"maps"
 	"reflect"
 	"slices"
@@ -11,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -46,8 +44,8 @@ func (s *Service) UpdatePayCodes(ctx context.Context, actor authorization.Actor,
 		if err != nil {
 			return codes, err
 		}
-		if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&codes).Error; err != nil {
-			return codes, fmt.Errorf("upsert pay codes: %w", err)
+		if err := database.Upsert(tx, codes); err != nil {
+			return codes, err
 		}
 		if codes, err = loadPayCodes(tx); err != nil || reflect.DeepEqual(toAPIPayCodes(codes), toAPIPayCodes(previous)) {
 			return codes, err

@@ -2,7 +2,6 @@ package payroll
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -65,9 +64,9 @@ func buildAssignmentEntries(rule model.PayRule, memberIDs model.IDList, startDat
 }
 
 func replaceAssignments(tx *database.Tx, rule model.PayRule, memberIDs model.IDList, startDate orgtime.Date) error {
-	err := tx.Query().Where("member_id = ANY(?) AND start_date >= ?", memberIDs, startDate).Delete(&model.PayRuleAssignment{}).Error
-	if err != nil {
-		return fmt.Errorf("delete pay rule assignments from startDate=%s: %w", startDate, err)
+	replaced := tx.Query().Where("member_id = ANY(?) AND start_date >= ?", memberIDs, startDate)
+	if err := database.Delete[model.PayRuleAssignment](replaced); err != nil {
+		return err
 	}
 	return database.Insert(tx, lo.Map(memberIDs, func(memberID uuid.UUID, _ int) model.PayRuleAssignment {
 		return model.PayRuleAssignment{MemberID: memberID, StartDate: startDate, OrganizationID: tx.Organization.ID, PayRuleID: rule.ID}

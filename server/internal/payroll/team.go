@@ -1,7 +1,6 @@
 package payroll
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -25,13 +24,6 @@ const (
 	rankEmpty
 )
 
-type teamSortKey struct {
-	Rank     timecardRank `json:"rank"`
-	SortName string       `json:"name"`
-}
-
-type teamCursor = database.Cursor[teamSortKey]
-
 // ListTimecards returns one page of the timecards of the actor's members, those that need attention first.
 func (s *Service) ListTimecards(ctx context.Context, actor authorization.Actor, params api.ListTimecardsParams) (api.TeamTimecardList, error) {
 	if err := authorization.RequireApprover(actor); err != nil {
@@ -49,7 +41,8 @@ func (s *Service) ListTimecards(ctx context.Context, actor authorization.Actor, 
 	}
 
 	timecards = slices.DeleteFunc(timecards, func(timecard memberTimecard) bool { return !timecard.member.Active && timecard.isEmpty() })
-	page, nextCursor, err := findTimecardPage(timecards, params.Cursor, lo.FromPtrOr(params.Limit, database.DefaultPageSize))
+	getRank := func(timecard memberTimecard) (int, model.Member) { return int(timecard.getRank()), timecard.member }
+	page, nextCursor, err := database.SelectRankedPage(timecards, getRank, params.Cursor, params.Limit)
 	return api.TeamTimecardList{
 		PeriodStart: period.StartDate,
 		PeriodEnd:   period.EndDate,
@@ -100,29 +93,4 @@ func (t memberTimecard) getRank() timecardRank {
 	default:
 		return rankClean
 	}
-}
-
-func findTimecardPage(timecards []memberTimecard, cursor *string, pageSize int) ([]memberTimecard, *string, error) {
-	timecardsByCursor := lo.KeyBy(timecards, func(timecard memberTimecard) teamCursor {
-		return teamCursor{Key: teamSortKey{timecard.getRank(), timecard.member.SortName}, ID: timecard.member.ID}
-	})
-	cursors := lo.Keys(timecardsByCursor)
-	if cursor != nil {
-		previous, err := database.DecodeCursor[teamSortKey](*cursor)
-		if err != nil {
-			return nil, nil, err
-		}
-		cursors = slices.DeleteFunc(cursors, func(other teamCursor) bool { return compareCursors(other, previous) <= 0 })
-	}
-	slices.SortFunc(cursors, compareCursors)
-
-	var nextCursor *string
-	if len(cursors) > pageSize {
-		cursors, nextCursor = cursors[:pageSize], cursors[pageSize-1].Encode()
-	}
-	return lo.Map(cursors, func(cursor teamCursor, _ int) memberTimecard { return timecardsByCursor[cursor] }), nextCursor, nil
-}
-
-func compareCursors(a, b teamCursor) int {
-	return cmp.Or(cmp.Compare(a.Key.Rank, b.Key.Rank), cmp.Compare(a.Key.SortName, b.Key.SortName), model.CompareIDs(a.ID, b.ID))
 }

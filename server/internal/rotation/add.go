@@ -48,7 +48,7 @@ func (s *Service) AddCrewMembers(ctx context.Context, actor authorization.Actor,
 			return api.CrewMembershipList{}, err
 		}
 
-		membersByID := indexMembers(members)
+		membersByID := model.IndexMembers(members)
 		items := lo.Map(slices.Concat(existing, added), func(membership model.CrewMembership, _ int) api.CrewMembership {
 			return toAPIMembership(membership, membersByID[membership.MemberID].DisplayName)
 		})
@@ -92,7 +92,7 @@ func validateMemberships(tx *database.Tx, members []model.Member, memberships ..
 	if err := requireUsableRecords(tx, memberships...); err != nil {
 		return err
 	}
-	membersByID := indexMembers(members)
+	membersByID := model.IndexMembers(members)
 	for _, membership := range memberships {
 		shift := model.Shift{PositionID: membership.PositionID}
 		if conflict := (schedule.Availability{}).FindConflict(membersByID[membership.MemberID], shift); conflict != nil {
@@ -100,10 +100,6 @@ func validateMemberships(tx *database.Tx, members []model.Member, memberships ..
 		}
 	}
 	return nil
-}
-
-func indexMembers(members []model.Member) map[uuid.UUID]model.Member {
-	return lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })
 }
 
 func newMemberError(code string, member model.Member, problem string) error {

@@ -2,12 +2,10 @@ package rotation
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/audit"
@@ -77,25 +75,14 @@ func EndMemberships(tx *database.Tx, memberIDs model.IDList) error {
 		return err
 	}
 	tx.PublishToOrganization(api.LiveTopicOrganizationShifts)
-	return saveMemberships(tx, lo.Map(memberships, func(membership model.CrewMembership, _ int) model.CrewMembership {
+	return database.Upsert(tx, lo.Map(memberships, func(membership model.CrewMembership, _ int) model.CrewMembership {
 		return endMembership(membership, tx.Today().AddDays(-1))
-	}))
+	})...)
 }
 
 // queryMembershipsFrom starts a query for the memberships that contain date or a later one.
 func queryMembershipsFrom(tx *database.Tx, date orgtime.Date) *gorm.DB {
 	return tx.Query().Model(&model.CrewMembership{}).Where("end_date IS NULL OR end_date >= greatest(start_date, ?)", date)
-}
-
-// saveMemberships inserts or updates memberships in their order, in one statement.
-func saveMemberships(tx *database.Tx, memberships []model.CrewMembership) error {
-	if len(memberships) == 0 {
-		return nil
-	}
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&memberships).Error; err != nil {
-		return fmt.Errorf("save %d crew memberships: %w", len(memberships), err)
-	}
-	return nil
 }
 
 func toAPIMembership(membership model.CrewMembership, memberName string) api.CrewMembership {

@@ -97,7 +97,7 @@ func (p *plan) openConflictingShifts(tx *database.Tx) (err error) {
 }
 
 func (p *plan) applyChanges(tx *database.Tx, options schedule.Options) error {
-	if err := saveMemberships(tx, p.memberships); err != nil {
+	if err := database.Upsert(tx, p.memberships...); err != nil {
 		return err
 	}
 	return schedule.ApplyShiftChanges(tx, p.changes, options)

@@ -101,7 +101,7 @@ func updateRotation(tx *database.Tx, before, after model.Rotation) error {
 		for index, membership := range memberships {
 			memberships[index] = endMembership(membership, max(getLastGeneratedDate(membership), tx.Today().AddDays(-1)))
 		}
-		if err := saveMemberships(tx, memberships); err != nil {
+		if err := database.Upsert(tx, memberships...); err != nil {
 			return err
 		}
 	}

@@ -1,11 +1,8 @@
 package schedule
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
@@ -95,15 +92,11 @@ func writeShifts(tx *database.Tx, changes []Change, options Options) error {
 			updates = append(updates, shift)
 		}
 	}
-	if err := database.Insert(tx, inserts...); err != nil || len(updates) == 0 {
+	if err := database.Insert(tx, inserts...); err != nil {
 		return err
 	}
 	// These rows exist, so the upsert updates any number of them in one statement.
-	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, UpdateAll: true}
-	if err := tx.DB.Clauses(upsert).Create(&updates).Error; err != nil {
-		return fmt.Errorf("update %d shifts: %w", len(updates), err)
-	}
-	return nil
+	return database.Upsert(tx, updates...)
 }
 
 func publishLiveUpdates(tx *database.Tx, changes []Change) {

@@ -52,12 +52,12 @@ func BuildAuditEntry(change Change) audit.Entry {
 		RecordID:   change.After.ID,
 		Verb:       getAuditVerb(change),
 		MemberIDs:  change.listMemberIDs(),
-		NewValues:  ToAuditValues(change.After),
+		NewValues:  toAuditValues(change.After),
 	}
 	if change.Before == nil {
 		return entry
 	}
-	entry.OldValues = ToAuditValues(*change.Before)
+	entry.OldValues = toAuditValues(*change.Before)
 	if change.isInsert() {
 		entry.NewValues[SplitFromShiftField] = change.Before.ID
 	}
@@ -79,8 +79,8 @@ func getAuditVerb(change Change) string {
 	}
 }
 
-// ToAuditValues returns the fields of shift that the audit log keeps.
-func ToAuditValues(shift model.Shift) audit.Values {
+// toAuditValues returns the fields of shift that the audit log keeps.
+func toAuditValues(shift model.Shift) audit.Values {
 	return audit.Values{
 		"unitId":              shift.UnitID,
 		"positionId":          shift.PositionID,

@@ -23,7 +23,7 @@ func FindConflicts(tx *database.Tx, changes []Change) ([]ShiftConflict, error) {
 	memberIDs := lo.FlatMap(shifts, func(shift model.Shift, _ int) []uuid.UUID {
 		return model.CollectIDs(shift.AssigneeID, shift.CreditedMemberID)
 	})
-	members, err := database.GetByIDs[model.Member](tx, memberIDs)
+	membersByID, err := database.GetMembersByID(tx, memberIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +33,6 @@ func FindConflicts(tx *database.Tx, changes []Change) ([]ShiftConflict, error) {
 	}
 
 	availability = availability.WithChanges(changes)
-	membersByID := lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })
 	var conflicts []ShiftConflict
 	for _, shift := range shifts {
 		conflict := availability.FindConflict(membersByID[*shift.AssigneeID], shift)
@@ -75,4 +74,12 @@ func NewConflictError(conflict api.Conflict) *apperror.Error {
 			WithParams(apperror.Params{"date": conflict.Date})
 	}
 	return refusal.WithParams(apperror.Params{"memberId": conflict.MemberID, "memberName": conflict.MemberName})
+}
+
+// ToBlockedReason returns the reason that conflict blocks an action, or nil when conflict is nil.
+func ToBlockedReason(conflict *api.Conflict) *api.BlockedReason {
+	if conflict == nil {
+		return nil
+	}
+	return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
 }

@@ -1,10 +1,7 @@
 package shift
 
 import (
-	"cmp"
 	"context"
-	"fmt"
-	"slices"
 
 	"github.com/samber/lo"
 
@@ -23,10 +20,10 @@ const (
 	groupPositionNotHeld
 )
 
-// sortableOption is an option with the cursor that is also its sort key.
-type sortableOption struct {
-	option api.AssigneeOption
-	cursor database.Cursor[string]
+// assigneeOption is a member and the reason, if any, that they cannot work the shift.
+type assigneeOption struct {
+	member   model.Member
+	conflict *api.Conflict
 }
 
 // ListAssigneeOptions returns one page of the active members, each with their conflict with the shift that params describe.
@@ -46,10 +43,16 @@ func (s *Service) ListAssigneeOptions(ctx context.Context, actor authorization.A
 	if err != nil {
 		return api.AssigneeOptionList{}, err
 	}
-	return selectOptionPage(options, params.Cursor, lo.FromPtrOr(params.Limit, database.DefaultPageSize))
+	page, nextCursor, err := database.SelectRankedPage(options, func(option assigneeOption) (int, model.Member) {
+		return getOptionGroup(option.member, change.After, option.conflict), option.member
+	}, params.Cursor, params.Limit)
+	items := lo.Map(page, func(option assigneeOption, _ int) api.AssigneeOption {
+		return api.AssigneeOption{ID: option.member.ID, DisplayName: option.member.DisplayName, UnitIDs: option.member.UnitIDs, Conflict: option.conflict}
+	})
+	return api.AssigneeOptionList{Items: items, NextCursor: nextCursor}, err
 }
 
-func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]sortableOption, error) {
+func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]assigneeOption, error) {
 	members, err := database.FindAll[model.Member](
 		database.SearchMembers(tx, search).Select("id", "display_name", "sort_name", "active", "unit_ids", "position_ids").Where("active"))
 	if err != nil {
@@ -60,13 +63,8 @@ func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]
 	if err != nil {
 		return nil, err
 	}
-	return lo.Map(members, func(member model.Member, _ int) sortableOption {
-		conflict := availability.FindConflict(member, shift)
-		sortKey := fmt.Sprintf("%d %.40s", getOptionGroup(member, shift, conflict), member.SortName)
-		return sortableOption{
-			option: api.AssigneeOption{ID: member.ID, DisplayName: member.DisplayName, UnitIDs: member.UnitIDs, Conflict: conflict},
-			cursor: database.Cursor[string]{Key: sortKey, ID: member.ID},
-		}
+	return lo.Map(members, func(member model.Member, _ int) assigneeOption {
+		return assigneeOption{member, availability.FindConflict(member, shift)}
 	}), nil
 }
 
@@ -81,26 +79,4 @@ func getOptionGroup(member model.Member, shift model.Shift, conflict *api.Confli
 	default:
 		return groupUnavailable
 	}
-}
-
-func selectOptionPage(options []sortableOption, cursor *string, pageSize int) (api.AssigneeOptionList, error) {
-	if cursor != nil {
-		previous, err := database.DecodeCursor[string](*cursor)
-		if err != nil {
-			return api.AssigneeOptionList{}, err
-		}
-		options = slices.DeleteFunc(options, func(item sortableOption) bool { return compareCursors(item.cursor, previous) <= 0 })
-	}
-	slices.SortFunc(options, func(a, b sortableOption) int { return compareCursors(a.cursor, b.cursor) })
-
-	var page api.AssigneeOptionList
-	if len(options) > pageSize {
-		options, page.NextCursor = options[:pageSize], options[pageSize-1].cursor.Encode()
-	}
-	page.Items = lo.Map(options, func(item sortableOption, _ int) api.AssigneeOption { return item.option })
-	return page, nil
-}
-
-func compareCursors(a, b database.Cursor[string]) int {
-	return cmp.Or(cmp.Compare(a.Key, b.Key), model.CompareIDs(a.ID, b.ID))
 }

@@ -54,7 +54,7 @@ func findDraftConflicts(tx *database.Tx, shifts []model.Shift) (map[uuid.UUID]*a
 		return shift.Status == api.ShiftStatusDraft && shift.AssigneeID != nil
 	})
 	assigneeIDs := lo.Map(drafts, func(draft model.Shift, _ int) uuid.UUID { return *draft.AssigneeID })
-	assignees, err := database.GetByIDs[model.Member](tx, assigneeIDs)
+	assigneesByID, err := database.GetMembersByID(tx, assigneeIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -62,7 +62,6 @@ func findDraftConflicts(tx *database.Tx, shifts []model.Shift) (map[uuid.UUID]*a
 	if err != nil {
 		return nil, err
 	}
-	assigneesByID := lo.KeyBy(assignees, func(member model.Member) uuid.UUID { return member.ID })
 	return lo.SliceToMap(drafts, func(draft model.Shift) (uuid.UUID, *api.Conflict) {
 		return draft.ID, availability.FindConflict(assigneesByID[*draft.AssigneeID], draft)
 	}), nil

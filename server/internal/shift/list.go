@@ -23,8 +23,7 @@ const (
 	rangePageSize              = 2000
 )
 
-// StartOrder pages shifts by start time.
-var StartOrder = database.PageOrder[model.Shift, time.Time]{
+var startOrder = database.PageOrder[model.Shift, time.Time]{
 	Column: "start_at",
 	GetKey: func(shift model.Shift) (time.Time, uuid.UUID) { return shift.StartAt, shift.ID },
 }
@@ -80,7 +79,7 @@ func requireFilterRecords(tx *database.Tx, params api.ListShiftsParams) error {
 }
 
 func loadPage(tx *database.Tx, actor authorization.Actor, query *gorm.DB, cursor *string, limit *int) (api.ShiftList, error) {
-	shifts, nextCursor, err := StartOrder.FindPage(query, cursor, limit)
+	shifts, nextCursor, err := startOrder.FindPage(query, cursor, limit)
 	if err != nil {
 		return api.ShiftList{}, err
 	}

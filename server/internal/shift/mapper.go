@@ -117,7 +117,7 @@ func (m *mapper) toAPIShift(shift model.Shift) api.Shift {
 		AssignmentKind:     shift.AssignmentKind,
 		CreditedMemberID:   shift.CreditedMemberID,
 		CreditedMemberName: m.memberNames.Find(shift.CreditedMemberID),
-		BlockedReason:      toBlockedReason(m.conflictsByDraftID[shift.ID]),
+		BlockedReason:      schedule.ToBlockedReason(m.conflictsByDraftID[shift.ID]),
 	}
 	if shift.IsWorkedBy(m.actor.ID) || m.actor.IsUnitApprover(shift.UnitID) {
 		result.AcknowledgedAt = shift.AcknowledgedAt
@@ -156,12 +156,5 @@ func (m *mapper) findBidBlock(shift model.Shift, ownBid *api.OwnBid) *api.Blocke
 	if IsBiddingClosed(shift, m.now) {
 		return &api.BlockedReason{Code: "bidding_closed"}
 	}
-	return toBlockedReason(m.availability.FindConflict(m.actor.Member, shift))
-}
-
-func toBlockedReason(conflict *api.Conflict) *api.BlockedReason {
-	if conflict == nil {
-		return nil
-	}
-	return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
+	return schedule.ToBlockedReason(m.availability.FindConflict(m.actor.Member, shift))
 }

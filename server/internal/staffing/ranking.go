@@ -136,18 +136,6 @@ func (r Ranking) IsOutOfOrder(candidate *Candidate) bool {
 
 // GetPage returns the candidates ranked after cursor, and the cursor of the next page if there is one.
 func (r Ranking) GetPage(cursor *string, limit *int) (Ranking, *string, error) {
-	remaining := r
-	if cursor != nil {
-		previous, err := database.DecodeCursor[int](*cursor)
-		if err != nil {
-			return nil, nil, err
-		}
-		remaining = lo.DropWhile(r, func(candidate *Candidate) bool { return candidate.Rank <= previous.Key })
-	}
-	pageSize := lo.FromPtrOr(limit, database.DefaultPageSize)
-	if len(remaining) <= pageSize {
-		return remaining, nil, nil
-	}
-	last := remaining[pageSize-1]
-	return remaining[:pageSize], database.Cursor[int]{Key: last.Rank, ID: last.Member.ID}.Encode(), nil
+	getRank := func(candidate *Candidate) (int, model.Member) { return candidate.Rank, candidate.Member }
+	return database.SelectRankedPage(r, getRank, cursor, limit)
 }

@@ -2,7 +2,6 @@ package swap
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -26,18 +25,12 @@ func CancelMemberRequests(tx *database.Tx, memberID uuid.UUID) error {
 // ExpireRequests stores the expiry of the requests whose earlier shift has started, in every organization, and
 // notifies their parties. Each request is handled once, also when several servers run the job together.
 func (s *Service) ExpireRequests(ctx context.Context) error {
-	organizationIDs := s.store.DB.Model(&model.SwapRequest{}).Select("organization_id").
-		Where(overdueCondition, model.PendingSwapStatuses, s.store.Now())
-	organizations, err := database.FindAll[model.Organization](s.store.DB.WithContext(ctx).Where("id IN (?)", organizationIDs))
-	if err != nil {
-		return err
-	}
-	return errors.Join(lo.Map(organizations, func(organization model.Organization, _ int) error {
-		_, err := database.WriteLocked(ctx, s.store, database.Scope{Organization: organization}, func(tx *database.Tx) (struct{}, error) {
-			return struct{}{}, closeRequests(tx, tx.Query().Where(overdueCondition, model.PendingSwapStatuses, tx.Now), api.SwapStatusExpired)
+	overdueRequests := s.store.DB.Model(&model.SwapRequest{}).Where(overdueCondition, model.PendingSwapStatuses, s.store.Now())
+	return s.store.ForEachOrganization(ctx, overdueRequests, func(ctx context.Context, scope database.Scope) error {
+		return database.ExecLocked(ctx, s.store, scope, func(tx *database.Tx) error {
+			return closeRequests(tx, tx.Query().Where(overdueCondition, model.PendingSwapStatuses, tx.Now), api.SwapStatusExpired)
 		})
-		return err
-	})...)
+	})
 }
 
 // closeRequests gives the requests that query matches a final status.

@@ -93,12 +93,12 @@ type eligibilityChecker struct {
 }
 
 func loadEligibilityChecker(tx *database.Tx, memberIDs []uuid.UUID, shifts []model.Shift) (eligibilityChecker, error) {
-	members, err := database.GetByIDs[model.Member](tx, memberIDs)
+	membersByID, err := database.GetMembersByID(tx, memberIDs)
 	if err != nil {
 		return eligibilityChecker{}, err
 	}
 	availability, err := schedule.LoadAvailability(tx, memberIDs, shifts)
-	return eligibilityChecker{lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID }), availability}, err
+	return eligibilityChecker{membersByID, availability}, err
 }
 
 // findBlockedReason returns the first conflict that the transfers of one request would cause, or nil.
@@ -109,7 +109,7 @@ func (c eligibilityChecker) findBlockedReason(transfers []transfer) *api.Blocked
 			continue
 		}
 		if conflict := c.availability.FindConflict(c.membersByID[*t.recipientID], t.shift, releasedShiftIDs...); conflict != nil {
-			return &api.BlockedReason{Code: string(conflict.Code), Conflict: conflict}
+			return schedule.ToBlockedReason(conflict)
 		}
 	}
 	return nil

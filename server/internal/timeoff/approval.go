@@ -2,7 +2,6 @@ package timeoff
 
 import (
 	"cmp"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -80,8 +79,8 @@ func approveRequest(tx *database.Tx, record *requestRecord, change transition) e
 	if err := updateRequest(tx, record.TimeOffRequest, change); err != nil {
 		return err
 	}
-	if err := tx.Query().Where("request_id = ?", record.ID).Delete(&model.TimeOffDay{}).Error; err != nil {
-		return fmt.Errorf("delete days of time-off request id=%s: %w", record.ID, err)
+	if err := database.Delete[model.TimeOffDay](tx.Query().Where("request_id = ?", record.ID)); err != nil {
+		return err
 	}
 	if err := insertDays(tx, record.TimeOffRequest, plan.days); err != nil {
 		return err

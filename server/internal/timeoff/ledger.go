@@ -3,11 +3,9 @@ package timeoff
 import (
 	"cmp"
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
@@ -49,8 +47,8 @@ func PostLedgerEntries(tx *database.Tx, entries ...model.PtoLedgerEntry) error {
 		entry.AvailableAfter, entry.PendingAfter = balance.Available, balance.Pending
 		rows[index] = entry
 	}
-	if err := tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(lo.Values(changedBalances)).Error; err != nil {
-		return fmt.Errorf("upsert %d balances: %w", len(changedBalances), err)
+	if err := database.Upsert(tx, lo.Values(changedBalances)...); err != nil {
+		return err
 	}
 	tx.PublishToMembers(api.LiveTopicPto, memberIDs...)
 	return database.Insert(tx, rows...)

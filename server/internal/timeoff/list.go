@@ -82,7 +82,7 @@ func (s *Service) ListDays(ctx context.Context, actor authorization.Actor, param
 	if err != nil {
 		return api.TimeOffDayList{}, err
 	}
-	membersByID, err := loadMembersByID(tx, lo.Map(days, func(day model.TimeOffDay, _ int) uuid.UUID { return day.MemberID }))
+	membersByID, err := database.GetMembersByID(tx, lo.Map(days, func(day model.TimeOffDay, _ int) uuid.UUID { return day.MemberID }))
 	items := lo.Map(days, func(day model.TimeOffDay, _ int) api.TimeOffDay {
 		return toAPIDay(actor, day, membersByID[day.MemberID])
 	})

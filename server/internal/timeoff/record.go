@@ -21,7 +21,7 @@ type requestRecord struct {
 }
 
 func loadRecords(tx *database.Tx, requests []model.TimeOffRequest) ([]requestRecord, error) {
-	membersByID, err := loadMembersByID(tx, lo.Map(requests, func(request model.TimeOffRequest, _ int) uuid.UUID { return request.MemberID }))
+	membersByID, err := database.GetMembersByID(tx, lo.Map(requests, func(request model.TimeOffRequest, _ int) uuid.UUID { return request.MemberID }))
 	if err != nil {
 		return nil, err
 	}
@@ -30,11 +30,6 @@ func loadRecords(tx *database.Tx, requests []model.TimeOffRequest) ([]requestRec
 	return lo.Map(requests, func(request model.TimeOffRequest, _ int) requestRecord {
 		return requestRecord{request, membersByID[request.MemberID], daysByRequestID[request.ID]}
 	}), err
-}
-
-func loadMembersByID(tx *database.Tx, memberIDs []uuid.UUID) (map[uuid.UUID]model.Member, error) {
-	members, err := database.GetByIDs[model.Member](tx, memberIDs)
-	return lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID }), err
 }
 
 func listRequestIDs(requests []model.TimeOffRequest) model.IDList {
