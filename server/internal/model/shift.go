@@ -13,7 +13,7 @@ import (
 // MaxShiftDuration bounds a shift, and with it the index range that an overlap query scans.
 const MaxShiftDuration = 96 * time.Hour
 
-// Shift is one position in one unit for an interval. Only schedule.ApplyShiftChanges writes it.
+// Shift is one position in one unit for an interval. Only schedule.ApplyShiftChanges changes who works it when.
 type Shift struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID
@@ -36,8 +36,10 @@ type Shift struct {
 	VacatedByTimeOffID *uuid.UUID
 	// AwardID is the award that filled the shift. It stays through a split, swap or cover, so the hours stay with its winner.
 	AwardID *uuid.UUID
-	// CrewMembershipID is the crew membership that generated the shift.
+	// CrewMembershipID is the crew membership that generated the shift, or its successor on the same crew.
 	CrewMembershipID *uuid.UUID
+	// GeneratedDate is the date of the crew's pattern that generated the shift. It stays when the shift is moved.
+	GeneratedDate *orgtime.Date
 	// CreationEntryID is the audit entry of the generation or import that created the shift.
 	CreationEntryID *uuid.UUID
 	// CopiedFromID is the shift that a week copy made this one from.

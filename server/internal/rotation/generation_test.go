@@ -236,3 +236,13 @@ func TestGeneration_RestoresOnlyWithdrawnShifts(t *testing.T) {
 	assert.Equal(t, []int{8, 11, 17}, f.listWorkedDays())
 	assert.Empty(t, f.listOpenDays())
 }
+
+func TestGeneration_ReplaceLeavesOriginalDateOfMovedShiftEmpty(t *testing.T) {
+	t.Parallel()
+	f := startPublishedFixture(t)
+	f.patchShift(14, JSON{"start": testserver.ParseTime("01-25 07:00"), "end": testserver.ParseTime("01-26 07:00")})
+
+	f.runGeneration(JSON{"mode": "replace"})
+
+	assert.Equal(t, []int{8, 11, 17, 25}, f.listWorkedDays())
+}

@@ -82,7 +82,7 @@ func (g generationPlanner) planBatch(memberIDs model.IDList) (*plan, error) {
 		occupiedDates := g.planRemovals(batch, membership, storedShifts[membership.ID])
 		newShifts := g.listNewShifts(membership, occupiedDates)
 		for _, shift := range newShifts {
-			batch.createShift(membership, shift.interval)
+			batch.createShift(membership, shift)
 		}
 		if len(newShifts) > 0 {
 			membershipsWithNewShifts = append(membershipsWithNewShifts, membership)
@@ -102,7 +102,7 @@ func (g generationPlanner) planBatch(memberIDs model.IDList) (*plan, error) {
 
 // loadStoredShifts returns, by membership id, the shifts in the period that the plan depends on.
 func (g generationPlanner) loadStoredShifts(memberships []model.CrewMembership) (map[uuid.UUID][]model.Shift, error) {
-	query := queryGeneratedShifts(g.tx, g.period.StartDate, memberships...).Where("anchor_at < ?", g.period.Interval(g.tx.Location()).End)
+	query := queryGeneratedShifts(g.tx, g.period.StartDate, memberships...).Where("generated_date <= ?", g.period.EndDate)
 	if g.mode == api.GenerationModeExtend {
 		// Only a shift that a withdrawal kept can be on a date that does not count as generated.
 		query = query.Where("is_modified OR start_at <= ?", g.tx.Now)
@@ -111,7 +111,7 @@ func (g generationPlanner) loadStoredShifts(memberships []model.CrewMembership) 
 	return lo.GroupBy(shifts, func(shift model.Shift) uuid.UUID { return *shift.CrewMembershipID }), err
 }
 
-// planRemovals removes the stored shifts that the mode replaces, and returns the dates of the others.
+// planRemovals removes the stored shifts that the mode replaces, and returns the original and current dates of the others.
 func (g generationPlanner) planRemovals(batch *plan, membership model.CrewMembership, storedShifts []model.Shift) map[orgtime.Date]bool {
 	occupiedDates := map[orgtime.Date]bool{}
 	for _, shift := range storedShifts {
@@ -121,6 +121,7 @@ func (g generationPlanner) planRemovals(batch *plan, membership model.CrewMember
 			batch.removeShift(membership, shift)
 			continue
 		}
+		occupiedDates[*shift.GeneratedDate] = true
 		occupiedDates[orgtime.DateOf(shift.AnchorAt, g.tx.Location())] = true
 	}
 	return occupiedDates

@@ -2,6 +2,7 @@ package rotation
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -23,6 +24,8 @@ type movePlan struct {
 	source     model.CrewMembership
 	startDate  orgtime.Date
 	auditEntry audit.Entry
+	// sameCrewSuccessorID is set when only the unit or position changes.
+	sameCrewSuccessorID *uuid.UUID
 }
 
 // PreviewCrewMove returns what MoveCrewMember would change now.
@@ -50,6 +53,9 @@ func (s *Service) MoveCrewMember(ctx context.Context, actor authorization.Actor,
 			return api.CrewMove{}, err
 		}
 		if err := move.applyChanges(tx, schedule.Options{CreationEntryID: &move.auditEntry.ID}); err != nil {
+			return api.CrewMove{}, err
+		}
+		if err := move.transferKeptShifts(tx); err != nil {
 			return api.CrewMove{}, err
 		}
 		if err := recordChanges(tx, move.auditEntry); err != nil {
@@ -128,8 +134,11 @@ func (m *movePlan) planSuccessor(tx *database.Tx, destination api.CrewDestinatio
 	if err := m.validateSuccessor(tx, successor); err != nil {
 		return err
 	}
-	for _, interval := range m.listSuccessorIntervals(tx, successor, rotation.Cycle, crew) {
-		m.createShift(successor, interval)
+	for _, shift := range m.listSuccessorShifts(tx, successor, rotation.Cycle, crew) {
+		m.createShift(successor, shift)
+	}
+	if m.staysOnCrew(successor) {
+		m.sameCrewSuccessorID = &successor.ID
 	}
 	m.memberships = append(m.memberships, successor)
 	m.auditEntry.Verb, m.auditEntry.NewValues = "member_moved", toMembershipAuditValues(rotation, successor)
@@ -151,20 +160,29 @@ func (m *movePlan) validateSuccessor(tx *database.Tx, successor model.CrewMember
 	return validateMemberships(tx, []model.Member{member}, successor)
 }
 
-func (m *movePlan) listSuccessorIntervals(tx *database.Tx, successor model.CrewMembership, cycle api.RotationCycle, crew api.Crew) []orgtime.Interval {
+func (m *movePlan) listSuccessorShifts(tx *database.Tx, successor model.CrewMembership, cycle api.RotationCycle, crew api.Crew) []crewShift {
 	// A change of unit or position replaces shifts one for one, so a date that was swapped or taken off stays so.
 	if m.staysOnCrew(successor) {
-		return lo.Map(m.changes, func(removal schedule.Change, _ int) orgtime.Interval { return removal.After.Interval() })
+		return lo.Map(m.changes, func(removal schedule.Change, _ int) crewShift {
+			return crewShift{date: *removal.After.GeneratedDate, interval: removal.After.Interval()}
+		})
 	}
-	var intervals []orgtime.Interval
-	for _, period := range successor.GeneratedPeriods {
-		for _, shift := range listCrewShifts(cycle, crew, period, tx.Location()) {
-			if shift.interval.Start.After(tx.Now) {
-				intervals = append(intervals, shift.interval)
-			}
-		}
+	shifts := lo.FlatMap(successor.GeneratedPeriods, func(period orgtime.Period, _ int) []crewShift {
+		return listCrewShifts(cycle, crew, period, tx.Location())
+	})
+	return lo.Filter(shifts, func(shift crewShift, _ int) bool { return shift.interval.Start.After(tx.Now) })
+}
+
+// transferKeptShifts links the shifts that the move kept to a successor on the same crew, so that it does not generate their dates again.
+func (m *movePlan) transferKeptShifts(tx *database.Tx) error {
+	if m.sameCrewSuccessorID == nil {
+		return nil
 	}
-	return intervals
+	keptShifts := queryGeneratedShifts(tx, m.startDate, m.source).Model(&model.Shift{})
+	if err := keptShifts.Update("crew_membership_id", m.sameCrewSuccessorID).Error; err != nil {
+		return fmt.Errorf("transfer shifts of membership id=%s: %w", m.source.ID, err)
+	}
+	return nil
 }
 
 func (m *movePlan) loadAPIMove(tx *database.Tx, actor authorization.Actor) (api.CrewMove, error) {

@@ -123,3 +123,16 @@ func TestPreviewCrewMove_ListsApprovedTimeOffAndWritesNothing(t *testing.T) {
 	assert.Equal(t, 1, move.Plan.ConflictCount)
 	assert.Equal(t, []int{8, 11, 14, 17}, f.listWorkedDays())
 }
+
+func TestGeneration_ReplaceKeepsDateCancelledBeforeChangeOfUnit(t *testing.T) {
+	t.Parallel()
+	f := startPublishedFixture(t)
+	f.patchShift(14, JSON{"status": "cancelled"})
+	destination := f.buildDestination(crewA)
+	destination.UnitID = f.CreateUnit("Station 2").ID
+	f.postMove("move", destination).RequireSuccess()
+
+	f.runGeneration(JSON{"mode": "replace"})
+
+	assert.Equal(t, []int{8, 11, 17}, f.listWorkedDays())
+}

@@ -29,12 +29,12 @@ type plan struct {
 	keptShiftCount    int
 }
 
-// queryGeneratedShifts starts a query for the shifts of memberships from startDate on, whatever their status.
+// queryGeneratedShifts starts a query for the shifts that memberships generated from startDate on, whatever their status or time is now.
 func queryGeneratedShifts(tx *database.Tx, startDate orgtime.Date, memberships ...model.CrewMembership) *gorm.DB {
 	membershipIDs := model.IDList(lo.Map(memberships, func(membership model.CrewMembership, _ int) uuid.UUID { return membership.ID }))
 	// The memberships are the organization's. Filtering by it too would make PostgreSQL scan all its shifts
 	// while a first generation outgrows the table's statistics.
-	return tx.DB.Where("crew_membership_id = ANY(?) AND anchor_at >= ?", membershipIDs, startDate.Start(tx.Location()))
+	return tx.DB.Where("crew_membership_id = ANY(?) AND generated_date >= ?", membershipIDs, startDate)
 }
 
 // isReplaceable reports whether shift is in the future and untouched since its generation.
@@ -42,9 +42,9 @@ func isReplaceable(shift model.Shift, now time.Time) bool {
 	return !shift.IsModified && shift.StartAt.After(now)
 }
 
-func (p *plan) createShift(membership model.CrewMembership, interval orgtime.Interval) {
-	shift := model.NewShift(membership.UnitID, membership.PositionID, interval).WithAssignee(membership.MemberID, api.AssignmentKindScheduled)
-	shift.CrewMembershipID = new(membership.ID)
+func (p *plan) createShift(membership model.CrewMembership, planned crewShift) {
+	shift := model.NewShift(membership.UnitID, membership.PositionID, planned.interval).WithAssignee(membership.MemberID, api.AssignmentKindScheduled)
+	shift.CrewMembershipID, shift.GeneratedDate = new(membership.ID), new(planned.date)
 	p.changes = append(p.changes, schedule.Change{After: shift})
 	p.memberIDs = append(p.memberIDs, membership.MemberID)
 }
