@@ -83,9 +83,9 @@ func TestPostAccruals_StopsAtCapAcrossMissedPeriods(t *testing.T) {
 func TestPostAccruals_SkipsPeriodThatEndsWhileMemberIsInactive(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.Admin.Patch("/members/"+f.dana.ID.String(), JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.dana.ID)
 	f.postAccrualsAt("01-17 01:00")
-	f.Admin.Patch("/members/"+f.dana.ID.String(), JSON{"active": true}).RequireSuccess()
+	f.UpdateMember(f.dana.ID, JSON{"active": true})
 
 	f.postAccrualsAt("01-31 01:00")
 

@@ -23,21 +23,13 @@ func startFixture(t *testing.T) fixture {
 	return fixture{
 		Server: s,
 		omar:   s.CreateSupervisor("Omar Reyes", s.Unit),
-		dana:   s.CreateMember("Dana Whitlock", testserver.SetHireDate("2005-03-01")),
-		theo:   s.CreateMember("Theo Marsh", testserver.SetHireDate("2020-03-01")),
+		dana:   s.CreateMember("Dana Whitlock", testserver.WithHireDate("2005-03-01")),
+		theo:   s.CreateMember("Theo Marsh", testserver.WithHireDate("2020-03-01")),
 	}
 }
 
 func (f fixture) createShift(assignee *testserver.Client, overrides ...func(*api.ShiftInput)) api.Shift {
 	return f.CreateShift(assignee, "01-11 07:00", "01-11 19:00", overrides...)
-}
-
-func (f fixture) updateShift(shift api.Shift, patch testserver.JSON) {
-	f.Admin.Patch("/shifts/"+shift.ID.String(), patch).RequireSuccess()
-}
-
-func (f fixture) updateMember(member *testserver.Client, patch testserver.JSON) {
-	f.Admin.Patch("/members/"+member.ID.String(), patch).RequireSuccess()
 }
 
 // splitShift returns the id of the part that starts at localTime.
@@ -52,8 +44,7 @@ func (f fixture) splitShift(shiftID uuid.UUID, localTime string) uuid.UUID {
 // approveTimeOff gives Dana the date of createShift off.
 func (f fixture) approveTimeOff() {
 	ptoType := f.CreatePtoType("Bereavement", api.PtoUnitHours)
-	adjustment := api.PtoAdjustmentInput{PtoTypeID: ptoType.ID, Amount: 24, Reason: "Opening balance"}
-	f.Admin.Post("/members/"+f.dana.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	f.AdjustBalance(f.dana, ptoType, 24)
 	request := testserver.Decode[api.TimeOffRequest](
 		f.dana.Post("/timeoff", testserver.JSON{"ptoTypeId": ptoType.ID, "startDate": "2027-01-11", "endDate": "2027-01-11", "hoursPerDay": 12}))
 	f.Admin.Post("/timeoff/"+request.ID.String()+"/approve", testserver.JSON{"reason": "Sorry for your loss"}).RequireSuccess()

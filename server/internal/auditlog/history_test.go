@@ -11,8 +11,6 @@ import (
 	"turnout/server/test/testserver"
 )
 
-func setDraftStatus(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) }
-
 func TestListShiftHistory_RefusesAllButApproversOfUnit(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
@@ -58,7 +56,7 @@ func TestListShiftHistory_IncludesTimeOffThatOpenedShift(t *testing.T) {
 	f := startFixture(t)
 	shift := f.createShift(f.dana)
 	f.approveTimeOff()
-	f.updateShift(shift, testserver.JSON{"assigneeId": f.theo.ID})
+	f.UpdateShift(shift.ID, testserver.JSON{"assigneeId": f.theo.ID})
 
 	history := listHistory(f.omar, shift.ID)
 
@@ -69,7 +67,7 @@ func TestListShiftHistory_IncludesTimeOffThatOpenedShift(t *testing.T) {
 func TestListShiftHistory_RedactsTimeOffOfAnotherUnitsMember(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.updateMember(f.dana, testserver.JSON{"unitIds": []any{f.CreateUnit("Station 2").ID}})
+	f.UpdateMember(f.dana.ID, testserver.JSON{"unitIds": []any{f.CreateUnit("Station 2").ID}})
 	shift := f.createShift(f.dana)
 	f.approveTimeOff()
 
@@ -84,7 +82,7 @@ func TestListShiftHistory_IncludesDeactivationWithoutProfileOrReason(t *testing.
 	t.Parallel()
 	f := startFixture(t)
 	shift := f.createShift(f.dana)
-	f.updateMember(f.dana, testserver.JSON{"active": false, "reason": "Dismissed"})
+	f.UpdateMember(f.dana.ID, testserver.JSON{"active": false, "reason": "Dismissed"})
 
 	history := listHistory(f.omar, shift.ID)
 
@@ -98,14 +96,14 @@ func TestListShiftHistory_HidesDraftFromSupervisor(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 
-	f.omar.Get("/shifts/%s/history", f.createShift(f.dana, setDraftStatus).ID).RequireError(http.StatusNotFound, "not_found")
+	f.omar.Get("/shifts/%s/history", f.createShift(f.dana, testserver.WithStatus(api.ShiftStatusDraft)).ID).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestListShiftHistory_ShowsDraftValuesOfPublishedShiftOnlyToAdmin(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	shift := f.createShift(f.dana, setDraftStatus)
-	f.updateShift(shift, testserver.JSON{"status": "published", "assigneeId": f.theo.ID})
+	shift := f.createShift(f.dana, testserver.WithStatus(api.ShiftStatusDraft))
+	f.UpdateShift(shift.ID, testserver.JSON{"status": "published", "assigneeId": f.theo.ID})
 
 	supervisorHistory := listHistory(f.omar, shift.ID)
 

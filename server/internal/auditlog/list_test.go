@@ -107,7 +107,7 @@ func TestListEntries_NamesDeletedUnitByItsLastName(t *testing.T) {
 	s := testserver.Start(t)
 	unit := s.CreateUnit("Station 2")
 	omar := s.CreateSupervisor("Omar Reyes", unit)
-	s.Admin.Patch("/members/"+omar.ID.String(), testserver.JSON{"unitIds": []any{s.Unit.ID}}).RequireSuccess()
+	s.UpdateMember(omar.ID, testserver.JSON{"unitIds": []any{s.Unit.ID}})
 	s.Admin.Patch("/units/"+unit.ID.String(), testserver.JSON{"name": "Harbor"}).RequireSuccess()
 	s.Admin.Delete("/units/%s", unit.ID).RequireSuccess()
 

@@ -13,7 +13,7 @@ func TestShiftEdit_LogsActorValuesAndReason(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 
-	f.updateShift(f.createShift(f.dana), testserver.JSON{"assigneeId": f.theo.ID, "reason": " Dana is in training "})
+	f.UpdateShift(f.createShift(f.dana).ID, testserver.JSON{"assigneeId": f.theo.ID, "reason": " Dana is in training "})
 
 	entry := getLatestEntry(f.Server)
 	assert.Equal(t, f.Admin.ID, entry.Actor.ID)
@@ -26,7 +26,7 @@ func TestDeactivation_LogsReason(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 
-	f.updateMember(f.dana, testserver.JSON{"active": false, "reason": "Retired"})
+	f.UpdateMember(f.dana.ID, testserver.JSON{"active": false, "reason": "Retired"})
 
 	assert.Equal(t, "Retired", getEntry(t, getPage(f.Server, "kind=member").Items, "member.deactivated").Reason)
 }
@@ -37,7 +37,7 @@ func TestSwapInvalidation_LogsPartiesAndShifts(t *testing.T) {
 	shift := f.createShift(f.theo)
 	f.offerSwap(shift)
 
-	f.updateShift(shift, testserver.JSON{"status": "cancelled"})
+	f.UpdateShift(shift.ID, testserver.JSON{"status": "cancelled"})
 
 	entry := getLatestEntry(f.Server)
 	assert.Subset(t, entry.NewValues, map[string]any{"status": "cancelled", "requesterId": f.dana.ID.String(), "counterpartId": f.theo.ID.String()})

@@ -82,7 +82,7 @@ func TestAwardBid_NeverAssignsMemberWhoseTimeOffIsApprovedConcurrently(t *testin
 	t.Parallel()
 	f := startFixture(t)
 	vacation := f.CreatePtoType("Vacation", api.PtoUnitHours)
-	f.Admin.Post("/members/"+f.dana.ID.String()+"/pto-adjustments", api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 200, Reason: "Opening balance"}).RequireSuccess()
+	f.AdjustBalance(f.dana, vacation, 200)
 
 	for day := 12; day < 20; day++ {
 		date := fmt.Sprintf("01-%d", day)
@@ -127,7 +127,7 @@ func TestAwardBid_KeepsOutOfOrderReasonOutOfWinnersHistory(t *testing.T) {
 func TestAwardBid_MarksSoleApproversOwnAward(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.Admin.Patch("/members/"+f.Admin.ID.String(), testserver.JSON{"positionIds": f.dana.PositionIDs}).RequireSuccess()
+	f.UpdateMember(f.Admin.ID, testserver.JSON{"positionIds": f.dana.PositionIDs})
 
 	f.awardBid(f.Admin.CreateBid(f.shift))
 
@@ -140,7 +140,7 @@ func TestAwardBid_StoresRankingThatLaterChangesDoNotAlter(t *testing.T) {
 	f.theo.CreateBid(f.shift)
 	f.awardBid(f.dana.CreateBid(f.shift))
 
-	f.Admin.Patch("/members/"+f.theo.ID.String(), testserver.JSON{"hireDate": "1999-01-01"}).RequireSuccess()
+	f.UpdateMember(f.theo.ID, testserver.JSON{"hireDate": "1999-01-01"})
 
 	ranking := f.ListAwards(f.shift.ID)[0].Ranking
 	require.Len(t, ranking, 2)

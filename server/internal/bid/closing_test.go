@@ -45,7 +45,7 @@ func TestNotifyClosedBidding_NotifiesAgainAtExtendedBidCloseAt(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	f.notifyClosedBidding(t, "01-10 17:00")
-	f.Admin.Patch("/shifts/"+f.shift.ID.String(), testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 20:00")}).RequireSuccess()
+	f.UpdateShift(f.shift.ID, testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 20:00")})
 	f.notifyClosedBidding(t, "01-10 19:59")
 	require.Len(t, f.ListNotificationKinds(f.Admin), 1)
 
@@ -57,7 +57,7 @@ func TestNotifyClosedBidding_NotifiesAgainAtExtendedBidCloseAt(t *testing.T) {
 func TestNotifyClosedBidding_SummarizesSeveralShifts(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.CreateShift(nil, "01-12 07:00", "01-12 19:00", setBidCloseAt("01-10 16:00"))
+	f.CreateShift(nil, "01-12 07:00", "01-12 19:00", testserver.WithBidCloseAt("01-10 16:00"))
 
 	f.notifyClosedBidding(t, "01-10 17:00")
 

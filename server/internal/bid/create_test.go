@@ -40,7 +40,7 @@ func TestCreateBid_RefusesShiftThatMemberCannotTake(t *testing.T) {
 		"shift_overlap":     f.shift,
 		"shift_not_open":    f.CreateShift(f.theo, "01-12 07:00", "01-12 19:00"),
 		"bidding_closed":    f.CreateShift(nil, "01-07 07:00", "01-07 19:00"),
-		"position_not_held": f.CreateShift(nil, "01-13 07:00", "01-13 19:00", func(input *api.ShiftInput) { input.PositionID = captain.ID }),
+		"position_not_held": f.CreateShift(nil, "01-13 07:00", "01-13 19:00", testserver.WithPosition(captain)),
 	} {
 		f.dana.PostBid(shift).RequireError(http.StatusConflict, expectedCode)
 	}
@@ -49,7 +49,7 @@ func TestCreateBid_RefusesShiftThatMemberCannotTake(t *testing.T) {
 func TestCreateBid_AcceptsStartedShiftOfAnotherUnitWithoutBidCloseAt(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	shift := f.CreateShift(nil, "01-08 05:00", "01-08 17:00", func(input *api.ShiftInput) { input.UnitID = f.CreateUnit("Station 2").ID })
+	shift := f.CreateShift(nil, "01-08 05:00", "01-08 17:00", testserver.WithUnit(f.CreateUnit("Station 2")))
 
 	assert.Equal(t, api.BidStatusPending, f.dana.CreateBid(shift).Status)
 }

@@ -25,7 +25,7 @@ func TestWithdrawMemberBids_WithdrawsOnlyDeactivatedMembersBids(t *testing.T) {
 	f := startFixture(t)
 	danaBid, theoBid := f.dana.CreateBid(f.shift), f.theo.CreateBid(f.shift)
 
-	f.Admin.Patch("/members/"+f.dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.dana.ID)
 
 	assert.Equal(t, api.BidStatusWithdrawn, f.GetBidStatus(danaBid))
 	assert.Equal(t, api.BidStatusPending, f.GetBidStatus(theoBid))

@@ -16,17 +16,13 @@ type fixture struct {
 
 func startFixture(t *testing.T) fixture {
 	server := testserver.Start(t)
-	shift := server.CreateShift(nil, "01-11 07:00", "01-11 19:00", setBidCloseAt("01-10 17:00"))
+	shift := server.CreateShift(nil, "01-11 07:00", "01-11 19:00", testserver.WithBidCloseAt("01-10 17:00"))
 	return fixture{
 		Server: server,
 		shift:  shift,
-		dana:   server.CreateMember("Dana Whitlock", testserver.SetHireDate("2005-03-01")),
-		theo:   server.CreateMember("Theo Marsh", testserver.SetHireDate("2020-03-01")),
+		dana:   server.CreateMember("Dana Whitlock", testserver.WithHireDate("2005-03-01")),
+		theo:   server.CreateMember("Theo Marsh", testserver.WithHireDate("2020-03-01")),
 	}
-}
-
-func setBidCloseAt(localTime string) func(*api.ShiftInput) {
-	return func(input *api.ShiftInput) { input.BidCloseAt = new(testserver.ParseTime(localTime)) }
 }
 
 func (f fixture) awardBid(bid api.Bid) {

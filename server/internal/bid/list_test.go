@@ -67,7 +67,7 @@ func TestListShiftAwards_UsesConstantQueryCount(t *testing.T) {
 	f.awardBid(f.dana.CreateBid(f.shift))
 	expectedQueryCount := f.CountQueries(func() { f.ListAwards(f.shift.ID) })
 
-	f.Admin.Patch("/shifts/"+f.shift.ID.String(), testserver.JSON{"status": "open"}).RequireSuccess()
+	f.UpdateShift(f.shift.ID, testserver.JSON{"status": "open"})
 	f.awardBid(f.theo.CreateBid(f.shift))
 
 	assert.Equal(t, expectedQueryCount, f.CountQueries(func() { assert.Len(t, f.ListAwards(f.shift.ID), 2) }))

@@ -25,8 +25,7 @@ func listLines(feed, namePattern string) []string {
 
 func requestTimeOff(server *testserver.Server, member *testserver.Client, fields testserver.JSON) uuid.UUID {
 	ptoType := server.CreatePtoType("Bereavement", api.PtoUnitHours)
-	adjustment := testserver.JSON{"ptoTypeId": ptoType.ID, "amount": 100, "reason": "Opening balance"}
-	server.Admin.Post("/members/"+member.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	server.AdjustBalance(member, ptoType, 100)
 	input := lo.Assign(testserver.JSON{"ptoTypeId": ptoType.ID, "hoursPerDay": 8}, fields)
 	return testserver.Decode[api.TimeOffRequest](member.Post("/timeoff", input)).ID
 }
@@ -82,7 +81,7 @@ func TestFeed_LeavesOutWhatIsNotOnOwnSchedule(t *testing.T) {
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
 	shift := server.CreateShift(server.CreateMember("Theo Marsh"), "01-11 07:00", "01-11 15:00")
-	server.CreateShift(dana, "01-12 07:00", "01-12 15:00", func(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) })
+	server.CreateShift(dana, "01-12 07:00", "01-12 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 	requestTimeOff(server, dana, testserver.JSON{"startDate": "2027-02-01", "endDate": "2027-02-01"})
 	otherUnitIDs := []uuid.UUID{server.CreateUnit("Station 2").ID}
 	server.Admin.Post("/events", api.EventInput{Title: "Drill", Start: shift.Start, End: shift.End, UnitIDs: &otherUnitIDs}).RequireSuccess()
@@ -97,7 +96,7 @@ func TestFeed_KeepsUIDWhenShiftMoves(t *testing.T) {
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 	expectedUIDs := listLines(readFeed(server, dana), "UID")
 
-	server.Admin.Patch("/shifts/"+shift.ID.String(), testserver.JSON{"start": testserver.ParseTime("01-11 09:00")}).RequireSuccess()
+	server.UpdateShift(shift.ID, testserver.JSON{"start": testserver.ParseTime("01-11 09:00")})
 
 	assert.Len(t, expectedUIDs, 1)
 	assert.Equal(t, expectedUIDs, listLines(readFeed(server, dana), "UID"))

@@ -88,7 +88,7 @@ func TestFeed_StopsForGoodAtDeactivation(t *testing.T) {
 	feedPath := createFeedPath(dana)
 
 	for _, isActive := range []bool{false, true} {
-		server.Admin.Patch("/members/"+dana.ID.String(), testserver.JSON{"active": isActive}).RequireSuccess()
+		server.UpdateMember(dana.ID, testserver.JSON{"active": isActive})
 
 		fetchFeed(server, feedPath).RequireError(http.StatusNotFound, "not_found")
 	}

@@ -112,7 +112,7 @@ func TestGetScheduleStatus_IgnoresUnpublishedShiftsForLastDate(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	server.CreateShift(server.CreateMember("Dana Whitlock"), "01-20 19:00", "01-21 07:00")
-	server.CreateShift(nil, "03-01 07:00", "03-01 19:00", func(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) })
+	server.CreateShift(nil, "03-01 07:00", "03-01 19:00", testserver.WithStatus(api.ShiftStatusDraft))
 
 	expectedStatus := api.ScheduleStatus{ActiveMemberCount: 2, DraftCount: 1, LastPublishedDate: new(api.Date("2027-01-20"))}
 	assert.Equal(t, expectedStatus, testserver.Decode[api.ScheduleStatus](server.Admin.Get("/schedule-status")))

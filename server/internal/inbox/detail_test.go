@@ -42,7 +42,7 @@ func TestGetRequestDetail_ListsActorsAndReasons(t *testing.T) {
 func TestGetRequestDetail_MarksAdminsDecisionWhenEveryApproverIsAParty(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.Admin.Patch("/members/"+f.Admin.ID.String(), testserver.JSON{"positionIds": []uuid.UUID{f.Position.ID}}).RequireSuccess()
+	f.UpdateMember(f.Admin.ID, testserver.JSON{"positionIds": []uuid.UUID{f.Position.ID}})
 	cover := f.createOfferToAnyone(f.supervisor)
 	f.Admin.PostAction("/swaps/%s/accept", cover.ID).RequireSuccess()
 

@@ -49,13 +49,8 @@ func (f *fixture) createAcceptedCover(requester *testserver.Client) api.SwapRequ
 	return testserver.Decode[api.SwapRequest](f.colleague.PostAction("/swaps/%s/accept", f.createOfferToAnyone(requester).ID))
 }
 
-func createBid(bidder *testserver.Client, shift api.Shift) api.Bid {
-	return testserver.Decode[api.Bid](bidder.Post("/bids", api.BidInput{ShiftID: shift.ID}))
-}
-
 func (f *fixture) createTimeOff(member *testserver.Client) api.TimeOffRequest {
-	adjustment := api.PtoAdjustmentInput{PtoTypeID: f.vacation.ID, Amount: 8, Reason: "Opening balance"}
-	f.Admin.Post(fmt.Sprintf("/members/%s/pto-adjustments", member.ID), adjustment).RequireSuccess()
+	f.AdjustBalance(member, f.vacation, 8)
 	date := api.Date("2027-" + f.allocateDate())
 	return testserver.Decode[api.TimeOffRequest](member.Post("/timeoff", api.TimeOffInput{PtoTypeID: f.vacation.ID, StartDate: date, EndDate: date}))
 }
@@ -75,7 +70,7 @@ type requestSet struct {
 
 // createRequestSet creates one request of each kind that awaits approval.
 func (f *fixture) createRequestSet(member *testserver.Client) requestSet {
-	return requestSet{f.createAcceptedCover(member), createBid(member, f.createShift(nil)), f.createTimeOff(member), f.createCorrection(member)}
+	return requestSet{f.createAcceptedCover(member), member.CreateBid(f.createShift(nil)), f.createTimeOff(member), f.createCorrection(member)}
 }
 
 func (f *fixture) denyRequestSet(requests requestSet) {

@@ -106,8 +106,8 @@ func TestToApprove_GroupsBidsByShift(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	openShift := f.createShift(nil)
-	createBid(f.worker, openShift)
-	createBid(f.colleague, openShift)
+	f.worker.CreateBid(openShift)
+	f.colleague.CreateBid(openShift)
 
 	items := listItems(f.supervisor, api.InboxTabToApprove)
 
@@ -130,7 +130,7 @@ func TestToApprove_KeepsDecidedRequests(t *testing.T) {
 func TestToApprove_StopsCountingExpiredRequestsWithoutJob(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	cover, bid := f.createAcceptedCover(f.worker), createBid(f.worker, f.createShift(nil))
+	cover, bid := f.createAcceptedCover(f.worker), f.worker.CreateBid(f.createShift(nil))
 
 	f.Clock.FreezeAt(bid.Shift.End)
 

@@ -104,7 +104,7 @@ func TestDeactivateMember_ClosesSocketOnAnotherServer(t *testing.T) {
 	dana := server.CreateMember("Dana Whitlock")
 	socket := openReadySocket(t, server.StartReplica().URL, dana)
 
-	server.Admin.Patch("/members/"+dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	server.DeactivateMember(dana.ID)
 
 	assert.Equal(t, closeCodeUnauthenticated, socket.readCloseCode())
 }

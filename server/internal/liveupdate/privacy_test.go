@@ -29,11 +29,11 @@ func TestLiveUpdates_DoNotTellColleagueOfPunchBalanceOrMessage(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana, theo := server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh")
-	adjustment := api.PtoAdjustmentInput{PtoTypeID: server.CreatePtoType("Sick", api.PtoUnitHours).ID, Amount: 8, Reason: "Opening balance"}
+	ptoType := server.CreatePtoType("Sick", api.PtoUnitHours)
 	danaSocket, theoSocket := openReadySocket(t, server.URL, dana), openReadySocket(t, server.URL, theo)
 
-	dana.Post("/punches", api.PunchInput{ClientID: uuid.New(), Kind: api.PunchKindIn, DeviceTime: server.Clock.Now()}).RequireSuccess()
-	server.Admin.Post("/members/"+dana.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	dana.ClockIn("01-08 06:00")
+	server.AdjustBalance(dana, ptoType, 8)
 	server.Admin.Post("/messages", api.MessageInput{Audience: api.Audience{MemberIDs: &[]uuid.UUID{dana.ID}}, Subject: "Review", Body: "At noon."}).RequireSuccess()
 
 	privateTopics := []api.LiveTopic{api.LiveTopicTimecard, api.LiveTopicPto, api.LiveTopicMessages, api.LiveTopicNotifications}

@@ -17,10 +17,10 @@ func TestRevocation_RefusesEveryTokenAndPublishesSessionTopic(t *testing.T) {
 	t.Parallel()
 	for name, revokeAccess := range map[string]func(admin, member *testserver.Client) *testserver.Response{
 		"deactivation": func(admin, member *testserver.Client) *testserver.Response {
-			return patchMember(admin, member, testserver.JSON{"active": false})
+			return admin.PatchMember(member.ID, testserver.JSON{"active": false})
 		},
 		"email change": func(admin, member *testserver.Client) *testserver.Response {
-			return patchMember(admin, member, testserver.JSON{"email": "new@example.org"})
+			return admin.PatchMember(member.ID, testserver.JSON{"email": "new@example.org"})
 		},
 		"sign out everywhere": func(admin, member *testserver.Client) *testserver.Response {
 			return admin.PostAction("/members/%s/sign-out", member.ID)
@@ -57,10 +57,10 @@ func TestReactivateMember_AllowsOnlyNewSession(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 	server.SignIn(lo.FromPtr(dana.Email)).Get("/me").RequireError(http.StatusNotFound, "not_enrolled")
 
-	patchMember(server.Admin, dana, testserver.JSON{"active": true}).RequireSuccess()
+	server.UpdateMember(dana.ID, testserver.JSON{"active": true})
 
 	dana.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 	server.SignIn(lo.FromPtr(dana.Email)).Get("/me").RequireSuccess()
@@ -71,7 +71,7 @@ func TestDeactivateMember_RefusesTimeOffRequestThatWasAlreadyAuthenticated(t *te
 	server := testserver.Start(t)
 	actor := server.CreateMember("Dana Whitlock").GetActor()
 	input := api.TimeOffInput{PtoTypeID: server.CreatePtoType("Vacation", api.PtoUnitHours).ID, StartDate: "2027-02-01", EndDate: "2027-02-01"}
-	server.Admin.Patch("/members/"+actor.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	server.DeactivateMember(actor.ID)
 
 	_, err := server.App.Services.TimeOff.CreateRequest(t.Context(), actor, input)
 

@@ -3,17 +3,12 @@ package member_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"turnout/server/internal/api"
 	"turnout/server/test/testserver"
 )
-
-func deactivateMember(server *testserver.Server, member *testserver.Client) {
-	patchMember(server.Admin, member, testserver.JSON{"active": false}).RequireSuccess()
-}
 
 func getPreview(server *testserver.Server, member *testserver.Client) api.DeactivationPreview {
 	return testserver.Decode[api.DeactivationPreview](server.Admin.Get("/members/%s/deactivation", member.ID))
@@ -37,7 +32,7 @@ func createMemberWithCommitments(server *testserver.Server) *testserver.Client {
 	dana.Post("/swaps", testserver.JSON{"type": "swap", "requesterShiftId": offeredShift.ID, "counterpartId": theo.ID, "counterpartShiftId": requestedShift.ID}).RequireSuccess()
 	dana.Post("/bids", testserver.JSON{"shiftId": server.CreateShift(nil, "02-03 07:00", "02-03 15:00").ID}).RequireSuccess()
 	vacation := server.CreatePtoType("Vacation", api.PtoUnitHours)
-	server.Admin.Post("/members/"+dana.ID.String()+"/pto-adjustments", testserver.JSON{"ptoTypeId": vacation.ID, "amount": 40, "reason": "Opening balance"}).RequireSuccess()
+	server.AdjustBalance(dana, vacation, 40)
 	dana.Post("/timeoff", testserver.JSON{"ptoTypeId": vacation.ID, "startDate": "2027-03-01", "endDate": "2027-03-01", "hoursPerDay": 8}).RequireSuccess()
 	return dana
 }
@@ -69,7 +64,7 @@ func TestDeactivateMember_OpensFutureShiftsAndLeavesNothingPending(t *testing.T)
 	server := testserver.Start(t)
 	dana := createMemberWithCommitments(server)
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	assert.Equal(t, []string{"01-11 07:00 to 01-11 15:00", "01-12 07:00 to 01-12 15:00"}, listShiftTimes(server, api.ShiftStatusOpen))
 	assert.Equal(t, []string{"01-05 07:00 to 01-05 15:00"}, listShiftTimes(server, api.ShiftStatusPublished))
@@ -80,10 +75,9 @@ func TestDeactivateMember_KeepsPastTimecard(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	dana.Post("/punches", testserver.JSON{"clientId": uuid.New(), "kind": "in", "deviceTime": testserver.ParseTime("01-05 07:00")}).RequireSuccess()
-	dana.Post("/punches", testserver.JSON{"clientId": uuid.New(), "kind": "out", "deviceTime": testserver.ParseTime("01-05 15:00")}).RequireSuccess()
+	dana.CreatePair("01-05 07:00", "01-05 15:00")
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	assert.Equal(t, 480, testserver.Decode[api.Timecard](server.Admin.Get("/timecard?period=2027-01-05&memberId=%s", dana.ID)).TotalMinutes)
 }
@@ -94,7 +88,7 @@ func TestDeactivateMember_SendsMemberNoNotification(t *testing.T) {
 	dana := createMemberWithCommitments(server)
 	expectedKinds := server.ListNotificationKinds(dana)
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	assert.Equal(t, expectedKinds, server.ListNotificationKinds(dana))
 }
@@ -106,7 +100,7 @@ func TestDeactivateMember_OpensRestOfShiftInProgress(t *testing.T) {
 	server.CreateShift(dana, "01-08 07:00", "01-09 07:00")
 	server.SetClock("01-08 13:20:45")
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	assert.Equal(t, []string{"01-08 07:00 to 01-08 13:20"}, listShiftTimes(server, api.ShiftStatusPublished))
 	assert.Equal(t, []string{"01-08 13:20 to 01-09 07:00"}, listShiftTimes(server, api.ShiftStatusOpen))
@@ -116,9 +110,9 @@ func TestDeactivateMember_UnassignsDraftWithoutOpeningIt(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	draft := server.CreateShift(dana, "01-11 07:00", "01-11 15:00", func(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) })
+	draft := server.CreateShift(dana, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	draft = server.GetShift(draft.ID)
 	assert.Equal(t, api.ShiftStatusDraft, draft.Status)
@@ -136,7 +130,7 @@ func TestDeactivateMember_EndsCreditForFutureCover(t *testing.T) {
 	server.Admin.PostAction("/swaps/%s/approve", cover.ID).RequireSuccess()
 	assert.Equal(t, &dana.ID, server.GetShift(shift.ID).CreditedMemberID)
 
-	deactivateMember(server, dana)
+	server.DeactivateMember(dana.ID)
 
 	shift = server.GetShift(shift.ID)
 	assert.Equal(t, &theo.ID, shift.AssigneeID)

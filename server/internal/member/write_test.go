@@ -11,10 +11,6 @@ import (
 	"turnout/server/test/testserver"
 )
 
-func patchMember(actor, member *testserver.Client, patch testserver.JSON) *testserver.Response {
-	return actor.Patch("/members/"+member.ID.String(), patch)
-}
-
 func setAdminRole(input *api.MemberInput) { input.Role = new(api.RoleAdmin) }
 
 func TestCreateMember_NormalizesText(t *testing.T) {
@@ -59,7 +55,7 @@ func TestMemberAdministration_RefusesSupervisor(t *testing.T) {
 
 	for _, response := range []*testserver.Response{
 		omar.Post("/members", api.MemberInput{DisplayName: "Theo Marsh", Email: "theo@example.org"}),
-		patchMember(omar, omar, testserver.JSON{"role": "admin"}),
+		omar.PatchMember(omar.ID, testserver.JSON{"role": "admin"}),
 		omar.Get("/members/%s/deactivation", dana.ID),
 		omar.PostAction("/members/%s/invite", dana.ID),
 		omar.PostAction("/members/%s/sign-out", dana.ID),
@@ -73,7 +69,7 @@ func TestUpdateMember_ClearsNullFieldAndKeepsAbsentField(t *testing.T) {
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock", func(input *api.MemberInput) { input.Phone, input.EmployeeNumber = new("555-0101"), new("007") })
 
-	updated := testserver.Decode[api.Member](patchMember(server.Admin, dana, testserver.JSON{"phone": nil}))
+	updated := testserver.Decode[api.Member](server.Admin.PatchMember(dana.ID, testserver.JSON{"phone": nil}))
 
 	assert.Nil(t, updated.Phone)
 	assert.Equal(t, new("007"), updated.EmployeeNumber)
@@ -85,9 +81,9 @@ func TestUpdateMember_WritesNoAuditEntryForUnchangedValues(t *testing.T) {
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
 	patch := testserver.JSON{"displayName": "Dana Reyes", "unitIds": []string{}}
-	patchMember(server.Admin, dana, patch).RequireSuccess()
+	server.UpdateMember(dana.ID, patch)
 
-	patchMember(server.Admin, dana, patch).RequireSuccess()
+	server.UpdateMember(dana.ID, patch)
 
 	assert.Equal(t, []string{"member.created", "member.updated"}, server.ListAuditActions(dana.ID))
 }
@@ -97,7 +93,7 @@ func TestUpdateMember_AppliesRoleToExistingSession(t *testing.T) {
 	server := testserver.Start(t)
 	grace := server.CreateMember("Grace Okafor", setAdminRole)
 
-	patchMember(server.Admin, grace, testserver.JSON{"role": "worker"}).RequireSuccess()
+	server.UpdateMember(grace.ID, testserver.JSON{"role": "worker"})
 
 	grace.Post("/units", api.UnitInput{Name: "Station 2"}).RequireError(http.StatusForbidden, "forbidden")
 }
@@ -109,8 +105,8 @@ func TestUpdateMember_KeepsArchivedUnitButAddsNone(t *testing.T) {
 	server.Admin.Patch("/units/"+server.Unit.ID.String(), testserver.JSON{"archived": true}).RequireSuccess()
 	patch := testserver.JSON{"phone": "555-0101", "unitIds": dana.UnitIDs}
 
-	patchMember(server.Admin, dana, patch).RequireSuccess()
-	patchMember(server.Admin, server.Admin, patch).RequireError(http.StatusConflict, "record_archived")
+	server.UpdateMember(dana.ID, patch)
+	server.Admin.PatchMember(server.Admin.ID, patch).RequireError(http.StatusConflict, "record_archived")
 }
 
 func TestUpdateMember_RefusesToRemoveLastAdmin(t *testing.T) {
@@ -119,7 +115,7 @@ func TestUpdateMember_RefusesToRemoveLastAdmin(t *testing.T) {
 	server.CreateMember("Inactive Admin", setAdminRole, func(input *api.MemberInput) { input.Active = new(false) })
 
 	for _, patch := range []testserver.JSON{{"active": false}, {"role": "supervisor"}} {
-		patchMember(server.Admin, server.Admin, patch).RequireError(http.StatusConflict, "last_admin")
+		server.Admin.PatchMember(server.Admin.ID, patch).RequireError(http.StatusConflict, "last_admin")
 	}
 }
 
@@ -130,8 +126,8 @@ func TestUpdateMember_KeepsOneAdminUnderConcurrentDemotions(t *testing.T) {
 	demotion := testserver.JSON{"role": "worker"}
 
 	responses := testserver.RunConcurrently(
-		func() *testserver.Response { return patchMember(grace, grace, demotion) },
-		func() *testserver.Response { return patchMember(server.Admin, server.Admin, demotion) },
+		func() *testserver.Response { return grace.PatchMember(grace.ID, demotion) },
+		func() *testserver.Response { return server.Admin.PatchMember(server.Admin.ID, demotion) },
 	)
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, testserver.ListStatuses(responses))

@@ -31,7 +31,7 @@ func TestSendMessage_FixesRecipientsAtSending(t *testing.T) {
 	formerUnitMember := server.CreateMember("Dana Whitlock")
 	sendMessage(server, buildUnitAudience(server.Unit))
 
-	server.Admin.Patch("/members/"+formerUnitMember.ID.String(), testserver.JSON{"unitIds": []string{}}).RequireSuccess()
+	server.UpdateMember(formerUnitMember.ID, testserver.JSON{"unitIds": []string{}})
 	newUnitMember := server.CreateMember("Theo Marsh")
 
 	assert.Len(t, listMessages(formerUnitMember), 1)
@@ -114,7 +114,7 @@ func TestCountRecipients_CountsOnlyActiveMembersOfOwnOrganization(t *testing.T) 
 	server.CreateOrganization("CEDAR-FALLS")
 	server.CreateMember("Dana Whitlock")
 	inactive := server.CreateMember("Theo Marsh")
-	server.Admin.Patch("/members/"+inactive.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	server.DeactivateMember(inactive.ID)
 
 	for expectedCount, audience := range []api.Audience{buildMemberAudience(inactive), buildUnitAudience(server.Unit), everyone} {
 		assert.Equal(t, expectedCount, testserver.Decode[api.MessageCount](server.Admin.Post("/messages/recipient-count", audience)).Count)
@@ -160,7 +160,7 @@ func TestDeleteMessage_RefusesSenderWhoIsNoLongerAdmin(t *testing.T) {
 	sender := createOutsider(server, api.RoleAdmin)
 	message := testserver.Decode[api.Message](sender.Post("/messages", buildInput(everyone)))
 
-	server.Admin.Patch("/members/"+sender.ID.String(), testserver.JSON{"role": api.RoleWorker}).RequireSuccess()
+	server.UpdateMember(sender.ID, testserver.JSON{"role": api.RoleWorker})
 
 	sender.Delete("/messages/%s", message.ID).RequireError(http.StatusForbidden, "forbidden")
 	assert.Equal(t, []api.MessageAction{api.MessageActionMarkRead}, getMessage(sender, message).AllowedActions)

@@ -67,7 +67,7 @@ func TestDrainOutbox_SkipsMemberDeactivatedSinceStore(t *testing.T) {
 	server, dana := startWithMember(t)
 	notifyMember(t, server, dana, api.NotificationCategorySwap)
 
-	server.Admin.Patch("/members/"+dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	server.DeactivateMember(dana.ID)
 
 	assert.Empty(t, drainOutbox(t, server))
 }

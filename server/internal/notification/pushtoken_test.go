@@ -63,7 +63,7 @@ func TestDeactivateMember_RemovesPushTokens(t *testing.T) {
 	registerToken(dana, "phone")
 
 	for _, isActive := range []bool{false, true} {
-		server.Admin.Patch("/members/"+dana.ID.String(), testserver.JSON{"active": isActive}).RequireSuccess()
+		server.UpdateMember(dana.ID, testserver.JSON{"active": isActive})
 	}
 
 	assert.Empty(t, getPreferences(server.SignIn(*dana.Email)).PushTokens)

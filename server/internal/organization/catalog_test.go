@@ -75,8 +75,7 @@ func TestUpdatePtoType_FixesUnitOnceUsed(t *testing.T) {
 	path := "/pto-types/" + ptoType.ID.String()
 	server.Admin.Patch(path, testserver.JSON{"unit": "days"}).RequireSuccess()
 
-	adjustment := testserver.JSON{"ptoTypeId": ptoType.ID, "amount": 3, "reason": "Opening balance"}
-	server.Admin.Post("/members/"+server.CreateMember("Dana Whitlock").ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	server.AdjustBalance(server.CreateMember("Dana Whitlock"), ptoType, 3)
 
 	server.Admin.Patch(path, testserver.JSON{"unit": "hours"}).RequireError(http.StatusConflict, "pto_unit_fixed")
 	server.Admin.Patch(path, testserver.JSON{"unit": "days", "name": "Personal days"}).RequireSuccess()

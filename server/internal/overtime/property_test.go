@@ -1,7 +1,6 @@
 package overtime_test
 
 import (
-	"flag"
 	"testing"
 	"time"
 
@@ -13,10 +12,11 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/overtime"
+	"turnout/server/test/rapidflags"
 )
 
 func TestMain(m *testing.M) {
-	lo.Must0(flag.Set("rapid.seed", "553"))
+	rapidflags.SetDefaults(100)
 	m.Run()
 }
 

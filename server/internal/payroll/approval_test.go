@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"turnout/server/internal/api"
@@ -38,7 +37,7 @@ func TestApproveTimecard_RefusesUnmatchedIn(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	f.server.SetClock("01-17 01:00")
-	createPunch(f.dana, api.PunchKindIn, "01-16 19:00")
+	f.dana.ClockIn("01-16 19:00")
 
 	sendApproval(f.omar, f.dana).RequireError(http.StatusConflict, "timecard_unmatched_in")
 }
@@ -46,10 +45,8 @@ func TestApproveTimecard_RefusesUnmatchedIn(t *testing.T) {
 func TestApproveTimecard_RefusesUnreviewedReportedOut(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	createPunch(f.dana, api.PunchKindIn, "01-16 19:00")
-	f.dana.Post("/punches", api.PunchInput{
-		ClientID: uuid.New(), Kind: api.PunchKindOut, DeviceTime: testserver.ParseTime("01-17 07:00"), IsReported: new(true),
-	}).RequireSuccess()
+	f.dana.ClockIn("01-16 19:00")
+	f.dana.ReportOut("01-17 07:00")
 
 	sendApproval(f.omar, f.dana).RequireError(http.StatusConflict, "timecard_reported_out")
 }
@@ -65,7 +62,7 @@ func TestApproveTimecard_RefusesUndecidedCorrection(t *testing.T) {
 func TestApproveTimecard_RefusesFiguresThatApproverHasNotSeen(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	createPair(f.dana, "01-04 07:00", "01-04 16:00")
+	f.dana.CreatePair("01-04 07:00", "01-04 16:00")
 
 	f.omar.Post("/timecards/approve", api.TimecardApprovalInput{Period: periodStart, MemberID: f.dana.ID, ExpectedTotals: &api.PayTotals{RegularMinutes: 480}}).
 		RequireError(http.StatusConflict, "timecard_changed")
@@ -76,8 +73,8 @@ func TestCorrection_ReturnsLaterTimecardOfSameWorkPeriodForApproval(t *testing.T
 	f := startFixture(t)
 	f.server.SetClock("02-01 09:00")
 	f.assignNewRule(useFireRule)
-	firstPair := createPair(f.dana, "01-04 00:00", "01-12 00:00")
-	createPair(f.dana, "01-20 00:00", "01-20 20:00")
+	firstPair := f.dana.CreatePair("01-04 00:00", "01-12 00:00")
+	f.dana.CreatePair("01-20 00:00", "01-20 20:00")
 	f.approveDanaOn(periodStart)
 	f.approveDanaOn("2027-01-20")
 
@@ -92,8 +89,8 @@ func TestUpdateRule_ReturnsOnlyAlteredTimecardsForApproval(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	rule := f.assignNewRule()
-	createPair(f.dana, "01-04 07:00", "01-05 23:00")
-	createPair(f.omar, "01-04 07:00", "01-04 15:00")
+	f.dana.CreatePair("01-04 07:00", "01-05 23:00")
+	f.omar.CreatePair("01-04 07:00", "01-04 15:00")
 	f.approveTimecard(f.dana)
 	f.approveTimecard(f.omar)
 

@@ -24,9 +24,9 @@ func useBank(bank api.CompTimeBank) func(*api.PayRuleInput) {
 
 func startCompTimeFixture(t *testing.T) compTimeFixture {
 	f := compTimeFixture{fixture: startFixture(t)}
-	f.bank, f.pair = f.CreatePtoType("Comp time", api.PtoUnitHours), createPair(f.dana, "01-04 07:00", "01-06 09:00")
+	f.bank, f.pair = f.CreatePtoType("Comp time", api.PtoUnitHours), f.dana.CreatePair("01-04 07:00", "01-06 09:00")
 	f.assignNewRule(useBank(api.CompTimeBank{PtoTypeID: f.bank.ID, CapHours: 480, IsPublicSafety: true}))
-	f.adjustBalance(f.bank, 474)
+	f.AdjustBalance(f.dana, f.bank, 474)
 	electCompTime(f.dana, 600).RequireSuccess()
 	return f
 }
@@ -81,7 +81,7 @@ func TestGetOvertime_KeepsApprovalWhenBalanceChanges(t *testing.T) {
 	f := startCompTimeFixture(t)
 	f.approveTimecard(f.dana)
 
-	f.adjustBalance(f.bank, -100)
+	f.AdjustBalance(f.dana, f.bank, -100)
 
 	overtime := getOvertime(f.dana)
 	assert.Equal(t, api.TimecardStatusApproved, overtime.Status)

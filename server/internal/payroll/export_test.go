@@ -18,7 +18,7 @@ import (
 func startWithApprovedPair(t *testing.T) (*fixture, api.Punch) {
 	f := startFixture(t)
 	f.CreateShift(f.dana, "01-04 07:00", "01-04 15:00")
-	pair := createPair(f.dana, "01-04 07:00", "01-04 15:20")
+	pair := f.dana.CreatePair("01-04 07:00", "01-04 15:20")
 	f.approveTimecard(f.dana)
 	return f, pair
 }
@@ -49,7 +49,7 @@ func TestDownloadExport_NeverChanges(t *testing.T) {
 	f.changeOutTime(pair, "01-04 16:00")
 	f.approveTimecard(f.dana)
 	f.updatePayCodes("010", "020").RequireSuccess()
-	f.Admin.Patch("/members/"+f.dana.ID.String(), testserver.JSON{"displayName": "Dana Reyes"}).RequireSuccess()
+	f.UpdateMember(f.dana.ID, testserver.JSON{"displayName": "Dana Reyes"})
 	f.Admin.Patch("/units/"+f.Unit.ID.String(), testserver.JSON{"name": "Headquarters"}).RequireSuccess()
 
 	assert.Equal(t, expectedRows, f.readRows(export))
@@ -64,7 +64,7 @@ func TestUpdatePayCodes_RefusesSharedOvertimeCode(t *testing.T) {
 func TestCreateExport_NamesMembersWhoAreNotApproved(t *testing.T) {
 	t.Parallel()
 	f, _ := startWithApprovedPair(t)
-	createPair(f.omar, "01-05 07:00", "01-05 15:00")
+	f.omar.CreatePair("01-05 07:00", "01-05 15:00")
 
 	export := f.createExport()
 
@@ -123,8 +123,8 @@ func TestCreateExport_ExportsEachMinuteOnceAfterChangeOfSettings(t *testing.T) {
 			t.Parallel()
 			f := startFixture(t)
 			f.server.SetClock("02-01 09:00")
-			createPair(f.dana, "01-16 23:20", "01-16 23:50")
-			createPair(f.dana, "01-17 00:10", "01-17 00:55")
+			f.dana.CreatePair("01-16 23:20", "01-16 23:50")
+			f.dana.CreatePair("01-17 00:10", "01-17 00:55")
 			f.approveTimecard(f.dana)
 			f.createExport()
 

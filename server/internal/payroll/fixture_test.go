@@ -71,16 +71,6 @@ func (f *fixture) assignNewRule(overrides ...func(*api.PayRuleInput)) api.PayRul
 	return rule
 }
 
-func createPunch(member *testserver.Client, kind api.PunchKind, deviceTime string) api.Punch {
-	return testserver.Decode[api.Punch](member.Post("/punches", api.PunchInput{ClientID: uuid.New(), Kind: kind, DeviceTime: testserver.ParseTime(deviceTime)}))
-}
-
-// createPair returns the pair's "out".
-func createPair(member *testserver.Client, inTime, outTime string) api.Punch {
-	createPunch(member, api.PunchKindIn, inTime)
-	return createPunch(member, api.PunchKindOut, outTime)
-}
-
 // addPair is a correction of member's punches. It stays pending when requester is that member.
 func addPair(requester, member *testserver.Client, inTime, outTime string) {
 	requester.Post("/corrections", api.CorrectionInput{
@@ -92,10 +82,6 @@ func (f *fixture) changeOutTime(punch api.Punch, outTime string) {
 	f.Admin.Post("/corrections", api.CorrectionInput{
 		Type: api.CorrectionTypeChange, MemberID: &punch.MemberID, PunchID: &punch.ID, OutTime: new(testserver.ParseTime(outTime)), Reason: "Wrong time",
 	}).RequireSuccess()
-}
-
-func (f *fixture) adjustBalance(ptoType api.PtoType, amount float64) {
-	f.Admin.Post("/members/"+f.dana.ID.String()+"/pto-adjustments", api.PtoAdjustmentInput{PtoTypeID: ptoType.ID, Amount: amount, Reason: "Opening balance"}).RequireSuccess()
 }
 
 func (f *fixture) createAcceptedSwap(requester, counterpart *testserver.Client, input api.SwapInput) api.SwapRequest {

@@ -23,7 +23,7 @@ func TestGetOvertime_ReportsMinutesOnStartDateOfPair(t *testing.T) {
 	f := startFixture(t)
 	f.server.SetClock("11-08 09:00")
 	for _, dates := range [][2]string{{"10-28", "10-29"}, {"10-29", "10-30"}, {"10-30", "10-31"}, {"11-02", "11-03"}, {"11-03", "11-04"}, {"11-04", "11-05"}} {
-		createPair(f.dana, dates[0]+" 19:00", dates[1]+" 07:00")
+		f.dana.CreatePair(dates[0]+" 19:00", dates[1]+" 07:00")
 	}
 
 	assert.Equal(t, []string{
@@ -35,8 +35,8 @@ func TestGetOvertime_ReportsMinutesOnStartDateOfPair(t *testing.T) {
 func TestGetOvertime_CountsNightFromPreviousPayPeriodTowardThreshold(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	createPair(f.dana, "01-02 19:00", "01-03 07:00")
-	createPair(f.dana, "01-05 07:00", "01-06 19:00")
+	f.dana.CreatePair("01-02 19:00", "01-03 07:00")
+	f.dana.CreatePair("01-05 07:00", "01-06 19:00")
 
 	assert.Equal(t, []string{"2027-01-05 regular 1980", "2027-01-05 overtime 180"}, describeLines(getOvertime(f.dana)))
 }
@@ -87,8 +87,8 @@ func TestGetOvertime_ReportsDaysOffInHours(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	ptoType := f.CreatePtoType("Personal", api.PtoUnitDays)
-	f.adjustBalance(ptoType, 5)
-	createPair(f.dana, "01-07 07:00", "01-08 07:00")
+	f.AdjustBalance(f.dana, ptoType, 5)
+	f.dana.CreatePair("01-07 07:00", "01-08 07:00")
 	request := testserver.Decode[api.TimeOffRequest](
 		f.dana.Post("/timeoff", api.TimeOffInput{PtoTypeID: ptoType.ID, StartDate: "2027-01-04", EndDate: "2027-01-06", HoursPerDay: new(12.0)}))
 	f.omar.PostAction("/timeoff/%s/approve", request.ID).RequireSuccess()

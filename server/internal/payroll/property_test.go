@@ -1,7 +1,6 @@
 package payroll_test
 
 import (
-	"flag"
 	"fmt"
 	"net/http"
 	"strconv"
@@ -14,13 +13,12 @@ import (
 	"pgregory.net/rapid"
 
 	"turnout/server/internal/api"
+	"turnout/server/test/rapidflags"
 	"turnout/server/test/testserver"
 )
 
-// TestMain sets the defaults of rapid's flags. To explore further, pass -rapid.seed=0 -rapid.checks=200.
 func TestMain(m *testing.M) {
-	lo.Must0(flag.Set("rapid.seed", "553"))
-	lo.Must0(flag.Set("rapid.checks", "10"))
+	rapidflags.SetDefaults(10)
 	m.Run()
 }
 
@@ -68,7 +66,7 @@ func TestSwaps_ChangeNobodysCreditedMinutesInPublicAgency(t *testing.T) {
 		server.SetClock("01-18 09:00")
 		for _, shift := range shifts {
 			const layout = "01-02 15:04"
-			createPair(assignees[shift.ID], shift.Start.In(testserver.Location).Format(layout), shift.End.In(testserver.Location).Format(layout))
+			assignees[shift.ID].CreatePair(shift.Start.In(testserver.Location).Format(layout), shift.End.In(testserver.Location).Format(layout))
 		}
 		for _, member := range members {
 			require.Equal(t, expectedMinutes[member.ID], getOvertime(member).CreditedMinutes, member.DisplayName)

@@ -15,9 +15,9 @@ func startWithTeam(t *testing.T) *fixture {
 	f := startFixture(t)
 	for member, inTime := range map[*testserver.Client]string{f.dana: "01-04 07:00", f.omar: "01-04 07:00", f.CreateMember("Theo Marsh"): "01-04 07:30"} {
 		f.CreateShift(member, "01-04 07:00", "01-04 15:00")
-		createPair(member, inTime, "01-04 15:00")
+		member.CreatePair(inTime, "01-04 15:00")
 	}
-	createPunch(f.CreateMember("Zoe Adler"), api.PunchKindIn, "01-04 07:00")
+	f.CreateMember("Zoe Adler").ClockIn("01-04 07:00")
 	return f
 }
 
@@ -44,7 +44,7 @@ func TestListTimecards_FindsDeactivatedMemberWithHours(t *testing.T) {
 	t.Parallel()
 	f := startWithTeam(t)
 
-	f.Admin.Patch("/members/"+f.dana.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.dana.ID)
 
 	assert.Equal(t, []string{"Dana Whitlock"}, listNames(listTimecards(f.omar, "search=whit")))
 }
@@ -89,7 +89,7 @@ func TestLists_UseConstantQueryCount(t *testing.T) {
 	addExportedMember := func() {
 		member := f.CreateMember("Priya Lund")
 		f.assignNewRule()
-		createPair(member, "01-05 07:00", "01-05 15:00")
+		member.CreatePair("01-05 07:00", "01-05 15:00")
 		f.approveTimecard(member)
 		f.createExport()
 	}

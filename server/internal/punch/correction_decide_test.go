@@ -27,8 +27,8 @@ func requestMissingPair(member *testserver.Client) api.Correction {
 func TestApproveCorrection_RecoversRefusedOfflinePunch(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 18:00")
-	tabletPunch := createPair(dana, "02-01 07:20", "02-01 15:00")
-	dana.Post("/punches", buildPunchInput(api.PunchKindIn, "02-01 07:00")).RequireError(http.StatusConflict, "punch_out_of_order")
+	tabletPunch := dana.CreatePair("02-01 07:20", "02-01 15:00")
+	dana.Post("/punches", testserver.BuildPunchInput(api.PunchKindIn, "02-01 07:00")).RequireError(http.StatusConflict, "punch_out_of_order")
 	correction := createCorrection(dana, buildChange(tabletPunch, "02-01 07:00", ""))
 	require.Equal(t, 460, getDay(dana, "02-01").WorkedMinutes)
 
@@ -89,8 +89,8 @@ func TestApproveCorrection_MarksDecisionOfOnlyApprover(t *testing.T) {
 func TestApproveCorrection_RefusesVoidOfPairThatWasClosedSince(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 15:00")
-	correction := createCorrection(dana, buildVoid(clockIn(dana, "02-01 07:00")))
-	clockOut(dana, "02-01 15:00")
+	correction := createCorrection(dana, buildVoid(dana.ClockIn("02-01 07:00")))
+	dana.ClockOut("02-01 15:00")
 
 	sendAction(server.Admin, correction, "approve").RequireError(http.StatusConflict, "punch_changed")
 }
@@ -119,15 +119,15 @@ func TestCancelCorrection_PreventsApproval(t *testing.T) {
 func startWithReportedOut(t *testing.T) (*testserver.Server, *testserver.Client, api.Punch) {
 	server, dana := startWithWorker(t, "02-02 06:55")
 	server.CreateShift(dana, "02-01 07:00", "02-01 15:00")
-	clockIn(dana, "02-01 06:58")
-	return server, dana, reportOut(dana, "02-01 15:00")
+	dana.ClockIn("02-01 06:58")
+	return server, dana, dana.ReportOut("02-01 15:00")
 }
 
 func TestCreatePunch_CountsReportedOutBeforeReview(t *testing.T) {
 	t.Parallel()
 	_, dana, _ := startWithReportedOut(t)
 
-	clockIn(dana, "02-02 06:55")
+	dana.ClockIn("02-02 06:55")
 
 	day := getDay(dana, "02-01")
 	assert.Equal(t, 482, day.WorkedMinutes)

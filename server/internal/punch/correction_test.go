@@ -28,7 +28,7 @@ func TestCreateCorrection_AppliesApproversCorrectionAtOnce(t *testing.T) {
 		"void the pair":                         {"void", "", "", 0},
 	} {
 		member := server.CreateMember(name)
-		input := buildChange(createPair(member, "02-01 07:00", "02-01 15:00:30"), testCase.inTime, testCase.outTime)
+		input := buildChange(member.CreatePair("02-01 07:00", "02-01 15:00:30"), testCase.inTime, testCase.outTime)
 		if input.Type = testCase.correctionType; input.Type == api.CorrectionTypeAdd {
 			input.PunchID = nil
 		}
@@ -46,7 +46,7 @@ func TestCreateCorrection_LetsMemberClockOutAfterAddedIn(t *testing.T) {
 	input.MemberID = &dana.ID
 	createCorrection(server.Admin, input)
 
-	clockOut(dana, "02-01 15:00")
+	dana.ClockOut("02-01 15:00")
 
 	assert.Equal(t, 480, getDay(dana, "02-01").WorkedMinutes)
 }
@@ -54,7 +54,7 @@ func TestCreateCorrection_LetsMemberClockOutAfterAddedIn(t *testing.T) {
 func TestCreateCorrection_KeepsOriginalAsReplaced(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 18:00")
-	original := createPair(dana, "02-01 07:20", "02-01 15:00")
+	original := dana.CreatePair("02-01 07:20", "02-01 15:00")
 
 	correction := createCorrection(server.Admin, buildChange(original, "02-01 07:00", ""))
 
@@ -68,7 +68,7 @@ func TestCreateCorrection_RecordsAndAnnouncesDirectCorrection(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 18:00")
 
-	correction := createCorrection(server.Admin, buildVoid(clockIn(dana, "02-01 07:00")))
+	correction := createCorrection(server.Admin, buildVoid(dana.ClockIn("02-01 07:00")))
 
 	assert.Equal(t, []string{"correction.applied"}, server.ListAuditActions(correction.ID))
 	assert.Equal(t, []string{"correction_applied"}, server.ListNotificationKinds(dana))
@@ -77,9 +77,9 @@ func TestCreateCorrection_RecordsAndAnnouncesDirectCorrection(t *testing.T) {
 func TestCreateCorrection_RefusesInvalidInput(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-03 08:00")
-	firstPair := createPair(dana, "02-01 07:00", "02-01 15:00")
-	createPair(dana, "02-02 07:00", "02-02 15:00")
-	foreignVoid := buildVoid(clockIn(server.CreateMember("Theo Marsh"), "02-03 07:00"))
+	firstPair := dana.CreatePair("02-01 07:00", "02-01 15:00")
+	dana.CreatePair("02-02 07:00", "02-02 15:00")
+	foreignVoid := buildVoid(server.CreateMember("Theo Marsh").ClockIn("02-03 07:00"))
 	disguisedVoid, blankReason := foreignVoid, buildVoid(firstPair)
 	disguisedVoid.MemberID, blankReason.Reason = nil, " "
 
@@ -124,10 +124,10 @@ func TestListCorrections_UsesConstantQueryCount(t *testing.T) {
 		listCorrections(dana)
 		getTimecard(dana, "02-03")
 	}
-	createCorrection(server.Admin, buildChange(createPair(dana, "02-01 07:20", "02-01 15:00"), "02-01 07:00", ""))
+	createCorrection(server.Admin, buildChange(dana.CreatePair("02-01 07:20", "02-01 15:00"), "02-01 07:00", ""))
 	expectedQueryCount := server.CountQueries(readPeriod)
 
-	createCorrection(server.Admin, buildChange(createPair(dana, "02-02 07:20", "02-02 15:00"), "02-02 07:00", ""))
+	createCorrection(server.Admin, buildChange(dana.CreatePair("02-02 07:20", "02-02 15:00"), "02-02 07:00", ""))
 
 	assert.Equal(t, expectedQueryCount, server.CountQueries(readPeriod))
 }

@@ -17,7 +17,7 @@ func TestCreatePunch_HasNoExceptionWithinGrace(t *testing.T) {
 	server, dana := startWithWorker(t, "02-01 08:55")
 	shift := server.CreateShift(dana, "02-01 09:00", "02-01 17:00")
 
-	punch := clockIn(dana, "02-01 08:55")
+	punch := dana.ClockIn("02-01 08:55")
 
 	assert.Nil(t, punch.Exception)
 	assert.Equal(t, &shift.ID, punch.ShiftID)
@@ -28,38 +28,38 @@ func TestCreatePunch_RaisesNothingOnReturnFromBreak(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 12:30")
 	server.CreateShift(dana, "02-01 09:00", "02-01 17:00")
-	createPair(dana, "02-01 09:00", "02-01 12:00")
+	dana.CreatePair("02-01 09:00", "02-01 12:00")
 
-	assert.Empty(t, clockIn(dana, "02-01 12:30").Exceptions)
+	assert.Empty(t, dana.ClockIn("02-01 12:30").Exceptions)
 }
 
 func TestCreatePunch_ReturnsStoredPunchForRepeatedClientID(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 08:58")
-	input := buildPunchInput(api.PunchKindIn, "02-01 08:58")
-	expectedPunch := createPunch(dana, input)
+	input := testserver.BuildPunchInput(api.PunchKindIn, "02-01 08:58")
+	expectedPunch := dana.CreatePunch(input)
 	server.SetClock("02-01 09:30")
 
-	assert.Equal(t, expectedPunch, createPunch(dana, input))
+	assert.Equal(t, expectedPunch, dana.CreatePunch(input))
 }
 
 func TestCreatePunch_IgnoresOtherFieldsOfRepeatedClientID(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 09:30")
-	expectedPunch := clockIn(dana, "02-01 08:58")
-	input := buildPunchInput(api.PunchKindOut, "02-01 09:30")
+	expectedPunch := dana.ClockIn("02-01 08:58")
+	input := testserver.BuildPunchInput(api.PunchKindOut, "02-01 09:30")
 	input.ClientID = expectedPunch.ClientID
 
-	assert.Equal(t, expectedPunch, createPunch(dana, input))
+	assert.Equal(t, expectedPunch, dana.CreatePunch(input))
 }
 
 func TestCreatePunch_DoesNotRestoreVoidedPunchOnRepeat(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 09:30")
-	input := buildPunchInput(api.PunchKindIn, "02-01 08:58")
-	createCorrection(server.Admin, buildVoid(createPunch(dana, input)))
+	input := testserver.BuildPunchInput(api.PunchKindIn, "02-01 08:58")
+	createCorrection(server.Admin, buildVoid(dana.CreatePunch(input)))
 
-	createPunch(dana, input)
+	dana.CreatePunch(input)
 
 	assert.Empty(t, getDay(dana, "02-01").Punches)
 }
@@ -68,17 +68,17 @@ func TestCreatePunch_ScopesClientIDToMember(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 09:00")
 	theo := server.CreateMember("Theo Marsh")
-	input := buildPunchInput(api.PunchKindIn, "02-01 09:00")
-	createPunch(dana, input)
+	input := testserver.BuildPunchInput(api.PunchKindIn, "02-01 09:00")
+	dana.CreatePunch(input)
 
-	assert.Equal(t, theo.ID, createPunch(theo, input).MemberID)
+	assert.Equal(t, theo.ID, theo.CreatePunch(input).MemberID)
 }
 
 func TestCreatePunch_SavesOneOfConcurrentFirstPunches(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 09:00")
 	sendPunch := func() *testserver.Response {
-		return dana.Post("/punches", buildPunchInput(api.PunchKindIn, "02-01 09:00"))
+		return dana.Post("/punches", testserver.BuildPunchInput(api.PunchKindIn, "02-01 09:00"))
 	}
 
 	responses := testserver.RunConcurrently(lo.Times(20, func(int) func() *testserver.Response { return sendPunch })...)
@@ -90,12 +90,12 @@ func TestCreatePunch_SavesOneOfConcurrentFirstPunches(t *testing.T) {
 func TestCreatePunch_RefusesPunchThatCannotFollowIn(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 09:30")
-	clockIn(dana, "02-01 09:00")
+	dana.ClockIn("02-01 09:00")
 
 	for expectedCode, input := range map[string]api.PunchInput{
-		"already_clocked_in": buildPunchInput(api.PunchKindIn, "02-01 09:30"),
-		"punch_out_of_order": buildPunchInput(api.PunchKindOut, "02-01 08:59"),
-		"punch_in_future":    buildPunchInput(api.PunchKindOut, "02-02 09:31"),
+		"already_clocked_in": testserver.BuildPunchInput(api.PunchKindIn, "02-01 09:30"),
+		"punch_out_of_order": testserver.BuildPunchInput(api.PunchKindOut, "02-01 08:59"),
+		"punch_in_future":    testserver.BuildPunchInput(api.PunchKindOut, "02-02 09:31"),
 	} {
 		dana.Post("/punches", input).RequireError(http.StatusConflict, expectedCode)
 	}
@@ -105,15 +105,15 @@ func TestCreatePunch_RefusesOutAsFirstPunch(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 09:30")
 
-	dana.Post("/punches", buildPunchInput(api.PunchKindOut, "02-01 09:30")).RequireError(http.StatusConflict, "not_clocked_in")
+	dana.Post("/punches", testserver.BuildPunchInput(api.PunchKindOut, "02-01 09:30")).RequireError(http.StatusConflict, "not_clocked_in")
 }
 
 func TestCreatePunch_KeepsOrderOfPunchesAtSameInstant(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 10:00")
 
-	createPair(dana, "02-01 09:00", "02-01 09:00")
-	createPair(dana, "02-01 09:00", "02-01 10:00")
+	dana.CreatePair("02-01 09:00", "02-01 09:00")
+	dana.CreatePair("02-01 09:00", "02-01 10:00")
 
 	assert.Equal(t, 60, getDay(dana, "02-01").WorkedMinutes)
 }
@@ -131,9 +131,9 @@ func TestCreatePunch_FlagsClockMismatch(t *testing.T) {
 		"deviceTime is ahead":  {"02-01 09:06", "", "02-01 09:00", true},
 	} {
 		server.SetClock(testCase.receivedAt)
-		input := buildPunchInput(api.PunchKindIn, testCase.deviceTime)
+		input := testserver.BuildPunchInput(api.PunchKindIn, testCase.deviceTime)
 		input.SentAt = parseOptionalTime(testCase.sentAt)
 
-		assert.Equal(t, testCase.expectedHasMismatch, createPunch(server.CreateMember(name), input).HasClockMismatch, name)
+		assert.Equal(t, testCase.expectedHasMismatch, server.CreateMember(name).CreatePunch(input).HasClockMismatch, name)
 	}
 }

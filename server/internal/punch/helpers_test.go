@@ -4,7 +4,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"turnout/server/internal/api"
@@ -17,35 +16,6 @@ func startWithWorker(t *testing.T, now string) (*testserver.Server, *testserver.
 	server := testserver.Start(t)
 	server.SetClock(now)
 	return server, server.CreateMember("Dana Whitlock")
-}
-
-func buildPunchInput(kind api.PunchKind, deviceTime string) api.PunchInput {
-	return api.PunchInput{ClientID: uuid.New(), Kind: kind, DeviceTime: testserver.ParseTime(deviceTime)}
-}
-
-func createPunch(member *testserver.Client, input api.PunchInput) api.Punch {
-	return testserver.Decode[api.Punch](member.Post("/punches", input))
-}
-
-func clockIn(member *testserver.Client, deviceTime string) api.Punch {
-	return createPunch(member, buildPunchInput(api.PunchKindIn, deviceTime))
-}
-
-func clockOut(member *testserver.Client, deviceTime string) api.Punch {
-	return createPunch(member, buildPunchInput(api.PunchKindOut, deviceTime))
-}
-
-func reportOut(member *testserver.Client, deviceTime string) api.Punch {
-	input := buildPunchInput(api.PunchKindOut, deviceTime)
-	input.IsReported = new(true)
-	return createPunch(member, input)
-}
-
-// createPair returns the pair's "in".
-func createPair(member *testserver.Client, inTime, outTime string) api.Punch {
-	inPunch := clockIn(member, inTime)
-	clockOut(member, outTime)
-	return inPunch
 }
 
 // getTimecard returns the member's own timecard of the period that contains a date such as "02-01".

@@ -25,9 +25,9 @@ func startWithGeofence(t *testing.T) (*testserver.Server, *testserver.Client) {
 }
 
 func clockInAtCenter(member *testserver.Client, deviceTime string, geofence api.Geofence) api.Punch {
-	input := buildPunchInput(api.PunchKindIn, deviceTime)
+	input := testserver.BuildPunchInput(api.PunchKindIn, deviceTime)
 	input.Lat, input.Lng, input.AccuracyM = &geofence.Lat, &geofence.Lng, new(12.0)
-	return createPunch(member, input)
+	return member.CreatePunch(input)
 }
 
 func TestCreatePunch_FlagsEarlyAndOutsideArea(t *testing.T) {
@@ -74,7 +74,7 @@ func TestCreatePunch_FlagsNoLocationWhenRequired(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithGeofence(t)
 
-	clockIn(dana, "02-01 09:00")
+	dana.ClockIn("02-01 09:00")
 
 	assert.Equal(t, []api.PunchException{"no location"}, getDay(dana, "02-01").Exceptions)
 }
@@ -82,7 +82,7 @@ func TestCreatePunch_FlagsNoLocationWhenRequired(t *testing.T) {
 func TestCreatePunch_RefusesLatWithoutLng(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "02-01 09:00")
-	input := buildPunchInput(api.PunchKindIn, "02-01 09:00")
+	input := testserver.BuildPunchInput(api.PunchKindIn, "02-01 09:00")
 	input.Lat = &defaultGeofence.Lat
 
 	dana.Post("/punches", input).RequireError(http.StatusBadRequest, "invalid_request")

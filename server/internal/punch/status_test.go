@@ -18,7 +18,7 @@ func TestGetClockStatus_ListsBlocksFromUnmatchedIn(t *testing.T) {
 	server.CreateShift(dana, "02-01 07:00", "02-01 15:00")
 	server.CreateShift(dana, "02-01 15:00", "02-01 19:00")
 	server.CreateShift(dana, "02-12 07:00", "02-12 15:00")
-	inPunch := clockIn(dana, "02-01 06:58")
+	inPunch := dana.ClockIn("02-01 06:58")
 
 	status := testserver.Decode[api.ClockStatus](dana.Get("/clock"))
 
@@ -30,7 +30,7 @@ func TestGetClockStatus_ListsBlocksFromUnmatchedIn(t *testing.T) {
 func TestGetClockStatus_CountsVoidedPunchInLastServerTime(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 07:00")
-	inPunch := clockIn(dana, "02-01 06:58")
+	inPunch := dana.ClockIn("02-01 06:58")
 	createCorrection(server.Admin, buildVoid(inPunch))
 
 	status := testserver.Decode[api.ClockStatus](dana.Get("/clock"))
@@ -51,13 +51,13 @@ func TestGetOnDuty_GivesEachMemberTheirStatus(t *testing.T) {
 		server.CreateShift(member, start, "02-02 19:00")
 		return member
 	}
-	clockIn(createScheduledMember("Working", "02-02 07:00"), "02-02 06:58")
-	createPair(createScheduledMember("On break", "02-02 07:00"), "02-02 07:00", "02-02 08:45")
-	createPair(createScheduledMember("Worked yesterday", "02-02 07:00"), "02-01 07:00", "02-01 19:00")
+	createScheduledMember("Working", "02-02 07:00").ClockIn("02-02 06:58")
+	createScheduledMember("On break", "02-02 07:00").CreatePair("02-02 07:00", "02-02 08:45")
+	createScheduledMember("Worked yesterday", "02-02 07:00").CreatePair("02-01 07:00", "02-01 19:00")
 	createScheduledMember("Past grace", "02-02 08:49")
 	createScheduledMember("Within grace", "02-02 08:50")
-	clockIn(server.CreateMember("Unscheduled"), "02-02 08:00")
-	clockIn(server.CreateMember("Forgot"), "02-01 07:00")
+	server.CreateMember("Unscheduled").ClockIn("02-02 08:00")
+	server.CreateMember("Forgot").ClockIn("02-01 07:00")
 
 	onDuty := testserver.Decode[api.OnDuty](server.Admin.Get("/on-duty"))
 
@@ -78,8 +78,8 @@ func TestGetOnDuty_ListsOnlySupervisorsUnits(t *testing.T) {
 	server, dana := startWithWorker(t, "02-02 09:00")
 	jo := server.CreateSupervisor("Jo Kimura", server.CreateUnit("Station 3"))
 	server.CreateShift(dana, "02-02 07:00", "02-02 19:00")
-	clockIn(dana, "02-02 07:00")
-	clockIn(jo, "02-02 07:00")
+	dana.ClockIn("02-02 07:00")
+	jo.ClockIn("02-02 07:00")
 
 	onDuty := testserver.Decode[api.OnDuty](jo.Get("/on-duty"))
 
@@ -97,10 +97,10 @@ func TestGetOnDuty_UsesConstantQueryCount(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-02 09:00")
 	getOnDuty := func() { server.Admin.Get("/on-duty").RequireSuccess() }
-	clockIn(dana, "02-02 07:00")
+	dana.ClockIn("02-02 07:00")
 	expectedQueryCount := server.CountQueries(getOnDuty)
 
-	clockIn(server.CreateMember("Theo Marsh"), "02-02 07:00")
+	server.CreateMember("Theo Marsh").ClockIn("02-02 07:00")
 
 	assert.Equal(t, expectedQueryCount, server.CountQueries(getOnDuty))
 }

@@ -20,7 +20,7 @@ func TestGetTimecard_CountsOvernightPairOnStartDate(t *testing.T) {
 	server, dana := startWithWorker(t, "07-14 07:08")
 	nightShift := server.CreateShift(dana, "07-13 18:00", "07-14 07:00")
 	server.CreateShift(dana, "07-14 14:00", "07-14 20:00")
-	createPair(dana, "07-13 17:55", "07-14 07:08")
+	dana.CreatePair("07-13 17:55", "07-14 07:08")
 
 	day := getDay(dana, "07-13")
 
@@ -36,7 +36,7 @@ func TestGetTimecard_PairsBeforeSelectingPeriod(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "01-17 08:00")
 
-	createPair(dana, "01-16 19:00", "01-17 07:00")
+	dana.CreatePair("01-16 19:00", "01-17 07:00")
 
 	assert.Equal(t, orgtime.Date("2027-01-03"), getTimecard(dana, "01-16").PeriodStart)
 	assert.Equal(t, 720, getDay(dana, "01-16").WorkedMinutes)
@@ -48,8 +48,8 @@ func TestGetTimecard_RaisesNothingForBreakAcrossPeriods(t *testing.T) {
 	server, dana := startWithWorker(t, "01-17 08:00")
 	server.CreateShift(dana, "01-16 19:00", "01-17 07:00")
 
-	createPair(dana, "01-16 19:00", "01-16 23:45")
-	createPair(dana, "01-17 00:15", "01-17 07:00")
+	dana.CreatePair("01-16 19:00", "01-16 23:45")
+	dana.CreatePair("01-17 00:15", "01-17 07:00")
 
 	assert.Empty(t, getDay(dana, "01-16").Exceptions)
 	assert.Empty(t, getDay(dana, "01-17").Exceptions)
@@ -59,7 +59,7 @@ func TestGetTimecard_TruncatesSecondsSoRowsAddUp(t *testing.T) {
 	t.Parallel()
 	_, dana := startWithWorker(t, "01-09 08:00")
 	for _, date := range []string{"01-04", "01-05", "01-06", "01-07", "01-08"} {
-		createPair(dana, date+" 07:00:10", date+" 15:00:50")
+		dana.CreatePair(date+" 07:00:10", date+" 15:00:50")
 	}
 
 	actual := getTimecard(dana, "01-09")
@@ -73,7 +73,7 @@ func TestGetTimecard_CountsNothingForMissingOut(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 22:59")
 	server.CreateShift(dana, "02-01 07:00", "02-01 15:00")
-	clockIn(dana, "02-01 06:58")
+	dana.ClockIn("02-01 06:58")
 
 	day := getDay(dana, "02-01")
 
@@ -84,7 +84,7 @@ func TestGetTimecard_CountsNothingForMissingOut(t *testing.T) {
 func TestGetTimecard_FollowsShiftCreatedAfterPunches(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 18:00")
-	createPair(dana, "02-01 09:00", "02-01 17:00")
+	dana.CreatePair("02-01 09:00", "02-01 17:00")
 
 	server.CreateShift(dana, "02-01 08:00", "02-01 17:00")
 
@@ -95,8 +95,7 @@ func TestGetTimecard_ListsApprovedTimeOff(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-01 08:00")
 	vacation := server.CreatePtoType("Vacation", api.PtoUnitDays)
-	adjustment := testserver.JSON{"ptoTypeId": vacation.ID, "amount": 5, "reason": "Opening balance"}
-	server.Admin.Post("/members/"+dana.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
+	server.AdjustBalance(dana, vacation, 5)
 	input := api.TimeOffInput{PtoTypeID: vacation.ID, StartDate: "2027-02-03", EndDate: "2027-02-03", HoursPerDay: new(12.0)}
 	request := testserver.Decode[api.TimeOffRequest](dana.Post("/timeoff", input))
 
@@ -119,11 +118,11 @@ func TestLoadPairs_LoadsPairsThatTouchIntervalWithTwoQueries(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithWorker(t, "02-05 08:00")
 	theo := server.CreateMember("Theo Marsh")
-	createPair(dana, "02-01 19:00", "02-02 07:00")
-	createPair(dana, "02-02 19:00", "02-03 06:00")
-	createPair(theo, "02-01 07:00", "02-01 15:00")
-	createPair(theo, "02-02 07:00", "02-02 16:00")
-	createPair(theo, "02-03 07:00", "02-03 17:00")
+	dana.CreatePair("02-01 19:00", "02-02 07:00")
+	dana.CreatePair("02-02 19:00", "02-03 06:00")
+	theo.CreatePair("02-01 07:00", "02-01 15:00")
+	theo.CreatePair("02-02 07:00", "02-02 16:00")
+	theo.CreatePair("02-03 07:00", "02-03 17:00")
 	tx := server.App.Store.Read(t.Context(), server.Admin.GetActor().Scope())
 	interval := orgtime.Interval{Start: testserver.ParseTime("02-02 00:00"), End: testserver.ParseTime("02-03 00:00")}
 

@@ -139,13 +139,5 @@ func (f fixture) patchShift(day int, patch JSON) {
 	shift := lo.Must(lo.Find(f.listShifts(), func(shift model.Shift) bool {
 		return shift.IsWorkedBy(f.dana.ID) && shift.StartAt.In(testserver.Location).Day() == day
 	}))
-	f.Admin.Patch("/shifts/"+shift.ID.String(), patch).RequireSuccess()
-}
-
-func (f fixture) approveTimeOff(member *testserver.Client, date string) api.TimeOffRequest {
-	ptoType := f.CreatePtoType("Leave of "+member.DisplayName, api.PtoUnitDays)
-	adjustment := JSON{"ptoTypeId": ptoType.ID, "amount": 5, "reason": "Opening balance"}
-	f.Admin.Post(fmt.Sprintf("/members/%s/pto-adjustments", member.ID), adjustment).RequireSuccess()
-	request := testserver.Decode[api.TimeOffRequest](member.Post("/timeoff", JSON{"ptoTypeId": ptoType.ID, "startDate": date, "endDate": date}))
-	return testserver.Decode[api.TimeOffRequest](f.Admin.PostAction("/timeoff/%s/approve", request.ID))
+	f.UpdateShift(shift.ID, patch)
 }

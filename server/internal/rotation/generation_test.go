@@ -54,7 +54,7 @@ func TestGeneration_OpensConflictingDays(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	f.CreateShift(f.dana, "01-12 06:00", "01-12 12:00")
-	f.approveTimeOff(f.dana, "2027-01-17")
+	f.CreateApprovedDayOff(f.dana, "2027-01-17")
 
 	generation := f.runGeneration()
 
@@ -65,7 +65,7 @@ func TestGeneration_OpensConflictingDays(t *testing.T) {
 func TestGeneration_LetsCancelledTimeOffReturnShift(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	request := f.approveTimeOff(f.dana, "2027-01-17")
+	request := f.CreateApprovedDayOff(f.dana, "2027-01-17")
 	f.runGeneration()
 
 	f.dana.PostAction("/timeoff/%s/cancel", request.ID).RequireSuccess()
@@ -76,7 +76,7 @@ func TestGeneration_LetsCancelledTimeOffReturnShift(t *testing.T) {
 func TestPreviewGeneration_ListsConflictsAndWritesNothing(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.approveTimeOff(f.dana, "2027-01-17")
+	f.CreateApprovedDayOff(f.dana, "2027-01-17")
 
 	plan := testserver.Decode[api.RotationPlan](f.Admin.Post(f.buildPath("/generation-preview"), buildGenerationInput()))
 
@@ -103,7 +103,7 @@ func TestGeneration_NotifiesAndAuditsOnceAcrossBatches(t *testing.T) {
 func TestGeneration_AnnouncesOpenShiftsOnceAfterInterruption(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.approveTimeOff(f.dana, "2027-01-11")
+	f.CreateApprovedDayOff(f.dana, "2027-01-11")
 	f.CreateShift(f.addColleagues(26)[25], "01-11 07:00", "01-14 07:00")
 	reserve := f.CreateMember("Theo Marsh")
 	f.postAdvance(f.createGeneration()).RequireSuccess()

@@ -80,7 +80,7 @@ func TestDeactivation_EndsMembership(t *testing.T) {
 	t.Parallel()
 	f := startPublishedFixture(t)
 
-	f.Admin.Patch("/members/"+f.dana.ID.String(), JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.dana.ID)
 
 	assert.Empty(t, f.listMemberships("").Items)
 	assert.Zero(t, f.runGeneration(JSON{"endDate": "2027-01-31"}).CreatedShiftCount)

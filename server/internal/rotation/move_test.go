@@ -114,7 +114,7 @@ func TestMoveCrewMember_RefusesInvalidDestination(t *testing.T) {
 func TestPreviewCrewMove_ListsApprovedTimeOffAndWritesNothing(t *testing.T) {
 	t.Parallel()
 	f := startPublishedFixture(t)
-	request := f.approveTimeOff(f.dana, "2027-01-15")
+	request := f.CreateApprovedDayOff(f.dana, "2027-01-15")
 
 	move := testserver.Decode[api.CrewMove](f.postMove("move-preview", f.buildDestination(crewB)))
 

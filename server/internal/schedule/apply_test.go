@@ -17,10 +17,6 @@ import (
 	"turnout/server/test/testserver"
 )
 
-func patchShift(server *testserver.Server, shift api.Shift, patch testserver.JSON) {
-	server.Admin.Patch("/shifts/"+shift.ID.String(), patch).RequireSuccess()
-}
-
 func TestApplyShiftChanges_LimitsDurationTo96Hours(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
@@ -36,7 +32,7 @@ func TestApplyShiftChanges_RefusesExtensionIntoAnotherShift(t *testing.T) {
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 19:00")
 	server.CreateShift(dana, "01-11 19:00", "01-12 07:00")
 
-	response := server.Admin.Patch("/shifts/"+shift.ID.String(), testserver.JSON{"end": testserver.ParseTime("01-11 19:01")})
+	response := server.Admin.PatchShift(shift.ID, testserver.JSON{"end": testserver.ParseTime("01-11 19:01")})
 
 	response.RequireError(http.StatusConflict, "shift_overlap")
 }
@@ -99,7 +95,7 @@ func TestApplyShiftChanges_NotifiesOldAndNewAssignee(t *testing.T) {
 	dana, theo := server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh")
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 
-	patchShift(server, shift, testserver.JSON{"assigneeId": theo.ID})
+	server.UpdateShift(shift.ID, testserver.JSON{"assigneeId": theo.ID})
 
 	assert.Equal(t, []string{"shift_published", "shift_removed"}, server.ListNotificationKinds(dana))
 	assert.Equal(t, []string{"shift_published"}, server.ListNotificationKinds(theo))

@@ -31,7 +31,7 @@ func TestApplyShiftChanges_CancelsCoverOfMovedShift(t *testing.T) {
 	dana, theo := server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh")
 	shift := createAcceptedCover(server, dana, theo)
 
-	patchShift(server, shift, testserver.JSON{"start": testserver.ParseTime("01-11 08:00")})
+	server.UpdateShift(shift.ID, testserver.JSON{"start": testserver.ParseTime("01-11 08:00")})
 
 	assert.Equal(t, http.StatusConflict, server.Admin.PostAction("/swaps/%s/approve", shift.PendingSwap.ID).Status)
 	assert.Contains(t, server.ListNotificationKinds(dana), "swap_shift_changed")
@@ -43,7 +43,7 @@ func TestApplyShiftChanges_KeepsCoverWhenNotesChange(t *testing.T) {
 	server := testserver.Start(t)
 	shift := createAcceptedCover(server, server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh"))
 
-	patchShift(server, shift, testserver.JSON{"notes": "Rig check"})
+	server.UpdateShift(shift.ID, testserver.JSON{"notes": "Rig check"})
 
 	assert.NotNil(t, server.GetShift(shift.ID).PendingSwap)
 }
@@ -54,7 +54,7 @@ func TestApplyShiftChanges_RejectsBidsWhenUnitChanges(t *testing.T) {
 	dana := server.CreateMember("Dana Whitlock")
 	shift := createShiftWithBid(server, dana)
 
-	patchShift(server, shift, testserver.JSON{"unitId": server.CreateUnit("Station 2").ID})
+	server.UpdateShift(shift.ID, testserver.JSON{"unitId": server.CreateUnit("Station 2").ID})
 
 	assert.Equal(t, api.BidStatusRejected, testserver.Decode[api.Shift](dana.Get("/shifts/%s", shift.ID)).MyBid.Status)
 	assert.Contains(t, server.ListNotificationKinds(dana), "bid_shift_changed")
@@ -65,7 +65,7 @@ func TestApplyShiftChanges_KeepsBidsWhenClosingTimeChanges(t *testing.T) {
 	server := testserver.Start(t)
 	shift := createShiftWithBid(server, server.CreateMember("Dana Whitlock"))
 
-	patchShift(server, shift, testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 17:00")})
+	server.UpdateShift(shift.ID, testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 17:00")})
 
 	assert.Equal(t, 1, *server.GetShift(shift.ID).BidCount)
 }

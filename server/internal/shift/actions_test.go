@@ -19,7 +19,7 @@ func TestAllowedActions_FollowRoleAndStatus(t *testing.T) {
 	inProgress := server.CreateShift(dana, "01-08 05:00", "01-08 13:00")
 	upcoming := server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 	open := server.CreateShift(nil, "01-11 07:00", "01-11 15:00")
-	draft := server.CreateShift(theo, "01-12 07:00", "01-12 15:00", withStatus(api.ShiftStatusDraft))
+	draft := server.CreateShift(theo, "01-12 07:00", "01-12 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 	testCases := map[string]struct {
 		client   *testserver.Client
 		shift    api.Shift
@@ -43,7 +43,7 @@ func TestAllowedActions_FollowRoleAndStatus(t *testing.T) {
 }
 
 func createAdminShift(server *testserver.Server) api.Shift {
-	server.Admin.Patch("/members/"+server.Admin.ID.String(), testserver.JSON{"positionIds": []uuid.UUID{server.Position.ID}}).RequireSuccess()
+	server.UpdateMember(server.Admin.ID, testserver.JSON{"positionIds": []uuid.UUID{server.Position.ID}})
 	return server.CreateShift(server.Admin, "01-11 07:00", "01-11 15:00")
 }
 

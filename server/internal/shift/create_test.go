@@ -59,11 +59,11 @@ func TestCreateShift_RefusesInvalidInput(t *testing.T) {
 	}{
 		{func(input *api.ShiftInput) { input.End = input.Start }, http.StatusBadRequest, "invalid_range"},
 		{func(input *api.ShiftInput) { input.End = input.Start.Add(time.Nanosecond) }, http.StatusBadRequest, "invalid_range"},
-		{withStatus(api.ShiftStatusOpen), http.StatusBadRequest, "assignee_not_allowed"},
+		{testserver.WithStatus(api.ShiftStatusOpen), http.StatusBadRequest, "assignee_not_allowed"},
 		{func(input *api.ShiftInput) { input.Status, input.AssigneeID = new(api.ShiftStatusPublished), nil }, http.StatusBadRequest, "assignee_required"},
 		{func(input *api.ShiftInput) { input.AssigneeID = &other.Admin.ID }, http.StatusNotFound, "not_found"},
-		{withUnit(other.Unit), http.StatusNotFound, "not_found"},
-		{withPosition(other.Position), http.StatusNotFound, "not_found"},
+		{testserver.WithUnit(other.Unit), http.StatusNotFound, "not_found"},
+		{testserver.WithPosition(other.Position), http.StatusNotFound, "not_found"},
 	}
 
 	for _, testCase := range testCases {
@@ -77,12 +77,12 @@ func TestShiftEditing_IsForbiddenToSupervisors(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	omar := server.CreateSupervisor("Omar Reyes", server.Unit)
-	draft := server.CreateShift(nil, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	draft := server.CreateShift(nil, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 	input := server.BuildShiftInput(nil, "01-12 07:00", "01-12 15:00")
 
 	for _, response := range []*testserver.Response{
 		omar.Post("/shifts", input),
-		patchShift(omar, draft, testserver.JSON{"notes": "Rig check"}),
+		omar.PatchShift(draft.ID, testserver.JSON{"notes": "Rig check"}),
 		omar.Get("%s", buildAssigneeOptionsPath(input)),
 		omar.Post("/shifts/series", api.ShiftSeriesInput{Shift: input}),
 		omar.Post("/shifts/series/preview", api.ShiftSeriesInput{Shift: input}),

@@ -15,7 +15,7 @@ func selectDrafts(drafts ...api.Shift) api.DraftSelection {
 }
 
 func createDraft(server *testserver.Server, assignee *testserver.Client, date string) api.Shift {
-	return server.CreateShift(assignee, date+" 07:00", date+" 15:00", withStatus(api.ShiftStatusDraft))
+	return server.CreateShift(assignee, date+" 07:00", date+" 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 }
 
 func TestPublishDrafts_PublishesAssignedAndOpensUnassigned(t *testing.T) {

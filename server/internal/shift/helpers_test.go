@@ -22,10 +22,6 @@ func getShift(client *testserver.Client, shift api.Shift) api.Shift {
 	return testserver.Decode[api.Shift](client.Get("/shifts/%s", shift.ID))
 }
 
-func patchShift(client *testserver.Client, shift api.Shift, patch testserver.JSON) *testserver.Response {
-	return client.Patch("/shifts/"+shift.ID.String(), patch)
-}
-
 func listIDs(shifts ...api.Shift) []uuid.UUID {
 	return lo.Map(shifts, func(shift api.Shift, _ int) uuid.UUID { return shift.ID })
 }
@@ -33,20 +29,4 @@ func listIDs(shifts ...api.Shift) []uuid.UUID {
 // listLocalStarts returns each shift's start in the form that testserver.ParseTime reads.
 func listLocalStarts(shifts []api.Shift) []string {
 	return lo.Map(shifts, func(shift api.Shift, _ int) string { return shift.Start.In(testserver.Location).Format("01-02 15:04") })
-}
-
-func withStatus(status api.ShiftStatus) func(*api.ShiftInput) {
-	return func(input *api.ShiftInput) { input.Status = &status }
-}
-
-func withUnit(unit api.Unit) func(*api.ShiftInput) {
-	return func(input *api.ShiftInput) { input.UnitID = unit.ID }
-}
-
-func withPosition(position api.Position) func(*api.ShiftInput) {
-	return func(input *api.ShiftInput) { input.PositionID = position.ID }
-}
-
-func withBidCloseAt(localTime string) func(*api.ShiftInput) {
-	return func(input *api.ShiftInput) { input.BidCloseAt = new(testserver.ParseTime(localTime)) }
 }

@@ -20,7 +20,7 @@ func TestListShifts_ReturnsOnlyPublishedByDefault(t *testing.T) {
 	server := testserver.Start(t)
 	published := server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00")
 	server.CreateShift(nil, "01-11 07:00", "01-11 15:00")
-	server.CreateShift(nil, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	server.CreateShift(nil, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 
 	assert.Equal(t, listIDs(published), listIDs(listShifts(server.Admin, yearShiftsPath)...))
 }
@@ -29,7 +29,7 @@ func TestListShifts_HidesDraftsFromSupervisors(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	omar := server.CreateSupervisor("Omar Reyes", server.Unit)
-	draft := server.CreateShift(omar, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	draft := server.CreateShift(omar, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 
 	assert.Empty(t, listShifts(omar, yearShiftsPath+"&status=draft"))
 	omar.Get("/shifts/%s", draft.ID).RequireError(http.StatusNotFound, "not_found")
@@ -40,7 +40,7 @@ func TestListShifts_AppliesFilters(t *testing.T) {
 	server := testserver.Start(t)
 	unit, position := server.CreateUnit("Station 2"), server.CreatePosition("Captain")
 	omar := server.CreateMember("Omar Reyes", func(input *api.MemberInput) { input.PositionIDs = &[]uuid.UUID{position.ID} })
-	expected := server.CreateShift(omar, "01-11 07:00", "01-11 15:00", withUnit(unit), withPosition(position))
+	expected := server.CreateShift(omar, "01-11 07:00", "01-11 15:00", testserver.WithUnit(unit), testserver.WithPosition(position))
 	server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00")
 
 	for name, id := range map[string]uuid.UUID{"assigneeId": omar.ID, "unitId": unit.ID, "positionId": position.ID} {
@@ -63,8 +63,8 @@ func TestColleagues_AreTheOverlappingShiftsOfTheUnit(t *testing.T) {
 	dana, theo := server.CreateMember("Dana Whitlock"), server.CreateMember("Theo Marsh")
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 19:00")
 	server.CreateShift(server.CreateMember("Priya Lund"), "01-11 18:00", "01-11 23:00")
-	server.CreateShift(theo, "01-11 08:00", "01-11 12:00", withUnit(server.CreateUnit("Station 2")))
-	server.CreateShift(theo, "01-11 12:00", "01-11 19:00", withStatus(api.ShiftStatusDraft))
+	server.CreateShift(theo, "01-11 08:00", "01-11 12:00", testserver.WithUnit(server.CreateUnit("Station 2")))
+	server.CreateShift(theo, "01-11 12:00", "01-11 19:00", testserver.WithStatus(api.ShiftStatusDraft))
 	server.CreateShift(theo, "01-11 19:00", "01-12 07:00")
 
 	colleagues := *getShift(dana, shift).Colleagues
@@ -84,7 +84,7 @@ func TestShiftLists_UseConstantQueryCount(t *testing.T) {
 		for _, assignee := range []*testserver.Client{dana, colleague, nil} {
 			server.CreateShift(assignee, date+" 07:00", date+" 15:00")
 		}
-		server.CreateShift(colleague, date+" 15:00", date+" 23:00", withStatus(api.ShiftStatusDraft))
+		server.CreateShift(colleague, date+" 15:00", date+" 23:00", testserver.WithStatus(api.ShiftStatusDraft))
 	}
 	loadLists := func() {
 		listShifts(dana, januaryWithColleaguesPath)

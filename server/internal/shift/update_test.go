@@ -13,9 +13,9 @@ import (
 func TestUpdateShift_OpensShiftWhenAssigneeIsCleared(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	shift := server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00", withBidCloseAt("01-09 17:00"))
+	shift := server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00", testserver.WithBidCloseAt("01-09 17:00"))
 
-	patchShift(server.Admin, shift, testserver.JSON{"assigneeId": nil}).RequireSuccess()
+	server.UpdateShift(shift.ID, testserver.JSON{"assigneeId": nil})
 
 	reopened := server.GetShift(shift.ID)
 	assert.Equal(t, api.ShiftStatusOpen, reopened.Status)
@@ -25,9 +25,9 @@ func TestUpdateShift_OpensShiftWhenAssigneeIsCleared(t *testing.T) {
 func TestUpdateShift_KeepsDraftWhenAssigneeIsSet(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	draft := server.CreateShift(nil, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	draft := server.CreateShift(nil, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 
-	response := patchShift(server.Admin, draft, testserver.JSON{"assigneeId": server.CreateMember("Dana Whitlock").ID})
+	response := server.Admin.PatchShift(draft.ID, testserver.JSON{"assigneeId": server.CreateMember("Dana Whitlock").ID})
 
 	assert.Equal(t, api.ShiftStatusDraft, testserver.Decode[api.Shift](response).Status)
 }
@@ -38,7 +38,7 @@ func TestUpdateShift_WritesNothingForUnchangedValues(t *testing.T) {
 	dana := server.CreateMember("Dana Whitlock")
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 
-	patchShift(server.Admin, shift, testserver.JSON{"assigneeId": dana.ID, "start": "2027-01-11T07:00:00-06:00", "notes": ""}).RequireSuccess()
+	server.UpdateShift(shift.ID, testserver.JSON{"assigneeId": dana.ID, "start": "2027-01-11T07:00:00-06:00", "notes": ""})
 
 	assert.Equal(t, []string{"shift.created"}, server.ListAuditActions(shift.ID))
 }
@@ -47,9 +47,9 @@ func TestUpdateShift_RefusesCancelledShift(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	shift := server.CreateShift(server.CreateMember("Dana Whitlock"), "01-11 07:00", "01-11 15:00")
-	patchShift(server.Admin, shift, testserver.JSON{"status": "cancelled"}).RequireSuccess()
+	server.UpdateShift(shift.ID, testserver.JSON{"status": "cancelled"})
 
-	response := patchShift(server.Admin, shift, testserver.JSON{"status": "published"})
+	response := server.Admin.PatchShift(shift.ID, testserver.JSON{"status": "published"})
 
 	response.RequireError(http.StatusConflict, "shift_cancelled")
 }
@@ -61,7 +61,7 @@ func TestUpdateShift_NotifiesAssigneeOnceOfRepeatedCancellation(t *testing.T) {
 	shift := server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
 
 	for range 2 {
-		patchShift(server.Admin, shift, testserver.JSON{"status": "cancelled"}).RequireSuccess()
+		server.UpdateShift(shift.ID, testserver.JSON{"status": "cancelled"})
 	}
 
 	assert.Equal(t, []string{"shift_published", "shift_removed"}, server.ListNotificationKinds(dana))
@@ -72,9 +72,9 @@ func TestUpdateShift_KeepsCancelledDraftHidden(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	dana := server.CreateMember("Dana Whitlock")
-	draft := server.CreateShift(dana, "01-11 07:00", "01-11 15:00", withStatus(api.ShiftStatusDraft))
+	draft := server.CreateShift(dana, "01-11 07:00", "01-11 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 
-	patchShift(server.Admin, draft, testserver.JSON{"status": "cancelled"}).RequireSuccess()
+	server.UpdateShift(draft.ID, testserver.JSON{"status": "cancelled"})
 
 	dana.Get("/shifts/%s", draft.ID).RequireError(http.StatusNotFound, "not_found")
 	assert.Empty(t, listShifts(dana, yearShiftsPath+"&status=cancelled"))

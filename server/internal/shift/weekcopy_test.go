@@ -25,7 +25,7 @@ func TestCopyWeek_DraftsTheShiftsThatStartInTheWeek(t *testing.T) {
 	dana := server.CreateMember("Dana Whitlock")
 	server.CreateShift(dana, "01-09 19:00", "01-10 07:00")
 	server.CreateShift(nil, "01-10 00:00", "01-10 08:00")
-	server.CreateShift(nil, "01-12 07:00", "01-12 15:00", withStatus(api.ShiftStatusCancelled))
+	server.CreateShift(nil, "01-12 07:00", "01-12 15:00", testserver.WithStatus(api.ShiftStatusCancelled))
 	server.CreateShift(dana, "01-16 19:00", "01-17 07:00")
 
 	copyWeek(server, januaryWeekCopy)
@@ -78,7 +78,7 @@ func TestCopyWeek_LeavesOutArchivedAndUnselectedUnits(t *testing.T) {
 	server := testserver.Start(t)
 	archivedUnit := server.CreateUnit("Station 2")
 	for _, unit := range []api.Unit{server.Unit, archivedUnit, server.CreateUnit("Station 3")} {
-		server.CreateShift(nil, "01-11 07:00", "01-11 15:00", withUnit(unit))
+		server.CreateShift(nil, "01-11 07:00", "01-11 15:00", testserver.WithUnit(unit))
 	}
 	server.SetClock("01-15 09:00")
 	server.Admin.Patch("/units/"+archivedUnit.ID.String(), testserver.JSON{"archived": true}).RequireSuccess()
@@ -115,7 +115,7 @@ func TestCopyWeek_SkipsCopyThatWasRetimed(t *testing.T) {
 	server := testserver.Start(t)
 	server.CreateShift(nil, "01-11 07:00", "01-11 15:00")
 	copyWeek(server, januaryWeekCopy)
-	patchShift(server.Admin, listShifts(server.Admin, draftsPath)[0], testserver.JSON{"start": testserver.ParseTime("01-18 08:00")}).RequireSuccess()
+	server.UpdateShift(listShifts(server.Admin, draftsPath)[0].ID, testserver.JSON{"start": testserver.ParseTime("01-18 08:00")})
 
 	result := copyWeek(server, januaryWeekCopy)
 

@@ -1,7 +1,6 @@
 package staffing_test
 
 import (
-	"flag"
 	"fmt"
 	"slices"
 	"testing"
@@ -16,6 +15,7 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/staffing"
+	"turnout/server/test/rapidflags"
 )
 
 var chicago = lo.Must(orgtime.LoadLocation("America/Chicago"))
@@ -61,8 +61,12 @@ func countMissingAt(instant time.Time, requirements []model.StaffingRequirement,
 	return max(requiredCount-staffedCount, 0)
 }
 
+func TestMain(m *testing.M) {
+	rapidflags.SetDefaults(100)
+	m.Run()
+}
+
 func TestFindGaps_AgreesWithMinuteByMinuteCount(t *testing.T) {
-	require.NoError(t, flag.Set("rapid.seed", "20270108"))
 	rapid.Check(t, func(t *rapid.T) {
 		startDate := rapid.SampledFrom([]orgtime.Date{"2027-01-11", "2027-03-13", "2027-11-06"}).Draw(t, "startDate")
 		interval := orgtime.Period{StartDate: startDate, EndDate: startDate.AddDays(1)}.Interval(chicago)

@@ -57,7 +57,7 @@ func TestMoveShift_CancelsAcceptedCover(t *testing.T) {
 	f := startFixture(t)
 	request := applyAction(f.counterpart, f.createOfferToAnyone(), api.SwapActionAccept)
 
-	f.Admin.Patch("/shifts/"+f.requesterShift.ID.String(), testserver.JSON{"start": testserver.ParseTime("01-11 08:00")}).RequireSuccess()
+	f.UpdateShift(f.requesterShift.ID, testserver.JSON{"start": testserver.ParseTime("01-11 08:00")})
 
 	assert.Equal(t, api.SwapStatusCancelled, getRequest(f.requester, request).Status)
 	assert.Contains(t, f.ListNotificationKinds(f.requester), "swap_shift_changed")
@@ -71,7 +71,7 @@ func TestGetSwap_KeepsShiftAsOfferedAfterItChanges(t *testing.T) {
 	request := f.createSwap()
 
 	patch := testserver.JSON{"start": testserver.ParseTime("01-11 08:00"), "assigneeId": f.supervisor.ID}
-	f.Admin.Patch("/shifts/"+f.requesterShift.ID.String(), patch).RequireSuccess()
+	f.UpdateShift(f.requesterShift.ID, patch)
 
 	assert.Equal(t, request.RequesterShift, getRequest(f.requester, request).RequesterShift)
 }
@@ -81,7 +81,7 @@ func TestDeactivateMember_CancelsCoverThatTheyAccepted(t *testing.T) {
 	f := startFixture(t)
 	request := applyAction(f.counterpart, f.createOfferToAnyone(), api.SwapActionAccept)
 
-	f.Admin.Patch("/members/"+f.counterpart.ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.counterpart.ID)
 
 	assert.Equal(t, api.SwapStatusCancelled, getRequest(f.requester, request).Status)
 	assert.Contains(t, f.ListNotificationKinds(f.requester), "cover_cancelled")

@@ -51,9 +51,9 @@ func TestCreateSwap_RefusesInvalidInput(t *testing.T) {
 	captain := f.CreatePosition("Captain")
 	captainShift := f.CreateShift(
 		f.CreateMember("Jo Kimura", func(input *api.MemberInput) { input.PositionIDs = &[]uuid.UUID{f.Position.ID, captain.ID} }),
-		"01-20 07:00", "01-20 15:00", func(input *api.ShiftInput) { input.PositionID = captain.ID })
+		"01-20 07:00", "01-20 15:00", testserver.WithPosition(captain))
 	startedShift := f.CreateShift(f.counterpart, "01-08 06:00", "01-08 14:00")
-	draftShift := f.CreateShift(f.requester, "01-21 07:00", "01-21 15:00", func(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) })
+	draftShift := f.CreateShift(f.requester, "01-21 07:00", "01-21 15:00", testserver.WithStatus(api.ShiftStatusDraft))
 	otherOrganization := f.CreateOrganization("CEDAR-FALLS")
 	foreignMember := otherOrganization.CreateMember("Sam Rivera")
 	foreignShift := otherOrganization.CreateShift(foreignMember, "01-22 07:00", "01-22 15:00")
@@ -127,12 +127,7 @@ func TestCreateSwap_RefusesIDOfAnotherMembersRequest(t *testing.T) {
 func TestCreateCover_RefusesCounterpartWithApprovedTimeOff(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	vacation := f.CreatePtoType("Vacation", api.PtoUnitHours)
-	adjustment := api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 8, Reason: "Opening balance"}
-	f.Admin.Post("/members/"+f.counterpart.ID.String()+"/pto-adjustments", adjustment).RequireSuccess()
-	timeOff := testserver.Decode[api.TimeOffRequest](
-		f.counterpart.Post("/timeoff", api.TimeOffInput{PtoTypeID: vacation.ID, StartDate: "2027-01-11", EndDate: "2027-01-11"}))
-	f.supervisor.PostAction("/timeoff/%s/approve", timeOff.ID).RequireSuccess()
+	f.CreateApprovedDayOff(f.counterpart, "2027-01-11")
 
 	f.requester.Post("/swaps", buildCoverInput(f.requesterShift, f.counterpart)).RequireError(http.StatusConflict, "time_off_overlap")
 }

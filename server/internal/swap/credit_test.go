@@ -108,12 +108,9 @@ func TestUpdateShift_RefusesMoveOntoCreditedMembersTimeOff(t *testing.T) {
 	f := startFixture(t)
 	f.setCreditRules(api.CreditRuleFirstScheduled, api.CreditRuleAssignee)
 	applyAction(f.supervisor, f.createAcceptedSwap(), api.SwapActionApprove)
-	vacation := f.CreatePtoType("Vacation", api.PtoUnitHours)
-	f.Admin.Post("/members/"+f.requester.ID.String()+"/pto-adjustments", api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 8, Reason: "Opening"}).RequireSuccess()
-	timeOff := testserver.Decode[api.TimeOffRequest](f.requester.Post("/timeoff", api.TimeOffInput{PtoTypeID: vacation.ID, StartDate: "2027-01-20", EndDate: "2027-01-20"}))
-	f.supervisor.PostAction("/timeoff/%s/approve", timeOff.ID).RequireSuccess()
+	f.CreateApprovedDayOff(f.requester, "2027-01-20")
 
-	response := f.Admin.Patch("/shifts/"+f.requesterShift.ID.String(),
+	response := f.Admin.PatchShift(f.requesterShift.ID,
 		testserver.JSON{"start": testserver.ParseTime("01-20 07:00"), "end": testserver.ParseTime("01-20 15:00")})
 
 	assert.Equal(t, "Dana Whitlock", response.RequireError(http.StatusConflict, "time_off_overlap").Params["memberName"])

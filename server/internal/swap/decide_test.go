@@ -56,7 +56,7 @@ func TestApproveSwap_AllowsSupervisorOfEitherShiftsUnit(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	otherUnit := f.CreateUnit("Station 2")
-	f.counterpartShift = f.CreateShift(f.counterpart, "01-19 07:00", "01-19 15:00", func(input *api.ShiftInput) { input.UnitID = otherUnit.ID })
+	f.counterpartShift = f.CreateShift(f.counterpart, "01-19 07:00", "01-19 15:00", testserver.WithUnit(otherUnit))
 
 	approved := applyAction(f.CreateSupervisor("Nora Quinn", otherUnit), f.createAcceptedSwap(), api.SwapActionApprove)
 

@@ -20,11 +20,6 @@ func (f fixture) postAbsence(missedShift api.Shift, overrides ...JSON) *testserv
 	return f.supervisor.Post("/absences", f.buildAbsenceInput(missedShift, overrides...))
 }
 
-func (f fixture) createPunch(kind, localTime string) {
-	f.SetClock(localTime)
-	f.dana.Post("/punches", JSON{"clientId": uuid.New(), "kind": kind, "deviceTime": testserver.ParseTime(localTime)}).RequireSuccess()
-}
-
 func TestRecordAbsence_ChargesOnceAndReturnsOpenedShiftForRepeatedID(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t, 40)
@@ -42,8 +37,7 @@ func TestRecordAbsence_LeavesOutWorkedTimeOfEndedShift(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t, 40)
 	missedShift := f.CreateShift(f.dana, "01-08 07:00", "01-08 19:00")
-	f.createPunch("in", "01-08 09:00")
-	f.createPunch("out", "01-08 13:00")
+	f.dana.CreatePair("01-08 09:00", "01-08 13:00")
 	f.SetClock("01-10 09:00")
 
 	f.postAbsence(missedShift).RequireSuccess()
@@ -56,7 +50,7 @@ func TestRecordAbsence_StartsNowForMemberWhoIsClockedIn(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t, 40)
 	missedShift := f.CreateShift(f.dana, "01-08 07:00", "01-08 19:00")
-	f.createPunch("in", "01-08 06:55")
+	f.dana.ClockIn("01-08 06:55")
 	f.SetClock("01-08 10:30")
 
 	f.postAbsence(missedShift, JSON{"end": testserver.ParseTime("01-08 15:00")}).RequireSuccess()
@@ -104,7 +98,7 @@ func TestRecordAbsence_AllowsSupervisorOfShiftUnitWithoutShowingBalance(t *testi
 	f := startFixture(t, 40)
 	otherUnit := f.CreateUnit("Station 2")
 	otherSupervisor := f.CreateSupervisor("Jo Kimura", otherUnit)
-	input := f.buildAbsenceInput(f.CreateShift(f.dana, "01-08 07:00", "01-08 15:00", func(input *api.ShiftInput) { input.UnitID = otherUnit.ID }))
+	input := f.buildAbsenceInput(f.CreateShift(f.dana, "01-08 07:00", "01-08 15:00", testserver.WithUnit(otherUnit)))
 
 	preview := testserver.Decode[api.AbsencePreview](otherSupervisor.Post("/absences/preview", input))
 
@@ -136,7 +130,7 @@ func TestCancel_AllowsOnlyRecorderAmongSupervisorsOfShiftUnit(t *testing.T) {
 	f := startFixture(t, 40)
 	otherUnit := f.CreateUnit("Station 2")
 	recorder, otherSupervisor := f.CreateSupervisor("Jo Kimura", otherUnit), f.CreateSupervisor("Theo Marsh", otherUnit)
-	missedShift := f.CreateShift(f.dana, "01-08 07:00", "01-08 15:00", func(input *api.ShiftInput) { input.UnitID = otherUnit.ID })
+	missedShift := f.CreateShift(f.dana, "01-08 07:00", "01-08 15:00", testserver.WithUnit(otherUnit))
 	absence := testserver.Decode[api.RecordedAbsence](recorder.Post("/absences", f.buildAbsenceInput(missedShift))).Request
 
 	otherSupervisor.PostAction("/timeoff/%s/cancel", absence.ID).RequireError(http.StatusForbidden, "forbidden")

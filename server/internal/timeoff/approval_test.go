@@ -180,8 +180,8 @@ func TestApprove_RefusesTimeThatWasWorkedSinceSubmission(t *testing.T) {
 	f := startFixture(t, 40)
 	f.CreateShift(f.dana, "01-11 07:00", "01-11 15:00")
 	request := f.createRequest("01-11")
-	f.createPunch("in", "01-11 07:00")
-	f.createPunch("out", "01-11 15:00")
+	f.SetClock("01-12 09:00")
+	f.dana.CreatePair("01-11 07:00", "01-11 15:00")
 
 	f.postApproval(request).RequireError(http.StatusConflict, "time_off_already_worked")
 

@@ -33,7 +33,7 @@ func TestCancel_ReturnsOpenShiftsAndKeepsReplacement(t *testing.T) {
 	filledShift := f.CreateShift(f.dana, "01-11 07:00", "01-11 15:00")
 	f.CreateShift(f.dana, "01-12 07:00", "01-12 15:00")
 	request := f.createApprovedRequest("01-11", JSON{"endDate": "2027-01-12"})
-	f.Admin.Patch("/shifts/"+filledShift.ID.String(), JSON{"assigneeId": f.CreateMember("Theo Marsh").ID}).RequireSuccess()
+	f.UpdateShift(filledShift.ID, JSON{"assigneeId": f.CreateMember("Theo Marsh").ID})
 
 	f.dana.PostAction("/timeoff/%s/cancel", request.ID).RequireSuccess()
 

@@ -68,7 +68,7 @@ func TestListCandidates_OmitsExcludedTimeOffDateOnlyFromMandatoryList(t *testing
 	t.Parallel()
 	f := startFixture(t)
 	vacation := f.CreatePtoType("Vacation", api.PtoUnitDays)
-	f.Admin.Post("/members/"+f.theo.ID.String()+"/pto-adjustments", api.PtoAdjustmentInput{PtoTypeID: vacation.ID, Amount: 5, Reason: "Opening balance"}).RequireSuccess()
+	f.AdjustBalance(f.theo, vacation, 5)
 	request := testserver.Decode[api.TimeOffRequest](f.theo.Post("/timeoff", testserver.JSON{
 		"ptoTypeId": vacation.ID, "startDate": "2027-01-10", "endDate": "2027-01-11", "excludedDates": []string{"2027-01-11"},
 	}))

@@ -26,8 +26,8 @@ type fixture struct {
 func startFixture(t *testing.T) fixture {
 	f := fixture{Server: testserver.Start(t)}
 	f.shift = f.CreateShift(nil, "01-11 07:00", "01-12 07:00")
-	f.dana = f.CreateMember("Dana Whitlock", testserver.SetHireDate("2005-03-01"), func(input *api.MemberInput) { input.Phone = new("555-0103") })
-	f.theo = f.CreateMember("Théo Marsh", testserver.SetHireDate("2020-03-01"))
+	f.dana = f.CreateMember("Dana Whitlock", testserver.WithHireDate("2005-03-01"), func(input *api.MemberInput) { input.Phone = new("555-0103") })
+	f.theo = f.CreateMember("Théo Marsh", testserver.WithHireDate("2020-03-01"))
 	f.supervisor = f.CreateMember("Omar Reyes", func(input *api.MemberInput) { input.Role, input.PositionIDs = new(api.RoleSupervisor), nil })
 	return f
 }

@@ -60,7 +60,7 @@ func TestSplitShift_RejectsBidsOnWholeShift(t *testing.T) {
 func TestSplitShift_ReopensClosedBidding(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.Admin.Patch("/shifts/"+f.shift.ID.String(), testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 17:00")}).RequireSuccess()
+	f.UpdateShift(f.shift.ID, testserver.JSON{"bidCloseAt": testserver.ParseTime("01-10 17:00")})
 	f.SetClock("01-10 18:00")
 
 	for _, part := range f.splitShift(buildSplitInput("01-11 19:00")) {

@@ -5,7 +5,6 @@ package property_test
 import (
 	"context"
 	"errors"
-	"flag"
 	"fmt"
 	"net/http"
 	"slices"
@@ -24,6 +23,7 @@ import (
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/test/invariant"
+	"turnout/server/test/rapidflags"
 	"turnout/server/test/testserver"
 )
 
@@ -37,11 +37,8 @@ const (
 	firstDate = orgtime.Date("2027-03-09")
 )
 
-// TestMain sets the defaults of rapid's flags. To explore further, pass -rapid.seed=0 -rapid.checks=500 -timeout=0.
 func TestMain(m *testing.M) {
-	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "10", "rapid.nofailfile": "true"} {
-		lo.Must0(flag.Set(name, value))
-	}
+	rapidflags.SetDefaults(10)
 	m.Run()
 }
 

@@ -6,13 +6,7 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/model"
-	"turnout/server/internal/orgtime"
 )
-
-// SetHireDate is an override for CreateMember.
-func SetHireDate(date orgtime.Date) func(*api.MemberInput) {
-	return func(input *api.MemberInput) { input.HireDate = &date }
-}
 
 // PostBid sends a bid on shift.
 func (c *Client) PostBid(shift api.Shift) *Response {

@@ -1,9 +1,6 @@
 package testserver
 
 import (
-	"fmt"
-
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"turnout/server/internal/api"
@@ -61,53 +58,4 @@ func (o *Organization) CreatePosition(name string) api.Position {
 // CreatePtoType adds a PTO type.
 func (o *Organization) CreatePtoType(name string, unit api.PtoUnit) api.PtoType {
 	return Decode[api.PtoType](o.Admin.Post("/pto-types", api.PtoTypeInput{Name: name, Unit: unit}))
-}
-
-// CreateMember enrolls and signs in a worker of the default unit and position, unless overrides say otherwise.
-func (o *Organization) CreateMember(displayName string, overrides ...func(*api.MemberInput)) *Client {
-	o.memberCount++
-	input := api.MemberInput{
-		DisplayName: displayName,
-		Email:       fmt.Sprintf("member%d@example.org", o.memberCount),
-		UnitIDs:     &[]uuid.UUID{o.Unit.ID},
-		PositionIDs: &[]uuid.UUID{o.Position.ID},
-	}
-	for _, override := range overrides {
-		override(&input)
-	}
-	member := Decode[api.Member](o.Admin.Post("/members", input))
-	client := o.SignIn(input.Email)
-	client.Member = member
-	return client
-}
-
-// CreateSupervisor enrolls and signs in a supervisor of unit.
-func (o *Organization) CreateSupervisor(displayName string, unit api.Unit) *Client {
-	return o.CreateMember(displayName, func(input *api.MemberInput) {
-		input.Role, input.UnitIDs = new(api.RoleSupervisor), &[]uuid.UUID{unit.ID}
-	})
-}
-
-// BuildShiftInput describes a shift of the default unit and position between two ParseTime times.
-// It is published for assignee, or open when assignee is nil.
-func (o *Organization) BuildShiftInput(assignee *Client, start, end string) api.ShiftInput {
-	input := api.ShiftInput{UnitID: o.Unit.ID, PositionID: o.Position.ID, Start: ParseTime(start), End: ParseTime(end)}
-	if assignee != nil {
-		input.AssigneeID = &assignee.ID
-	}
-	return input
-}
-
-// CreateShift creates the shift of BuildShiftInput, changed by overrides.
-func (o *Organization) CreateShift(assignee *Client, start, end string, overrides ...func(*api.ShiftInput)) api.Shift {
-	input := o.BuildShiftInput(assignee, start, end)
-	for _, override := range overrides {
-		override(&input)
-	}
-	return Decode[api.Shift](o.Admin.Post("/shifts", input))
-}
-
-// GetShift returns a shift as the admin sees it.
-func (o *Organization) GetShift(id uuid.UUID) api.Shift {
-	return Decode[api.Shift](o.Admin.Get("/shifts/%s", id))
 }
