@@ -54,10 +54,7 @@ func removeClosingBoundary(content []byte) []byte {
 	return content
 }
 
-func TestOperations_RefuseBodyThatCannotBeParsed(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testMalformedBodies(t *testing.T) {
 	f.runForEachRow(t, row.hasBody, func(t *testing.T, tableRow row) {
 		method, target := tableRow.buildRequest().encodeTarget()
 		for _, body := range listMalformedBodies(tableRow.buildRequest()) {
@@ -83,10 +80,7 @@ func (f *fixture) sendOversizedBody(tableRow row, contentLength int) (status, re
 	return recorder.Code, len(oversizedPadding) - padding.Len()
 }
 
-func TestOperations_RefuseOversizedBody(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testOversizedBodies(t *testing.T) {
 	f.runForEachRow(t, row.hasBody, func(t *testing.T, tableRow row) {
 		maxBytes := lo.Ternary(isUpload(tableRow.getOperation()), maxUploadBodyBytes, maxJSONBodyBytes)
 		t.Run("of declared length without reading it", func(t *testing.T) {

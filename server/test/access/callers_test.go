@@ -20,6 +20,18 @@ const (
 	closeCodeUnauthenticated = 4401
 )
 
+func TestAccess(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.foreign = f.addOrganization("CEDAR-FALLS")
+	f.clients[foreignAdmin] = f.foreign.Admin
+
+	t.Run("an operation succeeds only for its allowed callers", f.testCallers)
+	t.Run("a socket opens only for its allowed callers", f.testSocketCallers)
+	t.Run("each id of another organization is refused", f.testForeignIDs)
+	t.Run("a create neither returns nor replaces a foreign record with its id", f.testClientIDOfForeignRecord)
+}
+
 // findExpectedRefusal returns the status with which sender is refused, or false when sender succeeds.
 func (o *organization) findExpectedRefusal(tableRow row, sender caller) (status int, isRefused bool) {
 	switch {
@@ -37,10 +49,7 @@ func (o *organization) findExpectedRefusal(tableRow row, sender caller) (status 
 	}
 }
 
-func TestOperations_SucceedOnlyForAllowedCallers(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-	f.clients[foreignAdmin] = f.addOrganization("CEDAR-FALLS").Admin
+func (f *fixture) testCallers(t *testing.T) {
 	privateValues := lo.Keys(f.getReadersByMarker())
 
 	f.runForEachRow(t, includeEveryRow, func(t *testing.T, tableRow row) {
@@ -62,10 +71,7 @@ func TestOperations_SucceedOnlyForAllowedCallers(t *testing.T) {
 	})
 }
 
-func TestSocket_OpensOnlyForAllowedCallers(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-	f.clients[foreignAdmin] = f.server.Admin
+func (f *fixture) testSocketCallers(t *testing.T) {
 	socketRow, found := lo.Find(f.rows, row.isSocket)
 	require.True(t, found)
 	_, target := socketRow.buildRequest().encodeTarget()

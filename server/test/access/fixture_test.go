@@ -15,12 +15,15 @@ import (
 
 var uuidPattern = regexp.MustCompile(`[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}`)
 
-// fixture is a server with one populated organization. When its test ends, the server's log is checked for secrets.
+// fixture is a server with a populated organization. Subtests share it, so each must revert its changes.
+// When the last one ends, the server's log is checked for secrets.
 type fixture struct {
 	*organization
 	server  *testserver.Server
 	journal journal
 	log     *logRecorder
+	// foreign is a second populated organization, for the tests that need one.
+	foreign *organization
 }
 
 // result is a response with the row changes that its request committed.

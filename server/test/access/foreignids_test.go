@@ -8,13 +8,9 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func TestOperations_RefuseEachIDOfAnotherOrganization(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-	foreign := f.addOrganization("CEDAR-FALLS")
-
+func (f *fixture) testForeignIDs(t *testing.T) {
 	f.runForEachRow(t, row.requiresSession, func(t *testing.T, tableRow row) {
-		validRequest, foreignRequest := tableRow.buildRequest(), foreign.rows[tableRow.index].buildRequest()
+		validRequest, foreignRequest := tableRow.buildRequest(), f.foreign.rows[tableRow.index].buildRequest()
 		for _, input := range validRequest.listReplaceableFields() {
 			foreignID := foreignRequest.getValue(input.pointer...)
 			if input.schema.Format != "uuid" || foreignID == nil || foreignID == newRecordID {
@@ -25,25 +21,21 @@ func TestOperations_RefuseEachIDOfAnotherOrganization(t *testing.T) {
 				actual := f.sendAndRevert(f.clients[sender], validRequest.replaceValue(input.pointer, foreignID))
 
 				assertRefusal(t, http.StatusNotFound, actual)
-				assertIsolatedFrom(t, foreign, actual)
+				assertIsolatedFrom(t, f.foreign, actual)
 			}
 		}
 	})
 }
 
-func TestCreates_NeitherReturnNorReplaceRecordOfAnotherOrganizationWithSameID(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-	foreign := f.addOrganization("CEDAR-FALLS")
-
+func (f *fixture) testClientIDOfForeignRecord(t *testing.T) {
 	f.runForEachRow(t, row.hasClientID, func(t *testing.T, tableRow row) {
 		sender := tableRow.allowed[0]
-		foreignResult := f.sendAndKeep(foreign.clients[sender], foreign.rows[tableRow.index].buildRequest())
+		foreignResult := f.sendAndKeep(f.foreign.clients[sender], f.foreign.rows[tableRow.index].buildRequest())
 		require.True(t, foreignResult.isSuccess(), "%s", foreignResult)
 
 		actual := f.sendAndKeep(f.clients[sender], tableRow.buildRequest())
 
-		assertIsolatedFrom(t, foreign, actual)
+		assertIsolatedFrom(t, f.foreign, actual)
 		if !actual.isSuccess() {
 			assertRefusal(t, http.StatusConflict, actual)
 		}

@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/samber/lo"
@@ -14,11 +15,24 @@ import (
 )
 
 var (
-	seed       = flag.Uint64("access.seed", 1, "seed that selects the malformed values and the combinations of boundary values")
-	sampleSize = flag.Int("access.samples", 2, "number of malformed values for each field or body, and of combinations for each row")
+	seed       = flag.Uint64("access.seed", 1, "seed that selects the malformed values and the pairs of boundary values")
+	sampleSize = flag.Int("access.samples", 2, "number of malformed values for each field or body, and of pairs for each row; 14 sends every value")
 )
 
 var rangeEndsByStart = map[string]string{"from": "to", "start": "end", "startDate": "endDate"}
+
+func TestInvalidInput(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	t.Run("a malformed value is refused before any record is loaded", f.testMalformedValues)
+	t.Run("a boundary value causes no server error", f.testBoundaryValues)
+	t.Run("a pair of boundary values causes no server error", f.testBoundaryValuePairs)
+	t.Run("a nanosecond in an instant is ignored", f.testNanosecondOffsets)
+	t.Run("a reversed or overlong range is refused", f.testInvalidRanges)
+	t.Run("a body that cannot be parsed is refused", f.testMalformedBodies)
+	t.Run("an oversized body is refused", f.testOversizedBodies)
+}
 
 // newRandom returns a generator for one route, so that a new row does not change the values of the others.
 func newRandom(route string) *rand.Rand {
@@ -36,10 +50,7 @@ func (f *fixture) assertNoServerError(t *testing.T, actual result) {
 	}
 }
 
-func TestOperations_RefuseMalformedValuesBeforeLoadingRecords(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testMalformedValues(t *testing.T) {
 	f.runForEachRow(t, includeEveryRow, func(t *testing.T, tableRow row) {
 		validRequest, random := tableRow.buildRequest(), newRandom(tableRow.route)
 		var requests []request
@@ -61,10 +72,7 @@ func TestOperations_RefuseMalformedValuesBeforeLoadingRecords(t *testing.T) {
 	})
 }
 
-func TestOperations_AnswerEachBoundaryValueWithoutServerError(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testBoundaryValues(t *testing.T) {
 	f.runForEachRow(t, includeEveryRow, func(t *testing.T, tableRow row) {
 		validRequest := tableRow.buildRequest()
 		for _, input := range validRequest.listReplaceableFields() {
@@ -75,9 +83,7 @@ func TestOperations_AnswerEachBoundaryValueWithoutServerError(t *testing.T) {
 	})
 }
 
-func TestOperations_AnswerPairsOfBoundaryValuesWithoutServerError(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
+func (f *fixture) testBoundaryValuePairs(t *testing.T) {
 	hasSeveralFields := func(tableRow row) bool { return len(listFields(tableRow.getOperation())) > 1 }
 
 	f.runForEachRow(t, hasSeveralFields, func(t *testing.T, tableRow row) {
@@ -94,10 +100,21 @@ func TestOperations_AnswerPairsOfBoundaryValuesWithoutServerError(t *testing.T) 
 	})
 }
 
-func TestOperations_RefuseReversedAndOverlongRanges(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
+// PostgreSQL stores microseconds, so it sees an empty interval where Go sees one of a nanosecond.
+func (f *fixture) testNanosecondOffsets(t *testing.T) {
+	f.runForEachRow(t, row.isWrite, func(t *testing.T, tableRow row) {
+		validRequest := tableRow.buildRequest()
+		for _, input := range validRequest.listReplaceableFields() {
+			if instant, err := time.Parse(time.RFC3339, formatValue(validRequest.getValue(input.pointer...))); err == nil {
+				actual := f.sendAndRevert(f.clients[tableRow.allowed[0]], validRequest.replaceValue(input.pointer, instant.Add(time.Nanosecond)))
 
+				assert.True(t, actual.isSuccess(), "%s", actual)
+			}
+		}
+	})
+}
+
+func (f *fixture) testInvalidRanges(t *testing.T) {
 	f.runForEachRow(t, includeEveryRow, func(t *testing.T, tableRow row) {
 		validRequest := tableRow.buildRequest()
 		for _, input := range validRequest.listReplaceableFields() {

@@ -34,6 +34,15 @@ const (
 	privateEventTitle       = "private event title"
 )
 
+func TestPrivacy(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	t.Run("responses disclose each private value to exactly its readers", f.testMarkerReaders)
+	t.Run("a bid hides the assignee of a shift that became a draft", f.testBidOnUnpublishedShift)
+	t.Run("the feed and pushes hold no personal value or PTO type", f.testFeedAndPushes)
+}
+
 // listPersonalMarkers returns the values that only the worker and their approvers may read.
 func (o *organization) listPersonalMarkers() []string {
 	return []string{
@@ -61,9 +70,7 @@ func (o *organization) getReadersByMarker() map[string][]caller {
 	return readersByMarker
 }
 
-func TestResponses_DiscloseEachPrivateValueToExactlyItsReaders(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
+func (f *fixture) testMarkerReaders(t *testing.T) {
 	readersByMarker := f.getReadersByMarker()
 	routesByMarkerAndReader := lo.MapValues(readersByMarker, func([]caller, string) map[caller][]string { return map[caller][]string{} })
 
@@ -99,10 +106,8 @@ func TestResponses_DiscloseOnlyCandidatesPhoneToSupervisorOfShiftInAnotherUnit(t
 	assert.Equal(t, []string{"GET /shifts/{id}/candidates " + privatePhone}, disclosures)
 }
 
-func TestBid_HidesAssigneeOfShiftThatBecameDraft(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testBidOnUnpublishedShift(t *testing.T) {
+	defer f.journal.revertChanges()
 	f.Admin.Patch("/shifts/"+f.openShiftID.String(), JSON{"status": api.ShiftStatusDraft, "assigneeId": f.counterpart.ID}).RequireSuccess()
 
 	for _, reader := range []caller{worker, supervisor} {
@@ -113,9 +118,8 @@ func TestBid_HidesAssigneeOfShiftThatBecameDraft(t *testing.T) {
 }
 
 // Calendar providers and push services are outside the organization.
-func TestFeedAndPushes_HoldNoPersonalValueOrPtoType(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
+func (f *fixture) testFeedAndPushes(t *testing.T) {
+	defer f.journal.revertChanges()
 	// An entry's UID is made from the id of its request.
 	markers := append(lo.Without(f.listPersonalMarkers(), f.approvedTimeOffID.String()), "Sick", privateDraftNotes, privateMessageBody, privateAwardReason)
 

@@ -11,13 +11,20 @@ import (
 	"turnout/server/test/testserver"
 )
 
+func TestRepeatedWrites(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	t.Run("a repeated write changes nothing", f.testSequentialRepeats)
+	t.Run("concurrent repeats of a create write once", f.testConcurrentRepeats)
+	t.Run("another member who reuses the id does not get the record", f.testRepeatsByAnotherMember)
+}
+
 func countChangesByTable(changes []rowChange) map[string]int {
 	return lo.CountValuesBy(changes, func(change rowChange) string { return change.TableName })
 }
 
-func TestWrites_ChangeNothingWhenRepeated(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
+func (f *fixture) testSequentialRepeats(t *testing.T) {
 	isIncluded := func(tableRow row) bool { return tableRow.isWrite() && !tableRow.writesOnRepeat }
 
 	f.runForEachRow(t, isIncluded, func(t *testing.T, tableRow row) {
@@ -35,10 +42,7 @@ func TestWrites_ChangeNothingWhenRepeated(t *testing.T) {
 	})
 }
 
-func TestCreates_WriteOnceWhenRepeatedConcurrently(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testConcurrentRepeats(t *testing.T) {
 	f.runForEachRow(t, row.hasClientID, func(t *testing.T, tableRow row) {
 		sender, create := f.clients[tableRow.allowed[0]], tableRow.buildRequest()
 		expected := f.sendAndRevert(sender, create)
@@ -51,10 +55,7 @@ func TestCreates_WriteOnceWhenRepeatedConcurrently(t *testing.T) {
 	})
 }
 
-func TestCreates_DoNotReturnRecordToAnotherMemberWhoReusesItsID(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-
+func (f *fixture) testRepeatsByAnotherMember(t *testing.T) {
 	f.runForEachRow(t, row.hasClientID, func(t *testing.T, tableRow row) {
 		creator := f.clients[tableRow.allowed[0]]
 		created := f.sendAndKeep(creator, tableRow.buildRequest())
