@@ -67,6 +67,8 @@ CREATE TABLE members (
     CONSTRAINT employee_number_taken UNIQUE (organization_id, employee_number)
 );
 CREATE INDEX members_by_name ON members (organization_id, sort_name, id);
+CREATE INDEX members_by_unit ON members USING gin (unit_ids) WITH (fastupdate = off);
+CREATE INDEX members_admins ON members (organization_id) WHERE role = 'admin';
 
 CREATE TABLE invitations (
     member_id uuid PRIMARY KEY REFERENCES members,

@@ -1,7 +1,8 @@
 -- +goose Up
 CREATE TABLE notifications (
     id uuid PRIMARY KEY,
-    organization_id uuid NOT NULL REFERENCES organizations,
+    -- No foreign key: the insert copies it from the member's row, and a check for each recipient would slow a broadcast.
+    organization_id uuid NOT NULL,
     member_id uuid NOT NULL REFERENCES members,
     category text NOT NULL,
     kind text NOT NULL,

@@ -28,8 +28,8 @@ CREATE TABLE shifts (
     CONSTRAINT shift_overlap EXCLUDE USING gist (assignee_id WITH =, tstzrange(start_at, end_at) WITH &&)
         WHERE (status = 'published') DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX shifts_by_start ON shifts (organization_id, status, start_at);
-CREATE INDEX shifts_by_unit ON shifts (unit_id, start_at);
-CREATE INDEX shifts_by_assignee ON shifts (assignee_id, start_at);
+CREATE INDEX shifts_by_start ON shifts (organization_id, status, start_at, end_at);
+CREATE INDEX shifts_by_unit ON shifts (unit_id, start_at, end_at);
+CREATE INDEX shifts_by_assignee ON shifts (assignee_id, start_at, end_at);
 CREATE INDEX shifts_by_credited_member ON shifts (credited_member_id, start_at) WHERE credited_member_id IS NOT NULL;
 CREATE INDEX shifts_by_time_off ON shifts (vacated_by_time_off_id) WHERE vacated_by_time_off_id IS NOT NULL;

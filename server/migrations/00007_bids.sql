@@ -3,6 +3,7 @@ CREATE TABLE bids (
     id uuid PRIMARY KEY,
     organization_id uuid NOT NULL REFERENCES organizations,
     shift_id uuid NOT NULL REFERENCES shifts,
+    unit_id uuid NOT NULL REFERENCES units,
     member_id uuid NOT NULL REFERENCES members,
     note text NOT NULL,
     status text NOT NULL CHECK (status IN ('pending', 'awarded', 'rejected', 'withdrawn')),
@@ -12,6 +13,7 @@ CREATE TABLE bids (
 CREATE UNIQUE INDEX already_bid ON bids (shift_id, member_id) WHERE status = 'pending';
 CREATE INDEX bids_by_shift ON bids (shift_id);
 CREATE INDEX bids_by_member ON bids (member_id, updated_at);
+CREATE INDEX bids_by_unit ON bids (unit_id, updated_at);
 CREATE INDEX bids_by_status ON bids (organization_id, status, updated_at);
 CREATE INDEX bids_by_update ON bids (organization_id, updated_at, id);
 

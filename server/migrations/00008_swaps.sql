@@ -24,6 +24,7 @@ CREATE TABLE swap_requests (
 );
 CREATE INDEX swap_requests_by_status ON swap_requests (status, organization_id, expires_at);
 CREATE INDEX swap_requests_by_update ON swap_requests (organization_id, updated_at, id);
+CREATE INDEX swap_requests_by_unit ON swap_requests USING gin (unit_ids) WITH (fastupdate = off);
 CREATE INDEX swap_requests_by_requester ON swap_requests (requester_id, updated_at);
 CREATE INDEX swap_requests_by_counterpart ON swap_requests (counterpart_id, updated_at);
 CREATE INDEX swap_requests_by_requester_shift ON swap_requests (requester_shift_id);

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -27,7 +28,12 @@ const usage = `Usage: turnout <command>
   migrate  apply pending migrations and exit; needs only DATABASE_URL
 `
 
-const migrationConnectionCount = 2
+const (
+	migrationConnectionCount = 2
+	// heapBallastBytes raises the garbage collector's heap target by a fixed amount. The live heap is a few megabytes,
+	// which GOGC=100 would collect hundreds of times a second; a larger GOGC would also multiply the heap of an import.
+	heapBallastBytes = 64 << 20
+)
 
 type command func(ctx context.Context, environment map[string]string, logger *slog.Logger) error
 
@@ -72,6 +78,8 @@ func runServer(ctx context.Context, environment map[string]string, logger *slog.
 	if err != nil {
 		return err
 	}
+	// The ballast is never written, so it takes no physical memory.
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	return errors.Join(server.Serve(ctx), server.Close())
 }
 

@@ -23,6 +23,15 @@ const sessionLifetime = 90 * 24 * time.Hour
 // CodeNotEnrolled is the error code for a valid session whose address is not an active member's.
 const CodeNotEnrolled = "not_enrolled"
 
+const actorSQL = `SELECT members.*, organizations.* FROM sessions JOIN members USING (organization_id, email)
+	JOIN organizations ON organizations.id = organization_id WHERE sessions.id = ? AND active`
+
+// actorRow is a row of actorSQL. GORM assigns columns of the same name to the embedded structs in their order.
+type actorRow struct {
+	Member       model.Member       `gorm:"embedded"`
+	Organization model.Organization `gorm:"embedded"`
+}
+
 // CreateSession starts a session for an address that the caller has verified.
 func (s *Service) CreateSession(ctx context.Context, organizationCode, email string) (api.SessionToken, error) {
 	organization, err := s.getOrganizationByCode(ctx, organizationCode)
@@ -51,9 +60,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 	if err != nil {
 		return authorization.Actor{}, apperror.Unauthenticated("bearer token is missing, invalid or expired")
 	}
-	row, err := database.FindFirst[model.MemberWithOrganization](s.store.DB.WithContext(ctx).InnerJoins("Organization").
-		Joins("JOIN sessions ON sessions.organization_id = members.organization_id AND sessions.email = members.email").
-		Where("sessions.id = ? AND members.active", sessionID))
+	row, err := database.FindFirst[actorRow](s.store.DB.WithContext(ctx).Raw(actorSQL, sessionID))
 	if err != nil {
 		return authorization.Actor{}, err
 	}

@@ -10,16 +10,31 @@ import (
 	"turnout/server/internal/model"
 )
 
-// Approvers are an organization's active admins and supervisors.
+// Approvers are the active admins, and the active supervisors of the units that they were loaded for.
+// Its methods take only those units.
 type Approvers struct {
 	members []model.Member
 }
 
-// LoadApprovers loads the organization's approvers with one query.
-func LoadApprovers(tx *database.Tx) (Approvers, error) {
-	query := tx.Query().Select("id", "role", "unit_ids").Where("active AND role <> ?", api.RoleWorker)
-	members, err := database.FindAll[model.Member](query)
+// LoadApprovers loads the admins and the supervisors of unitIDs with one query.
+func LoadApprovers(tx *database.Tx, unitIDs model.IDList) (Approvers, error) {
+	members, err := database.FindAll[model.Member](tx.Query().Select("id", "role", "unit_ids").
+		Where("active AND (role = 'admin' OR (role = 'supervisor' AND unit_ids && ?))", lo.Uniq(unitIDs)))
 	return Approvers{members: members}, err
+}
+
+// LoadApproversForDecision loads what AuthorizeDecision needs for the actor, which for a worker is nothing.
+func LoadApproversForDecision(tx *database.Tx, actor Actor, unitIDs model.IDList) (Approvers, error) {
+	if !actor.IsUnitApprover(unitIDs...) {
+		return Approvers{}, nil
+	}
+	return LoadApprovers(tx, unitIDs)
+}
+
+// LoadAllApproverIDs returns every active admin and supervisor.
+func LoadAllApproverIDs(tx *database.Tx) (model.IDList, error) {
+	members, err := database.FindAll[model.Member](tx.Query().Select("id").Where("active AND role <> ?", api.RoleWorker))
+	return model.ListMemberIDs(members), err
 }
 
 // ListIDs returns the admins and the supervisors of unitIDs.
@@ -28,9 +43,6 @@ func (a Approvers) ListIDs(unitIDs ...uuid.UUID) []uuid.UUID {
 		return member.ID, isUnitApprover(member, unitIDs)
 	})
 }
-
-// ListAllIDs returns every approver.
-func (a Approvers) ListAllIDs() []uuid.UUID { return model.ListMemberIDs(a.members) }
 
 // ListDeciderIDs returns who may decide a request of unitIDs: its approvers who are not among partyIDs,
 // or the admins when every approver is a party.

@@ -31,7 +31,7 @@ func notifyApprovers(tx *database.Tx) error {
 	if err != nil || len(shifts) == 0 {
 		return err
 	}
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApprovers(tx, model.ListUnitIDs(shifts))
 	if err != nil {
 		return err
 	}

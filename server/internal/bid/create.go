@@ -43,6 +43,7 @@ func insertBid(tx *database.Tx, actor authorization.Actor, input api.BidInput) (
 		ID:             lo.FromPtrOr(input.ID, model.NewID()),
 		OrganizationID: tx.Organization.ID,
 		ShiftID:        openShift.ID,
+		UnitID:         openShift.UnitID,
 		MemberID:       actor.ID,
 		Note:           strings.TrimSpace(lo.FromPtr(input.Note)),
 		Status:         api.BidStatusPending,
@@ -54,7 +55,7 @@ func insertBid(tx *database.Tx, actor authorization.Actor, input api.BidInput) (
 	if err := audit.Record(tx, buildAuditEntry("created", bid, openShift)); err != nil {
 		return model.Bid{}, err
 	}
-	return bid, publishBidChange(tx, bid.MemberID)
+	return bid, publishBidChange(tx, model.IDList{bid.UnitID}, bid.MemberID)
 }
 
 // getBiddableShift loads a shift, or fails with the reason that the actor cannot bid on it.

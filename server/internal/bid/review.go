@@ -32,9 +32,7 @@ func loadReview(tx *database.Tx, actor authorization.Actor, bids ...model.Bid) (
 	if result.rankingsByShiftID, err = loadRankingsWithConflicts(tx, result.shiftsByID); err != nil {
 		return review{}, err
 	}
-	if actor.IsApprover() && len(bids) > 0 {
-		result.approvers, err = authorization.LoadApprovers(tx)
-	}
+	result.approvers, err = authorization.LoadApproversForDecision(tx, actor, model.ListUnitIDs(lo.Values(result.shiftsByID)))
 	return result, err
 }
 

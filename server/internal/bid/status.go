@@ -34,7 +34,7 @@ func WithdrawMemberBids(tx *database.Tx, memberID uuid.UUID) error {
 }
 
 func closeBids(tx *database.Tx, status api.BidStatus, changes ...statusChange) error {
-	var bidIDs, bidderIDs model.IDList
+	var bidIDs, bidderIDs, unitIDs model.IDList
 	var entries []audit.Entry
 	for _, change := range changes {
 		change.bid.Status = status
@@ -43,6 +43,7 @@ func closeBids(tx *database.Tx, status api.BidStatus, changes ...statusChange) e
 		entry.Reason, entry.IsSelfDecision = change.reason, change.isSelfDecision
 		entries = append(entries, entry)
 		bidIDs, bidderIDs = append(bidIDs, change.bid.ID), append(bidderIDs, change.bid.MemberID)
+		unitIDs = append(unitIDs, change.bid.UnitID)
 	}
 	if err := tx.Query().Model(&model.Bid{}).Where("id = ANY(?)", bidIDs).Update("status", status).Error; err != nil {
 		return fmt.Errorf("set status=%s on %d bids: %w", status, len(bidIDs), err)
@@ -50,7 +51,7 @@ func closeBids(tx *database.Tx, status api.BidStatus, changes ...statusChange) e
 	if err := audit.Record(tx, entries...); err != nil {
 		return err
 	}
-	return publishBidChange(tx, bidderIDs...)
+	return publishBidChange(tx, unitIDs, bidderIDs...)
 }
 
 func buildAuditEntry(verb string, bid model.Bid, shift model.Shift) audit.Entry {
@@ -63,8 +64,8 @@ func buildAuditEntry(verb string, bid model.Bid, shift model.Shift) audit.Entry 
 	}
 }
 
-// publishBidChange refreshes everyone's bid counts and ranks, and the inboxes of bidderIDs and the approvers.
-func publishBidChange(tx *database.Tx, bidderIDs ...uuid.UUID) error {
+// publishBidChange refreshes everyone's bid counts and ranks, and the inboxes of bidderIDs and of the approvers of unitIDs.
+func publishBidChange(tx *database.Tx, unitIDs model.IDList, bidderIDs ...uuid.UUID) error {
 	tx.PublishToOrganization(api.LiveTopicOpenShifts)
-	return notification.PublishRequestChange(tx, bidderIDs...)
+	return notification.PublishRequestChange(tx, unitIDs, bidderIDs...)
 }

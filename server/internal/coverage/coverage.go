@@ -49,14 +49,34 @@ func loadCoverage(tx *database.Tx, interval orgtime.Interval, filters ...func(*g
 	if err != nil || len(requirements) == 0 {
 		return nil, err
 	}
-	shifts, err := database.FindAll[model.Shift](schedule.QueryShifts(tx, interval).Scopes(filters...).
-		Select("id", "unit_id", "position_id", "start_at", "end_at", "status").
-		Where("status IN ?", []api.ShiftStatus{api.ShiftStatusPublished, api.ShiftStatusOpen}))
-	shiftsByKey := lo.GroupBy(shifts, staffing.GetUnitPosition)
+	shiftsByKey, err := loadShiftsByUnitPosition(schedule.QueryShifts(tx, interval).Scopes(filters...))
 	demandsByKey := staffing.ExpandRequirements(requirements, interval, tx.Location())
 	return lo.MapToSlice(demandsByKey, func(key staffing.UnitPosition, demands []staffing.Demand) positionCoverage {
-		return positionCoverage{UnitPosition: key, demands: demands, gaps: staffing.FindGaps(demands, shiftsByKey[key], interval)}
+		return positionCoverage{UnitPosition: key, demands: demands, gaps: staffing.FindGaps(demands, lo.FromSlicePtr(shiftsByKey[key]), interval)}
 	}), err
+}
+
+// shiftGroup is an open shift, or all published shifts with the same position and times.
+type shiftGroup struct {
+	Shift model.Shift `gorm:"embedded"`
+	// UnitIDs has an element for each shift.
+	UnitIDs model.IDList
+}
+
+// loadShiftsByUnitPosition returns the published and open shifts of query; only the open ones have an id.
+// Most shifts share their times, so grouping them in SQL leaves a few rows a day to scan.
+func loadShiftsByUnitPosition(query *gorm.DB) (map[staffing.UnitPosition][]*model.Shift, error) {
+	groups, err := database.FindAll[*shiftGroup](query.Table("shifts").
+		Select("CASE WHEN status = 'open' THEN id END AS id, position_id, start_at, end_at, status, array_agg(unit_id) AS unit_ids").
+		Where("status IN ('published', 'open')").Group("1, position_id, start_at, end_at, status").Order("start_at, 1"))
+	shiftsByKey := map[staffing.UnitPosition][]*model.Shift{}
+	for _, group := range groups {
+		for _, unitID := range group.UnitIDs {
+			key := staffing.UnitPosition{UnitID: unitID, PositionID: group.Shift.PositionID}
+			shiftsByKey[key] = append(shiftsByKey[key], &group.Shift)
+		}
+	}
+	return shiftsByKey, err
 }
 
 func summarizeByUnitAndDate(coverages []positionCoverage, period orgtime.Period) []api.UnitCoverage {

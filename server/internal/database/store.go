@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -51,7 +50,7 @@ func Open(databaseURL string, maxConnections int, clock clock.Clock) (*Store, er
 	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
 	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, defaultConnectTimeout)
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 
@@ -64,15 +63,6 @@ func Open(databaseURL string, maxConnections int, clock clock.Clock) (*Store, er
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
 	}
 	return &Store{DB: db, Pool: pool, clock: clock}, nil
-}
-
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
 
 // Now returns the injected clock's time in UTC, at the precision that PostgreSQL stores.

@@ -45,7 +45,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.NotFound("no operation matches the method and path")) })
 
 	operations := router.Group("", limitBody, limitPublicRequestDuration, h.authenticate, validateRequest)
-	h.registerGeneratedRoutes(operations)
+	h.registerGeneratedRoutes(operations.Group("", newCompressionMiddleware()))
 	h.registerSignInPageRoutes(operations)
 	h.registerLiveUpdateRoutes(operations)
 	h.registerAttachmentRoutes(operations)

@@ -47,18 +47,21 @@ func (s *Service) ListItems(ctx context.Context, actor authorization.Actor, para
 
 // findEntriesAfter returns, in list order, up to limit entries that follow previous, or the first ones when it is nil.
 func (t tab) findEntriesAfter(tx *database.Tx, previous *entry, limit int) ([]entry, error) {
-	entries, err := findEntries(tx, lo.Map(t.earlierQueries, func(query *gorm.DB, _ int) *gorm.DB {
+	entries := lo.FilterMap(t.waitingEntries, func(waiting entry, _ int) (entry, bool) {
+		waiting.isWaiting = true
+		return waiting, previous == nil || compareEntries(*previous, waiting) < 0
+	})
+	if len(entries) >= limit {
+		slices.SortFunc(entries, compareEntries)
+		return entries[:limit], nil
+	}
+	earlierEntries, err := findEntries(tx, lo.Map(t.earlierQueries, func(query *gorm.DB, _ int) *gorm.DB {
 		if previous != nil && !previous.isWaiting {
 			query = query.Where("(updated_at, id) < (?, ?)", previous.UpdatedAt, previous.ID)
 		}
 		return query.Order("updated_at DESC, id DESC").Limit(limit)
 	}))
-	for _, waiting := range t.waitingEntries {
-		waiting.isWaiting = true
-		if previous == nil || compareEntries(*previous, waiting) < 0 {
-			entries = append(entries, waiting)
-		}
-	}
+	entries = append(entries, earlierEntries...)
 	slices.SortFunc(entries, compareEntries)
 	// A request that is decided between the two reads is in both groups.
 	entries = lo.UniqBy(entries, func(e entry) string { return string(e.Kind) + e.ID.String() })

@@ -47,7 +47,7 @@ func loadAPIItems(tx *database.Tx, actor authorization.Actor, entries []entry) (
 		case api.InboxItemKindCorrection:
 			item.Correction = corrections[e.ID]
 		case api.InboxItemKindBidGroup:
-			item.BidGroup = &api.BidGroup{Shift: *shifts[e.ID], BidCount: e.bidCount}
+			item.BidGroup = &api.BidGroup{Shift: *shifts[e.ID], BidCount: e.BidCount}
 		}
 		return item
 	}), nil

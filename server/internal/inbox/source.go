@@ -21,12 +21,12 @@ type entry struct {
 	Kind      api.InboxItemKind
 	ID        uuid.UUID
 	UpdatedAt time.Time
-	// UnitIDs and PartyIDs are selected only for the requests that await approval.
+	// UnitIDs and PartyIDs are selected only for the requests that await approval and have the actor as a party.
 	UnitIDs  model.IDList
 	PartyIDs model.IDList
+	BidCount int
 
 	isWaiting bool
-	bidCount  int
 }
 
 // source describes one table of requests. Its strings are SQL.
@@ -40,8 +40,8 @@ type source struct {
 	submittedCondition string
 	// unitCondition matches the requests that the supervisors of @unitIDs decide.
 	unitCondition string
-	// approvalColumns selects the entry of a request that awaits approval.
-	approvalColumns string
+	// approvalSQL selects the entries of the requests in @pending, which await approval, as @actorID sees them.
+	approvalSQL string
 }
 
 var (
@@ -52,7 +52,8 @@ var (
 		queryPending:       schedule.QueryPendingSwaps,
 		submittedCondition: "accepted_at IS NOT NULL",
 		unitCondition:      "unit_ids && @unitIDs",
-		approvalColumns:    "'swap' AS kind, id, updated_at, unit_ids, ARRAY[requester_id, counterpart_id] AS party_ids",
+		approvalSQL: `SELECT 'swap' AS kind, id, updated_at, 0 AS bid_count, party.* FROM (@pending) AS pending LEFT JOIN LATERAL
+			(SELECT unit_ids, ARRAY[requester_id, counterpart_id] AS party_ids) AS party ON @actorID IN (requester_id, counterpart_id)`,
 	}
 	bidSource = source{
 		kind:               api.InboxItemKindBid,
@@ -60,9 +61,10 @@ var (
 		ownerColumn:        "member_id",
 		queryPending:       bid.QueryActionableBids,
 		submittedCondition: "status <> 'withdrawn'",
-		unitCondition:      "shift_id IN (SELECT id FROM shifts WHERE unit_id = ANY(@unitIDs))",
-		approvalColumns: `'bid_group' AS kind, shift_id AS id, updated_at,
-			ARRAY(SELECT unit_id FROM shifts WHERE shifts.id = shift_id) AS unit_ids, ARRAY[member_id] AS party_ids`,
+		unitCondition:      "unit_id = ANY(@unitIDs)",
+		approvalSQL: `SELECT 'bid_group', shift_id, max(updated_at), count(*), party.* FROM (@pending) AS pending LEFT JOIN LATERAL
+			(SELECT ARRAY[unit_id] AS unit_ids, ARRAY[member_id] AS party_ids) AS party ON member_id = @actorID
+			GROUP BY shift_id, unit_ids, party_ids`,
 	}
 	sources = []source{
 		swapSource,
@@ -81,8 +83,8 @@ func newMemberSource(kind api.InboxItemKind, table string) source {
 		queryPending:       func(tx *database.Tx) *gorm.DB { return tx.Query().Where("status = 'pending'") },
 		submittedCondition: "true",
 		unitCondition:      "member_id IN (SELECT id FROM members WHERE organization_id = @organizationID AND unit_ids && @unitIDs)",
-		approvalColumns: `'` + string(kind) + `' AS kind, id, updated_at,
-			(SELECT unit_ids FROM members WHERE members.id = member_id) AS unit_ids, ARRAY[member_id] AS party_ids`,
+		approvalSQL: `SELECT '` + string(kind) + `', id, updated_at, 0, party.* FROM (@pending) AS pending LEFT JOIN
+			(SELECT unit_ids, ARRAY[id] FROM members WHERE id = @actorID) AS party ON member_id = @actorID`,
 	}
 }
 

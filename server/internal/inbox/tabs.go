@@ -59,12 +59,12 @@ func loadToApproveTab(tx *database.Tx, actor authorization.Actor) (tab, error) {
 		return tab{}, err
 	}
 	pendingEntries, err := findEntries(tx, lo.Map(sources, func(s source, _ int) *gorm.DB {
-		return s.filterByApprover(s.queryPending(tx), actor).Table(s.table).Select(s.approvalColumns)
+		return tx.DB.Raw(s.approvalSQL, map[string]any{"pending": s.filterByApprover(s.queryPending(tx), actor).Table(s.table), "actorID": actor.ID})
 	}))
 	if err != nil {
 		return tab{}, err
 	}
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, lo.FlatMap(pendingEntries, func(e entry, _ int) []uuid.UUID { return e.UnitIDs }))
 	decidableEntries := lo.Filter(pendingEntries, func(e entry, _ int) bool {
 		return !e.PartyIDs.Contains(actor.ID) || lo.Contains(approvers.ListDeciderIDs(e.UnitIDs, e.PartyIDs), actor.ID)
 	})
@@ -79,12 +79,12 @@ func queryClosedEntries(tx *database.Tx, actor authorization.Actor, filter func(
 	})
 }
 
-// mergeBidGroups turns the entries of the bids on one shift into one entry with their count.
+// mergeBidGroups merges the entry of the actor's own bid on a shift with that of the other bids.
 func mergeBidGroups(entries []entry) []entry {
 	bidEntries, merged := lo.FilterReject(entries, func(e entry, _ int) bool { return e.Kind == api.InboxItemKindBidGroup })
 	for _, shiftEntries := range lo.GroupBy(bidEntries, func(e entry) uuid.UUID { return e.ID }) {
 		group := lo.LatestBy(shiftEntries, func(e entry) time.Time { return e.UpdatedAt })
-		group.bidCount = len(shiftEntries)
+		group.BidCount = lo.SumBy(shiftEntries, func(e entry) int { return e.BidCount })
 		merged = append(merged, group)
 	}
 	return merged

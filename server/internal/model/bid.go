@@ -13,11 +13,13 @@ type Bid struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID
 	ShiftID        uuid.UUID
-	MemberID       uuid.UUID
-	Note           string
-	Status         api.BidStatus
-	CreatedAt      time.Time
-	UpdatedAt      time.Time
+	// UnitID is the unit of the shift when the bid was placed. Moving a shift rejects its pending bids.
+	UnitID    uuid.UUID
+	MemberID  uuid.UUID
+	Note      string
+	Status    api.BidStatus
+	CreatedAt time.Time
+	UpdatedAt time.Time
 }
 
 // BidClosing records that approvers were told that bidding on a shift closed at ClosedAt.

@@ -3,7 +3,9 @@ package model
 
 import (
 	"database/sql/driver"
+	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -35,14 +37,15 @@ func (l IDList) ContainsAny(ids []uuid.UUID) bool { return slices.ContainsFunc(i
 
 // Scan implements sql.Scanner.
 func (l *IDList) Scan(source any) error {
-	// pq.Array would accept []uuid.UUID, but its reflection is slow for lists of thousands.
-	var texts pq.StringArray
-	if err := texts.Scan(source); err != nil {
-		return err
+	text, ok := source.(string)
+	if !ok && source != nil {
+		return fmt.Errorf("scan uuid[]: source has type %T, expected string", source)
 	}
-	*l = make(IDList, len(texts))
-	for index, text := range texts {
-		if err := (*l)[index].Scan(text); err != nil {
+	// PostgreSQL does not quote a UUID, so the general array parser, which is slow for thousands of rows, is not needed.
+	elements := strings.FieldsFunc(strings.Trim(text, "{}"), func(character rune) bool { return character == ',' })
+	*l = make(IDList, len(elements))
+	for index, element := range elements {
+		if err := (*l)[index].Scan(element); err != nil {
 			return err
 		}
 	}

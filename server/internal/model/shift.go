@@ -114,6 +114,11 @@ func (s Shift) SplitIntoDays(location *time.Location) []ShiftDay {
 	return days
 }
 
+// ListUnitIDs returns the distinct units of shifts.
+func ListUnitIDs(shifts []Shift) IDList {
+	return lo.UniqMap(shifts, func(shift Shift, _ int) uuid.UUID { return shift.UnitID })
+}
+
 // ListShiftIDs returns the id of each shift.
 func ListShiftIDs(shifts []Shift) IDList {
 	return lo.Map(shifts, func(shift Shift, _ int) uuid.UUID { return shift.ID })

@@ -118,6 +118,14 @@ func loadRecipients(tx *database.Tx, memberIDs []uuid.UUID) (map[uuid.UUID]pushR
 	}), err
 }
 
+func filterActiveMembers(tx *database.Tx, memberIDs model.IDList) ([]uuid.UUID, error) {
+	var activeIDs []uuid.UUID
+	if err := tx.Query().Model(&model.Member{}).Where("active AND id = ANY(?)", memberIDs).Pluck("id", &activeIDs).Error; err != nil {
+		return nil, fmt.Errorf("load %d notification recipients: %w", len(memberIDs), err)
+	}
+	return activeIDs, nil
+}
+
 // sendMessages sends to members concurrently, and to each member in order.
 func (s *Service) sendMessages(ctx context.Context, messages []push.Message) {
 	var group errgroup.Group

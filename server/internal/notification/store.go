@@ -27,31 +27,42 @@ type Draft struct {
 	RecordID   *uuid.UUID
 }
 
+// insertSQL takes one array for each column, so that any number of recipients shares one prepared statement.
+const insertSQL = `
+	INSERT INTO notifications (id, organization_id, member_id, category, kind, params, record_type, record_id, created_at)
+	SELECT recipient.id, organization_id, member_id, category, kind, params, record_type, record_id, ?
+	FROM unnest(?::uuid[], ?::uuid[], ?::bigint[]) AS recipient (id, member_id, draft_number)
+	JOIN unnest(?::text[], ?::text[], ?::jsonb[], ?::text[], ?::uuid[])
+		WITH ORDINALITY AS draft (category, kind, params, record_type, record_id, draft_number) USING (draft_number)
+	JOIN members ON members.id = member_id AND organization_id = ? AND active`
+
 // Store writes drafts in the transaction that causes them. Inactive members get none.
 func Store(tx *database.Tx, drafts ...Draft) error {
-	recipientIDs := lo.Uniq(lo.FlatMap(drafts, func(draft Draft, _ int) []uuid.UUID { return draft.MemberIDs }))
+	var ids, recipientIDs model.IDList
+	var draftNumbers []int
+	for index, draft := range drafts {
+		for _, memberID := range lo.Uniq(draft.MemberIDs) {
+			ids, recipientIDs, draftNumbers = append(ids, model.NewID()), append(recipientIDs, memberID), append(draftNumbers, index+1)
+		}
+	}
 	if len(recipientIDs) == 0 {
 		return nil
 	}
 	if err := validateDrafts(tx, drafts); err != nil {
 		return err
 	}
-	activeIDs, err := filterActiveMembers(tx, recipientIDs)
+	err := tx.DB.Exec(insertSQL, tx.Now, ids, recipientIDs, database.ToArray(draftNumbers),
+		database.MapToArray(drafts, func(draft Draft) string { return string(draft.Category) }),
+		database.MapToArray(drafts, func(draft Draft) string { return draft.Kind }),
+		database.MapToArray(drafts, func(draft Draft) model.NotificationParams { return draft.Params }),
+		database.MapToArray(drafts, func(draft Draft) string { return string(draft.RecordType) }),
+		database.MapToArray(drafts, func(draft Draft) *uuid.UUID { return draft.RecordID }),
+		tx.Organization.ID).Error
 	if err != nil {
-		return err
+		return fmt.Errorf("insert %d notifications: %w", len(ids), err)
 	}
-
-	activeIDSet := lo.Keyify(activeIDs)
-	var rows []model.Notification
-	for _, draft := range drafts {
-		for _, memberID := range lo.Uniq(draft.MemberIDs) {
-			if lo.HasKey(activeIDSet, memberID) {
-				rows = append(rows, draft.toRow(tx.Organization.ID, memberID))
-			}
-		}
-	}
-	tx.PublishToMembers(api.LiveTopicNotifications, activeIDs...)
-	return database.Insert(tx, rows...)
+	tx.PublishToMembers(api.LiveTopicNotifications, recipientIDs...)
+	return nil
 }
 
 // validateDrafts refuses a kind without text, because one such row would make its member's list unreadable.
@@ -64,33 +75,12 @@ func validateDrafts(tx *database.Tx, drafts []Draft) error {
 	return nil
 }
 
-func filterActiveMembers(tx *database.Tx, memberIDs model.IDList) ([]uuid.UUID, error) {
-	var activeIDs []uuid.UUID
-	if err := tx.Query().Model(&model.Member{}).Where("active AND id = ANY(?)", memberIDs).Pluck("id", &activeIDs).Error; err != nil {
-		return nil, fmt.Errorf("load %d notification recipients: %w", len(memberIDs), err)
-	}
-	return activeIDs, nil
-}
-
-func (d Draft) toRow(organizationID, memberID uuid.UUID) model.Notification {
-	return model.Notification{
-		ID:             model.NewID(),
-		OrganizationID: organizationID,
-		MemberID:       memberID,
-		Category:       d.Category,
-		Kind:           d.Kind,
-		Params:         d.Params,
-		RecordType:     d.RecordType,
-		RecordID:       d.RecordID,
-	}
-}
-
-// PublishRequestChange queues the live update that refreshes the inboxes of partyIDs and of the approvers.
-func PublishRequestChange(tx *database.Tx, partyIDs ...uuid.UUID) error {
-	approvers, err := authorization.LoadApprovers(tx)
+// PublishRequestChange queues the live update that refreshes the inboxes of partyIDs and of the approvers of unitIDs.
+func PublishRequestChange(tx *database.Tx, unitIDs model.IDList, partyIDs ...uuid.UUID) error {
+	approvers, err := authorization.LoadApprovers(tx, unitIDs)
 	if err != nil {
 		return err
 	}
-	tx.PublishToMembers(api.LiveTopicRequests, slices.Concat(partyIDs, approvers.ListAllIDs())...)
+	tx.PublishToMembers(api.LiveTopicRequests, slices.Concat(partyIDs, approvers.ListIDs(unitIDs...))...)
 	return nil
 }

@@ -145,11 +145,11 @@ func (t memberTimecard) buildAuditEntry(verb string, newValues audit.Values) aud
 
 // recordTimecardChanges stores entries, and queues the live update for their members and the approvers.
 func recordTimecardChanges(tx *database.Tx, entries ...audit.Entry) error {
-	approvers, err := authorization.LoadApprovers(tx)
+	approverIDs, err := authorization.LoadAllApproverIDs(tx)
 	if err != nil {
 		return err
 	}
 	memberIDs := lo.FlatMap(entries, func(entry audit.Entry, _ int) []uuid.UUID { return entry.MemberIDs })
-	tx.PublishToMembers(api.LiveTopicTimecard, append(memberIDs, approvers.ListAllIDs()...)...)
+	tx.PublishToMembers(api.LiveTopicTimecard, append(memberIDs, approverIDs...)...)
 	return audit.Record(tx, entries...)
 }

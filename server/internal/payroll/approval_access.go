@@ -18,10 +18,8 @@ type approvalAuthorizer struct {
 }
 
 func loadAuthorizer(tx *database.Tx, actor authorization.Actor) (approvalAuthorizer, error) {
-	if !actor.IsApprover() {
-		return approvalAuthorizer{actor: actor}, nil
-	}
-	approvers, err := authorization.LoadApprovers(tx)
+	// Other approvers matter only for the actor's own timecard.
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, actor.UnitIDs)
 	return approvalAuthorizer{actor, approvers}, err
 }
 

@@ -68,7 +68,8 @@ func loadCorrectionAccess(tx *database.Tx, actor authorization.Actor, correction
 	if err != nil {
 		return correctionAccess{}, err
 	}
-	approvers, err := authorization.LoadApprovers(tx)
+	unitIDs := lo.FlatMap(members, func(member model.Member, _ int) []uuid.UUID { return member.UnitIDs })
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, unitIDs)
 	return correctionAccess{actor, approvers, lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })}, err
 }
 

@@ -16,7 +16,7 @@ import (
 
 // recordRequest writes the audit entry of a new pending correction and notifies those who can decide it.
 func recordRequest(tx *database.Tx, member model.Member, correction model.Correction) error {
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApprovers(tx, member.UnitIDs)
 	if err != nil {
 		return err
 	}
@@ -47,7 +47,11 @@ func recordChange(tx *database.Tx, correction model.Correction, entry audit.Entr
 		return err
 	}
 	tx.PublishToMembers(api.LiveTopicTimecard, correction.MemberID)
-	return notification.PublishRequestChange(tx, correction.MemberID)
+	member, err := database.GetByID[model.Member](tx, correction.MemberID)
+	if err != nil {
+		return err
+	}
+	return notification.PublishRequestChange(tx, member.UnitIDs, member.ID)
 }
 
 func buildAuditEntry(tx *database.Tx, correction model.Correction, verb string) audit.Entry {

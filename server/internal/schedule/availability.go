@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/database"
@@ -23,18 +24,30 @@ type Availability struct {
 }
 
 // LoadAvailability loads what is needed to check memberIDs against shifts, with two queries.
+// memberIDs must be members of the organization.
 func LoadAvailability(tx *database.Tx, memberIDs model.IDList, shifts []model.Shift) (Availability, error) {
 	if len(memberIDs) == 0 || len(shifts) == 0 {
 		return Availability{location: tx.Location()}, nil
 	}
 	memberIDs = lo.Uniq(memberIDs)
 	bounds := orgtime.GetBounds(lo.Map(shifts, func(shift model.Shift, _ int) orgtime.Interval { return shift.Interval() }))
+	// With a filter on the organization, PostgreSQL would scan all its shifts while a generation or import outgrows the statistics.
+	return runAvailabilityQueries(tx, filterByInterval(tx.DB, bounds).Where("assignee_id = ANY(?)", memberIDs),
+		QueryApprovedTimeOffDays(tx, bounds).Where("member_id = ANY(?)", memberIDs))
+}
+
+// LoadOrganizationAvailability loads what is needed to check any member against shift, with two queries.
+func LoadOrganizationAvailability(tx *database.Tx, shift model.Shift) (Availability, error) {
+	return runAvailabilityQueries(tx, QueryShifts(tx, shift.Interval()), QueryApprovedTimeOffDays(tx, shift.Interval()))
+}
+
+func runAvailabilityQueries(tx *database.Tx, shiftQuery, dayOffQuery *gorm.DB) (Availability, error) {
 	published, err := database.FindAll[model.Shift](
-		QueryPublishedShifts(tx, bounds).Select("id", "unit_id", "start_at", "end_at", "assignee_id").Where("assignee_id = ANY(?)", memberIDs))
+		shiftQuery.Select("id", "unit_id", "start_at", "end_at", "assignee_id").Where("status = ?", api.ShiftStatusPublished))
 	if err != nil {
 		return Availability{}, err
 	}
-	daysOff, err := database.FindAll[model.TimeOffDay](QueryApprovedTimeOffDays(tx, bounds).Where("member_id = ANY(?)", memberIDs))
+	daysOff, err := database.FindAll[model.TimeOffDay](dayOffQuery)
 	if err != nil {
 		return Availability{}, err
 	}

@@ -129,8 +129,10 @@ func (d ShiftDigest) Store(tx *database.Tx, category api.NotificationCategory, s
 	if err != nil {
 		return err
 	}
-	return notification.Store(tx, lo.MapToSlice(d, func(memberID uuid.UUID, entry *shiftDigestEntry) notification.Draft {
-		draft := notification.Draft{MemberIDs: []uuid.UUID{memberID}, Category: category}
+	// Members with the same text share a draft, so that a broadcast encodes its text once.
+	memberIDsByEntry := lo.GroupBy(lo.Keys(d), func(memberID uuid.UUID) shiftDigestEntry { return *d[memberID] })
+	return notification.Store(tx, lo.MapToSlice(memberIDsByEntry, func(entry shiftDigestEntry, memberIDs []uuid.UUID) notification.Draft {
+		draft := notification.Draft{MemberIDs: memberIDs, Category: category}
 		if entry.shiftCount > 1 {
 			draft.Kind, draft.RecordType, draft.Params.Count = summaryKind, api.RecordTypeSchedule, entry.shiftCount
 		} else {

@@ -13,8 +13,12 @@ import (
 
 // QueryShifts starts a query for the shifts of any status that intersect interval.
 func QueryShifts(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
+	return filterByInterval(tx.Query(), interval)
+}
+
+func filterByInterval(query *gorm.DB, interval orgtime.Interval) *gorm.DB {
 	// The lower bound on start_at follows from the other two; it limits the index scan.
-	return tx.Query().Where("start_at > ? AND start_at < ? AND end_at > ?",
+	return query.Where("start_at > ? AND start_at < ? AND end_at > ?",
 		interval.Start.Add(-model.MaxShiftDuration), interval.End, interval.Start)
 }
 
@@ -49,7 +53,7 @@ func LoadPendingSwaps(tx *database.Tx, shiftIDs model.IDList) ([]model.SwapReque
 // eligibility, ranking and candidate lists need.
 func LoadQualifiedMembers(tx *database.Tx, positionIDs ...uuid.UUID) ([]model.Member, error) {
 	return database.FindAll[model.Member](tx.Query().
-		Select("id", "display_name", "sort_name", "unit_ids", "position_ids", "active", "phone", "hire_date").
+		Select("id", "display_name", "sort_name", "position_ids", "active", "phone", "hire_date").
 		Where("active AND position_ids && ?", model.IDList(lo.Uniq(positionIDs))))
 }
 

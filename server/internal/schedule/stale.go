@@ -37,7 +37,7 @@ func cancelStaleSwaps(tx *database.Tx, changes []Change) error {
 		changedShiftID, _ := lo.Find(request.ShiftIDs(), func(id uuid.UUID) bool { return lo.HasKey(changesByShiftID, id) })
 		cancelled := request
 		cancelled.Status = api.SwapStatusCancelled
-		closure.add(audit.Entry{
+		closure.add(request.UnitIDs, audit.Entry{
 			RecordType: api.RecordTypeSwap,
 			RecordID:   request.ID,
 			Verb:       "invalidated",
@@ -99,7 +99,7 @@ func RejectBids(tx *database.Tx, rejections ...BidRejection) error {
 			verb, notificationKind = "invalidated", "bid_shift_changed"
 		}
 		rejection.Bid.Status = api.BidStatusRejected
-		closure.add(audit.Entry{
+		closure.add(model.IDList{rejection.Bid.UnitID}, audit.Entry{
 			RecordType:     api.RecordTypeBid,
 			RecordID:       rejection.Bid.ID,
 			Verb:           verb,
@@ -117,13 +117,15 @@ func RejectBids(tx *database.Tx, rejections ...BidRejection) error {
 type requestClosure struct {
 	requestIDs model.IDList
 	partyIDs   model.IDList
+	unitIDs    model.IDList
 	entries    []audit.Entry
 	drafts     []notification.Draft
 }
 
-func (c *requestClosure) add(entry audit.Entry, category api.NotificationCategory, kind string, params model.NotificationParams) {
+func (c *requestClosure) add(unitIDs model.IDList, entry audit.Entry, category api.NotificationCategory, kind string, params model.NotificationParams) {
 	c.requestIDs = append(c.requestIDs, entry.RecordID)
 	c.partyIDs = slices.Concat(c.partyIDs, entry.MemberIDs)
+	c.unitIDs = append(c.unitIDs, unitIDs...)
 	c.entries = append(c.entries, entry)
 	c.drafts = append(c.drafts, notification.Draft{
 		MemberIDs:  entry.MemberIDs,
@@ -145,5 +147,5 @@ func (c *requestClosure) store(tx *database.Tx, requestModel any, status string)
 	if err := notification.Store(tx, c.drafts...); err != nil {
 		return err
 	}
-	return notification.PublishRequestChange(tx, c.partyIDs...)
+	return notification.PublishRequestChange(tx, c.unitIDs, c.partyIDs...)
 }

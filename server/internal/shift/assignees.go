@@ -58,8 +58,7 @@ func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]
 	if err != nil {
 		return nil, err
 	}
-	qualified := lo.Filter(members, func(member model.Member, _ int) bool { return member.PositionIDs.Contains(shift.PositionID) })
-	availability, err := schedule.LoadAvailability(tx, model.ListMemberIDs(qualified), []model.Shift{shift})
+	availability, err := schedule.LoadOrganizationAvailability(tx, shift)
 	if err != nil {
 		return nil, err
 	}

@@ -60,10 +60,11 @@ func (m *mapper) loadAssignmentRecords(tx *database.Tx, shifts []model.Shift) (e
 	if m.conflictsByDraftID, err = findDraftConflicts(tx, shifts); err != nil {
 		return err
 	}
-	if lo.SomeBy(shifts, func(shift model.Shift) bool {
+	ownApprovableShifts := lo.Filter(shifts, func(shift model.Shift, _ int) bool {
 		return shift.IsWorkedBy(m.actor.ID) && m.actor.IsUnitApprover(shift.UnitID)
-	}) {
-		m.approvers, err = authorization.LoadApprovers(tx)
+	})
+	if len(ownApprovableShifts) > 0 {
+		m.approvers, err = authorization.LoadApprovers(tx, model.ListUnitIDs(ownApprovableShifts))
 	}
 	return err
 }

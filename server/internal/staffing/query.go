@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
@@ -30,13 +29,9 @@ type shiftRange struct {
 // loadPublishedShifts returns the published shifts whose ownerColumn and time match one of ranges.
 // Proposals can be months apart, so one range around all of them would load far more.
 func loadPublishedShifts(tx *database.Tx, ownerColumn string, ranges []shiftRange) ([]model.Shift, error) {
-	var ownerIDs model.IDList
-	var starts, ends pq.StringArray
-	for _, shiftRange := range ranges {
-		ownerIDs = append(ownerIDs, shiftRange.ownerID)
-		starts = append(starts, shiftRange.interval.Start.Format(time.RFC3339Nano))
-		ends = append(ends, shiftRange.interval.End.Format(time.RFC3339Nano))
-	}
+	ownerIDs := database.MapToArray(ranges, func(r shiftRange) uuid.UUID { return r.ownerID })
+	starts := database.MapToArray(ranges, func(r shiftRange) time.Time { return r.interval.Start })
+	ends := database.MapToArray(ranges, func(r shiftRange) time.Time { return r.interval.End })
 	join := fmt.Sprintf(`JOIN unnest(?::uuid[], ?::timestamptz[], ?::timestamptz[]) AS ranges (owner_id, range_start, range_end)
 		ON %s = owner_id AND start_at > range_start - make_interval(secs => ?) AND start_at < range_end AND end_at > range_start`, ownerColumn)
 	return database.FindAll[model.Shift](tx.Query().

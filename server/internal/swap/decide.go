@@ -50,7 +50,7 @@ func (s *Service) ApplyAction(ctx context.Context, actor authorization.Actor, id
 
 // authorizeAction checks role, status and eligibility. It returns the transfers whose eligibility it checked.
 func authorizeAction(tx *database.Tx, actor authorization.Actor, request model.SwapRequest, rule actionRule) ([]transfer, error) {
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, request.UnitIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -37,7 +37,8 @@ func evaluateRequests(tx *database.Tx, actor authorization.Actor, requests []mod
 	if err != nil {
 		return nil, err
 	}
-	approvers, err := authorization.LoadApprovers(tx)
+	unitIDs := lo.FlatMap(requests, func(request model.SwapRequest, _ int) []uuid.UUID { return request.UnitIDs })
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, unitIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -46,7 +46,7 @@ func loadEligibleMemberIDs(tx *database.Tx, request model.SwapRequest) ([]uuid.U
 	if err != nil {
 		return nil, err
 	}
-	availability, err := schedule.LoadAvailability(tx, model.ListMemberIDs(members), []model.Shift{shift})
+	availability, err := schedule.LoadOrganizationAvailability(tx, shift)
 	if err != nil {
 		return nil, err
 	}

@@ -52,7 +52,8 @@ func recordTransitions(tx *database.Tx, transitions ...transition) error {
 		tx.PublishToOrganization(api.LiveTopicRequests)
 		return nil
 	}
-	return notification.PublishRequestChange(tx, partyIDs...)
+	unitIDs := lo.FlatMap(transitions, func(t transition, _ int) []uuid.UUID { return t.request.UnitIDs })
+	return notification.PublishRequestChange(tx, unitIDs, partyIDs...)
 }
 
 // affectsEligibleMembers reports whether an offer to anyone enters or leaves their inboxes.
@@ -110,7 +111,7 @@ func storeNotifications(tx *database.Tx, transitions []transition, memberNames d
 func loadRecipientIDs(tx *database.Tx, request model.SwapRequest) ([]uuid.UUID, error) {
 	switch {
 	case request.Status == api.SwapStatusPendingApproval:
-		approvers, err := authorization.LoadApprovers(tx)
+		approvers, err := authorization.LoadApprovers(tx, request.UnitIDs)
 		return approvers.ListDeciderIDs(request.UnitIDs, request.PartyIDs()), err
 	case request.Status != api.SwapStatusPendingCounterpart:
 		return request.PartyIDs(), nil

@@ -4,7 +4,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"github.com/samber/lo"
 
 	"turnout/server/internal/database"
@@ -81,7 +80,7 @@ func LoadBlocks(tx *database.Tx, rangesByMember map[uuid.UUID]orgtime.Interval) 
 		memberIDs, starts, ends = append(memberIDs, memberID), append(starts, interval.Start), append(ends, interval.End)
 	}
 	shifts, err := database.FindAll[Shift](
-		tx.DB.Raw(shiftsInRangesSQL, memberIDs, pq.Array(starts), pq.Array(ends), model.MaxShiftDuration.Seconds()))
+		tx.DB.Raw(shiftsInRangesSQL, memberIDs, database.ToArray(starts), database.ToArray(ends), model.MaxShiftDuration.Seconds()))
 	shiftsByMember := lo.GroupBy(shifts, func(shift Shift) uuid.UUID { return shift.AssigneeID })
 	return lo.MapValues(shiftsByMember, func(shifts []Shift, _ uuid.UUID) []Block { return BuildBlocks(shifts) }), err
 }

@@ -45,11 +45,11 @@ func loadAbsenceDraft(tx *database.Tx, actor authorization.Actor, input api.Abse
 	if draft.member, err = database.GetByID[model.Member](tx, assigneeID); err != nil {
 		return draft, err
 	}
-	approvers, err := authorization.LoadApprovers(tx)
+	unitIDs := append([]uuid.UUID{missedShift.UnitID}, draft.member.UnitIDs...)
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, unitIDs)
 	if err != nil {
 		return draft, err
 	}
-	unitIDs := append([]uuid.UUID{missedShift.UnitID}, draft.member.UnitIDs...)
 	if draft.isSelfDecision, err = approvers.AuthorizeDecision(actor, unitIDs, []uuid.UUID{assigneeID}); err != nil {
 		return draft, err
 	}

@@ -25,7 +25,7 @@ func (s *Service) ApplyAction(ctx context.Context, actor authorization.Actor, id
 		if err != nil {
 			return api.TimeOffRequest{}, err
 		}
-		authorizer, err := loadAuthorizer(tx, actor)
+		authorizer, err := loadAuthorizer(tx, actor, record)
 		if err != nil {
 			return api.TimeOffRequest{}, err
 		}

@@ -29,7 +29,7 @@ func LoadAPIRequests(tx *database.Tx, actor authorization.Actor, requests []mode
 	if err != nil {
 		return nil, err
 	}
-	authorizer, err := loadAuthorizer(tx, actor)
+	authorizer, err := loadAuthorizer(tx, actor, records...)
 	if err != nil {
 		return nil, err
 	}

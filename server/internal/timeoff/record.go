@@ -49,11 +49,9 @@ type authorizer struct {
 	now       time.Time
 }
 
-func loadAuthorizer(tx *database.Tx, actor authorization.Actor) (authorizer, error) {
-	if !actor.IsApprover() {
-		return authorizer{actor: actor, now: tx.Now}, nil
-	}
-	approvers, err := authorization.LoadApprovers(tx)
+func loadAuthorizer(tx *database.Tx, actor authorization.Actor, records ...requestRecord) (authorizer, error) {
+	unitIDs := lo.FlatMap(records, func(record requestRecord, _ int) []uuid.UUID { return record.member.UnitIDs })
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, unitIDs)
 	return authorizer{actor, approvers, tx.Now}, err
 }
 

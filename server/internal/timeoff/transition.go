@@ -43,7 +43,7 @@ var transitionRules = map[api.PtoLedgerCause]transitionRule{
 // recordTransition writes the ledger entries, audit entries, notifications and live updates of requests,
 // whose new status is already stored.
 func recordTransition(tx *database.Tx, change transition, requests ...model.TimeOffRequest) error {
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApprovers(tx, change.member.UnitIDs)
 	if err != nil {
 		return err
 	}

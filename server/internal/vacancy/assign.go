@@ -45,7 +45,7 @@ func (s *Service) AssignShift(ctx context.Context, actor authorization.Actor, sh
 
 // checkAssignment fails unless the actor may assign memberID and that member is one of the candidates.
 func (v vacancy) checkAssignment(tx *database.Tx, actor authorization.Actor, memberID uuid.UUID) error {
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, model.IDList{v.shift.UnitID})
 	if err != nil {
 		return err
 	}

@@ -75,7 +75,7 @@ func (v vacancy) loadRanking(tx *database.Tx) (staffing.Ranking, error) {
 	if err != nil {
 		return nil, err
 	}
-	availability, err := schedule.LoadAvailability(tx, model.ListMemberIDs(members), []model.Shift{v.shift})
+	availability, err := schedule.LoadOrganizationAvailability(tx, v.shift)
 	if err != nil {
 		return nil, err
 	}
@@ -116,7 +116,7 @@ func filterByName(tx *database.Tx, ranking staffing.Ranking, search *string) (st
 
 // loadAPICandidates maps page, which is a part of ranking.
 func (v vacancy) loadAPICandidates(tx *database.Tx, actor authorization.Actor, ranking, page staffing.Ranking) ([]api.VacancyCandidate, error) {
-	approvers, err := authorization.LoadApprovers(tx)
+	approvers, err := authorization.LoadApproversForDecision(tx, actor, model.IDList{v.shift.UnitID})
 	if err != nil {
 		return nil, err
 	}
