@@ -69,10 +69,17 @@ var (
 	sources = []source{
 		swapSource,
 		bidSource,
-		newMemberSource(api.InboxItemKindTimeOff, "time_off_requests"),
+		newTimeOffSource(),
 		newMemberSource(api.InboxItemKindCorrection, "corrections"),
 	}
 )
+
+// newTimeOffSource also gives a supervisor the absences that they recorded for members of other units.
+func newTimeOffSource() source {
+	s := newMemberSource(api.InboxItemKindTimeOff, "time_off_requests")
+	s.unitCondition = "(" + s.unitCondition + " OR (is_absence AND approver_id = @actorID))"
+	return s
+}
 
 // newMemberSource describes a table whose requests the approvers of the member's units decide.
 func newMemberSource(kind api.InboxItemKind, table string) source {
@@ -103,7 +110,7 @@ func (s source) filterByApprover(query *gorm.DB, actor authorization.Actor) *gor
 	if actor.IsAdmin() {
 		return query
 	}
-	return query.Where(s.unitCondition, map[string]any{"organizationID": actor.OrganizationID, "unitIDs": actor.UnitIDs})
+	return query.Where(s.unitCondition, map[string]any{"organizationID": actor.OrganizationID, "unitIDs": actor.UnitIDs, "actorID": actor.ID})
 }
 
 // findEntries runs queries as one statement and returns their rows in no particular order.

@@ -50,8 +50,9 @@ func loadToMeTab(tx *database.Tx, actor authorization.Actor) (tab, error) {
 	waitingEntries := lo.Map(offers, func(offer model.SwapRequest, _ int) entry {
 		return entry{Kind: api.InboxItemKindSwap, ID: offer.ID, UpdatedAt: offer.UpdatedAt}
 	})
-	earlierQuery := swapSource.selectEntries(tx.Query().Where("counterpart_id = ? AND id <> ALL(?)", actor.ID, listEntryIDs(waitingEntries)))
-	return tab{waitingEntries, []*gorm.DB{earlierQuery}}, err
+	answeredQuery := swapSource.selectEntries(tx.Query().Where("counterpart_id = ? AND id <> ALL(?)", actor.ID, listEntryIDs(waitingEntries)))
+	hiddenQuery := swapSource.selectEntries(swapSource.queryPending(tx).Where("counterpart_id IS NULL AND ? = ANY(hidden_by_member_ids)", actor.ID))
+	return tab{waitingEntries, []*gorm.DB{answeredQuery, hiddenQuery}}, err
 }
 
 func loadToApproveTab(tx *database.Tx, actor authorization.Actor) (tab, error) {

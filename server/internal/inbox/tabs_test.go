@@ -47,14 +47,18 @@ func TestToMe_ListsNamedRequestOnlyForItsCounterpart(t *testing.T) {
 	assert.Empty(t, listItems(f.supervisor, api.InboxTabToMe))
 }
 
-func TestToMe_OmitsHiddenOfferOnlyForThatMember(t *testing.T) {
+func TestToMe_MovesHiddenOfferToEarlierOnlyForThatMember(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	offer := f.createOfferToAnyone(f.worker)
 
 	f.colleague.PostAction("/swaps/%s/hide", offer.ID).RequireSuccess()
 
-	assert.Empty(t, listItems(f.colleague, api.InboxTabToMe))
+	items := listItems(f.colleague, api.InboxTabToMe)
+	require.Len(t, items, 1)
+	assert.False(t, items[0].IsWaiting)
+	assert.Equal(t, []api.SwapAction{api.SwapActionAccept}, items[0].Swap.AllowedActions)
+	assert.Zero(t, getCounts(f.colleague).ToMe)
 	assert.Equal(t, []uuid.UUID{offer.ID}, listWaitingIDs(f.supervisor, api.InboxTabToMe))
 }
 
@@ -136,4 +140,20 @@ func TestToApprove_StopsCountingExpiredRequestsWithoutJob(t *testing.T) {
 
 	assert.Equal(t, []uuid.UUID{bid.ID, cover.ID}, listEarlierIDs(f.supervisor, api.InboxTabToApprove))
 	assert.Zero(t, getCounts(f.supervisor))
+}
+
+func TestToApprove_ListsAbsenceThatSupervisorRecordedForMemberOfAnotherUnit(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	otherUnit := f.CreateUnit("Station 9")
+	recorder := f.CreateSupervisor("Jo Kimura", otherUnit)
+	missedShift := f.CreateShift(f.worker, "01-08 07:00", "01-08 15:00", testserver.WithUnit(otherUnit))
+	f.createTimeOff(f.worker)
+	input := api.AbsenceInput{ShiftID: missedShift.ID, PtoTypeID: f.vacation.ID, IsUnpaid: new(true)}
+
+	absence := testserver.Decode[api.RecordedAbsence](recorder.Post("/absences", input)).Request
+
+	assert.Equal(t, []uuid.UUID{absence.ID}, listEarlierIDs(recorder, api.InboxTabToApprove))
+	assert.Empty(t, listWaitingIDs(recorder, api.InboxTabToApprove))
+	recorder.Get("/requests/%s?kind=time_off", absence.ID).RequireSuccess()
 }
