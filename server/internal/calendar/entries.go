@@ -68,7 +68,7 @@ func loadEventEntries(tx *database.Tx, member model.Member, feedRange orgtime.In
 func loadTimeOffEntries(tx *database.Tx, member model.Member, feedRange orgtime.Interval, language api.Language) ([]entry, error) {
 	// Whole requests are loaded, so that an entry keeps its first date, and with it its UID, as the range moves.
 	requestIDs := schedule.QueryApprovedTimeOffDays(tx, feedRange).Model(&model.TimeOffDay{}).Select("request_id").Where("member_id = ?", member.ID)
-	days, err := database.FindAll[model.TimeOffDay](tx.Query().Where("NOT is_excluded AND request_id IN (?)", requestIDs).Order("request_id, date"))
+	days, err := database.FindAll[model.TimeOffDay](tx.Query().Where("NOT is_excluded AND request_id IN (?)", requestIDs).Order("request_id, date, part_index"))
 	if err != nil {
 		return nil, err
 	}
@@ -80,7 +80,7 @@ func loadTimeOffEntries(tx *database.Tx, member model.Member, feedRange orgtime.
 func buildTimeOffEntries(days []model.TimeOffDay, summary string) []entry {
 	var entries []entry
 	for index, day := range days {
-		uid := fmt.Sprintf("time-off-%s-%s", day.RequestID, day.Date)
+		uid := fmt.Sprintf("time-off-%s-%s-%d", day.RequestID, day.Date, day.PartIndex)
 		wholeDate := orgtime.Interval{Start: day.Date.UTCMidnight(), End: day.Date.AddDays(1).UTCMidnight()}
 		switch {
 		case day.PartialStartAt != nil:

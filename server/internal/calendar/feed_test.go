@@ -68,6 +68,19 @@ func TestFeed_WritesPartialTimeOffWithItsTimes(t *testing.T) {
 	assert.Equal(t, []string{"DTSTART:20270201T190000Z", "DTEND:20270201T210000Z"}, listLines(feed, "DTSTART|DTEND"))
 }
 
+func TestFeed_GivesEachPartOfAbsenceItsOwnUID(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	dana := server.CreateMember("Dana Whitlock")
+	missedShift := server.CreateShift(dana, "01-07 07:00", "01-07 19:00")
+	dana.CreatePair("01-07 09:00", "01-07 13:00")
+	input := api.AbsenceInput{ShiftID: missedShift.ID, PtoTypeID: server.CreatePtoType("Sick", api.PtoUnitHours).ID, IsUnpaid: new(true)}
+
+	server.Admin.Post("/absences", input).RequireSuccess()
+
+	assert.Len(t, lo.Uniq(listLines(readFeed(server, dana), "UID")), 3)
+}
+
 func TestFeed_LeavesOutTimeOffTypeAndNote(t *testing.T) {
 	t.Parallel()
 	feed := readFeed(startWithApprovedTimeOff(t, testserver.JSON{"startDate": "2027-02-01", "endDate": "2027-02-01", "note": "Funeral"}))

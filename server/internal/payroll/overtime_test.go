@@ -73,7 +73,7 @@ func TestGetOvertime_ReportsRestOfSplitShiftOnItsDate(t *testing.T) {
 	f := startFixture(t)
 	f.assignNewRule(useSchedule)
 	ptoType := f.CreatePtoType("Vacation", api.PtoUnitHours)
-	f.adjustBalance(ptoType, 8)
+	f.AdjustBalance(f.dana, ptoType, 8)
 	f.CreateShift(f.dana, "01-16 19:00", "01-17 07:00")
 	request := testserver.Decode[api.TimeOffRequest](
 		f.dana.Post("/timeoff", api.TimeOffInput{PtoTypeID: ptoType.ID, StartDate: "2027-01-16", EndDate: "2027-01-16", HoursPerDay: new(8.0)}))

@@ -55,7 +55,7 @@ func TestListTimecards_SubtractsScheduledShiftFromPairThatOutlastsPeriod(t *test
 	f.server.SetClock("01-27 09:00")
 	f.assignNewRule(useSchedule)
 	f.CreateShift(f.dana, "01-25 07:00", "01-26 07:00")
-	createPair(f.dana, "01-16 07:00", "01-26 07:00")
+	f.dana.CreatePair("01-16 07:00", "01-26 07:00")
 
 	totals := listTimecards(f.omar, "search=dana").Items[0].Totals
 
@@ -68,7 +68,7 @@ func TestListTimecards_FindsExceptionOfPunchWithoutLocation(t *testing.T) {
 	f.UpdateSettings(testserver.JSON{"requireLocationForClock": true})
 	f.CreateShift(f.dana, "01-04 07:00", "01-04 15:00")
 
-	createPair(f.dana, "01-04 07:00", "01-04 15:00")
+	f.dana.CreatePair("01-04 07:00", "01-04 15:00")
 
 	assert.Equal(t, api.TimecardCounts{Total: 1, Attention: 1}, listTimecards(f.omar, "search=dana").Counts)
 }
