@@ -11,20 +11,17 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
+	"turnout/server/internal/bid"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/schedule"
-	"turnout/server/internal/shift"
 )
 
 // ListShiftHistory returns a page of the entries that explain a shift, oldest first.
 func (s *Service) ListShiftHistory(ctx context.Context, actor authorization.Actor, shiftID uuid.UUID, params api.ListShiftHistoryParams) (api.AuditEntryList, error) {
 	tx := s.store.Read(ctx, actor.Scope())
-	target, err := shift.GetVisibleShift(tx, actor, shiftID)
+	target, err := bid.GetShiftAsApprover(tx, actor, shiftID)
 	if err != nil {
-		return api.AuditEntryList{}, err
-	}
-	if err := authorization.RequireUnitApprover(actor, target.UnitID); err != nil {
 		return api.AuditEntryList{}, err
 	}
 	query, err := buildHistoryQuery(tx, actor, target)

@@ -61,8 +61,8 @@ func TestExportShifts_ImportsWithoutChange(t *testing.T) {
 func TestExportShifts_ListsVisibleShiftsOfUnit(t *testing.T) {
 	f := startFixture(t)
 	f.CreateShift(f.CreateMember("Dana Whitlock"), "07-02 07:00", "07-04 07:00")
-	f.CreateShift(nil, "07-03 07:00", "07-03 19:00", func(input *api.ShiftInput) { input.Status = new(api.ShiftStatusDraft) })
-	f.CreateShift(nil, "07-04 07:00", "07-04 19:00", func(input *api.ShiftInput) { input.UnitID = f.CreateUnit("Station 2").ID })
+	f.CreateShift(nil, "07-03 07:00", "07-03 19:00", testserver.WithStatus(api.ShiftStatusDraft))
+	f.CreateShift(nil, "07-04 07:00", "07-04 19:00", testserver.WithUnit(f.CreateUnit("Station 2")))
 
 	records := f.downloadRecords(yearExportPath + "&unitId=" + f.Unit.ID.String())
 

@@ -81,10 +81,6 @@ func (f fixture) listShifts() []model.Shift {
 	return shifts
 }
 
-func (f fixture) updateShift(shift model.Shift, patch testserver.JSON) {
-	f.Admin.Patch("/shifts/"+shift.ID.String(), patch).RequireSuccess()
-}
-
 func formatCounts(report api.ImportReport) string {
 	return fmt.Sprintf("add=%d update=%d skip=%d", report.AddCount, report.UpdateCount, report.SkipCount)
 }

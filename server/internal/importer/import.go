@@ -60,10 +60,8 @@ func (s *Service) ImportFile(ctx context.Context, actor authorization.Actor, kin
 		return api.ImportReport{}, err
 	}
 
-	runTransaction := lo.Ternary(upload.IsDryRun, database.Write[struct{}], database.WriteLocked[struct{}])
-	_, err = runTransaction(ctx, s.store, actor.Scope(), func(tx *database.Tx) (struct{}, error) {
-		return struct{}{}, importTable(tx, kind, table, upload)
-	})
+	runTransaction := lo.Ternary(upload.IsDryRun, database.Exec, database.ExecLocked)
+	err = runTransaction(ctx, s.store, actor.Scope(), func(tx *database.Tx) error { return importTable(tx, kind, table, upload) })
 	if errors.Is(err, errDryRun) {
 		err = nil
 	}

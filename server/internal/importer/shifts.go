@@ -1,14 +1,12 @@
 package importer
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
+	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/orgtime"
 	"turnout/server/internal/schedule"
@@ -107,18 +105,7 @@ func (s *shiftImport) writeRows() ([]uuid.UUID, error) {
 			return nil, err
 		}
 	}
-	return assigneeIDs, s.writeImportedRows()
-}
-
-func (s *shiftImport) writeImportedRows() error {
-	importedRows := s.buildImportedRows()
-	if len(importedRows) == 0 {
-		return nil
-	}
-	if err := s.tx.DB.Clauses(clause.OnConflict{UpdateAll: true}).Create(&importedRows).Error; err != nil {
-		return fmt.Errorf("upsert %d imported shift rows: %w", len(importedRows), err)
-	}
-	return nil
+	return assigneeIDs, database.Upsert(s.tx, s.buildImportedRows()...)
 }
 
 // buildImportedRows returns the rows that no earlier import had with the same notes.

@@ -67,11 +67,11 @@ func TestImportShifts_RepeatKeepsLaterChanges(t *testing.T) {
 	content := shiftsSample + strings.Replace(danaShiftRow, "07-02", "07-20", 1)
 	f.importFile("shifts", content)
 	shifts := f.listShifts()
-	f.updateShift(shifts[0], testserver.JSON{"assigneeId": f.getMember("Omar Reyes").ID})
-	f.updateShift(shifts[1], testserver.JSON{"status": "cancelled"})
-	f.updateShift(shifts[2], testserver.JSON{"start": "2027-07-14T13:00:00Z"})
-	f.updateShift(shifts[3], testserver.JSON{"assigneeId": f.getMember("Siobhán O'Neill").ID, "status": "published"})
-	f.updateShift(shifts[4], testserver.JSON{"notes": "Drill"})
+	f.UpdateShift(shifts[0].ID, testserver.JSON{"assigneeId": f.getMember("Omar Reyes").ID})
+	f.UpdateShift(shifts[1].ID, testserver.JSON{"status": "cancelled"})
+	f.UpdateShift(shifts[2].ID, testserver.JSON{"start": "2027-07-14T13:00:00Z"})
+	f.UpdateShift(shifts[3].ID, testserver.JSON{"assigneeId": f.getMember("Siobhán O'Neill").ID, "status": "published"})
+	f.UpdateShift(shifts[4].ID, testserver.JSON{"notes": "Drill"})
 	expectedShifts := f.listShifts()
 
 	f.importFile("shifts", content)
@@ -120,7 +120,7 @@ func TestImportShifts_PublishesMatchingDraft(t *testing.T) {
 func TestImportShifts_AddsDiscardedDraftAgain(t *testing.T) {
 	f := startFixture(t)
 	f.importFile("shifts", shiftHeader+openShiftRow, formFields{"saveAsDrafts": "true"})
-	f.updateShift(f.listShifts()[0], testserver.JSON{"status": "cancelled"})
+	f.UpdateShift(f.listShifts()[0].ID, testserver.JSON{"status": "cancelled"})
 
 	assert.Equal(t, "add=1 update=0 skip=0", formatCounts(f.importFile("shifts", shiftHeader+openShiftRow)))
 }
@@ -129,7 +129,7 @@ func TestImportShifts_ReportsProblems(t *testing.T) {
 	f := startFixtureWithMembers(t)
 	f.CreateMember("Omar Reyes")
 	f.importFile("shifts", shiftHeader+"2027-08-01,07:00,07:00,Station 1,Paramedic,Dana Whitlock,")
-	f.Admin.Patch("/members/"+f.getMember("José Núñez").ID.String(), testserver.JSON{"active": false}).RequireSuccess()
+	f.DeactivateMember(f.getMember("José Núñez").ID)
 	f.Admin.Patch("/units/"+f.CreateUnit("Annex").ID.String(), testserver.JSON{"archived": true}).RequireSuccess()
 
 	for expectedProblem, content := range map[string]string{

@@ -45,6 +45,12 @@ func TestPreviewDeactivation_CountsCommitments(t *testing.T) {
 
 	expected := api.DeactivationPreview{HasShiftInProgress: true, FutureShiftCount: 2, BidCount: 1, SwapCount: 1, TimeOffCount: 1}
 	assert.Equal(t, expected, getPreview(server, dana))
+}
+
+func TestPreviewDeactivation_MarksLastAdmin(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
 	assert.Equal(t, api.DeactivationPreview{IsLastAdmin: true}, getPreview(server, server.Admin))
 }
 
