@@ -35,7 +35,7 @@ func (s *Service) RejectBid(ctx context.Context, actor authorization.Actor, id u
 			Bid:            bid,
 			Shift:          r.shiftsByID[bid.ShiftID],
 			Reason:         reason,
-			IsSelfDecision: bid.MemberID == actor.ID,
+			IsSelfDecision: r.listPartyIDs(bid, api.BidActionReject).Contains(actor.ID),
 		})
 	})
 }

@@ -123,3 +123,14 @@ func (f fixture) requireEveryActionRefused(bid api.Bid, expectedCode string) {
 	f.Admin.PostAction("/bids/%s/reject", bid.ID).RequireError(http.StatusConflict, expectedCode)
 	f.dana.PostAction("/bids/%s/withdraw", bid.ID).RequireError(http.StatusConflict, expectedCode)
 }
+
+func TestRejectBid_RefusesSupervisorWhoBidsOnSameShift(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	supervisor := f.CreateSupervisor("Jo Kimura", f.Unit)
+	supervisor.CreateBid(f.shift)
+
+	response := supervisor.PostAction("/bids/%s/reject", f.dana.CreateBid(f.shift).ID)
+
+	response.RequireError(http.StatusForbidden, "self_decision")
+}

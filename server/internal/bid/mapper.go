@@ -9,7 +9,6 @@ import (
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 	"turnout/server/internal/schedule"
-	"turnout/server/internal/shift"
 	"turnout/server/internal/staffing"
 )
 
@@ -38,6 +37,9 @@ func (r review) loadAPIBids(tx *database.Tx, bids []model.Bid) ([]api.Bid, error
 		return nil, err
 	}
 	items := lo.Map(bids, func(bid model.Bid, _ int) api.Bid { return r.toAPIBid(bid, names) })
+	if err := r.replaceHiddenShifts(tx, items); err != nil {
+		return nil, err
+	}
 	return items, r.addWarnings(tx, items)
 }
 
@@ -51,7 +53,7 @@ func (r review) toAPIBid(bid model.Bid, names database.Names) api.Bid {
 		Note:           bid.Note,
 		CreatedAt:      bid.CreatedAt,
 		Status:         bid.Status,
-		Shift:          r.toShiftSummary(shift, names),
+		Shift:          schedule.ToSummary(shift, names),
 		AllowedActions: lo.Filter(bidActions, func(action api.BidAction, _ int) bool { return r.checkAction(bid, action) == nil }),
 	}
 	if r.isExpired(bid) {
@@ -68,14 +70,6 @@ func (r review) toAPIBid(bid model.Bid, names database.Names) api.Bid {
 		result.IsOutOfOrder = new(ranking.IsOutOfOrder(bidder))
 	}
 	return result
-}
-
-// toShiftSummary shows a shift that became a draft after the bid as cancelled, and without the draft's assignee.
-func (r review) toShiftSummary(target model.Shift, names database.Names) api.ShiftSummary {
-	if !shift.IsVisibleTo(target, r.actor) {
-		target.Status, target.AssigneeID = api.ShiftStatusCancelled, nil
-	}
-	return schedule.ToSummary(target, names)
 }
 
 // addWarnings sets the warnings of those items that the actor may award.

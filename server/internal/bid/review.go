@@ -88,11 +88,22 @@ func (r review) checkAction(bid model.Bid, action api.BidAction) error {
 
 func (r review) authorizeAction(bid model.Bid, action api.BidAction) error {
 	if action != api.BidActionWithdraw {
-		_, err := r.approvers.AuthorizeDecision(r.actor, []uuid.UUID{r.shiftsByID[bid.ShiftID].UnitID}, []uuid.UUID{bid.MemberID})
+		_, err := r.approvers.AuthorizeDecision(r.actor, []uuid.UUID{r.shiftsByID[bid.ShiftID].UnitID}, r.listPartyIDs(bid, action))
 		return err
 	}
 	if bid.MemberID != r.actor.ID {
 		return apperror.Forbidden("forbidden", "bid id=%s belongs to another member", bid.ID)
 	}
 	return nil
+}
+
+// listPartyIDs returns the bidder and, for a rejection, the other bidders on the shift, who gain by it.
+func (r review) listPartyIDs(bid model.Bid, action api.BidAction) model.IDList {
+	partyIDs := model.IDList{bid.MemberID}
+	if action == api.BidActionReject {
+		for _, bidder := range r.rankingsByShiftID[bid.ShiftID] {
+			partyIDs = append(partyIDs, bidder.Member.ID)
+		}
+	}
+	return partyIDs
 }

@@ -70,7 +70,7 @@ func loadCorrectionAccess(tx *database.Tx, actor authorization.Actor, correction
 	}
 	unitIDs := lo.FlatMap(members, func(member model.Member, _ int) []uuid.UUID { return member.UnitIDs })
 	approvers, err := authorization.LoadApproversForDecision(tx, actor, unitIDs)
-	return correctionAccess{actor, approvers, lo.KeyBy(members, func(member model.Member) uuid.UUID { return member.ID })}, err
+	return correctionAccess{actor, approvers, model.IndexMembers(members)}, err
 }
 
 func loadAPICorrection(tx *database.Tx, actor authorization.Actor, correction model.Correction) (api.Correction, error) {
