@@ -21,6 +21,11 @@ function findChromium(): string {
   return executablePath;
 }
 
+const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+};
+
 export default defineConfig({
   testDir: 'e2e',
   // The tests share the dev server's clock.
@@ -35,13 +40,10 @@ export default defineConfig({
     locale: 'en-GB', // English with a 24-hour clock.
     timezoneId: 'America/Chicago',
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
-    },
+    launchOptions,
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'bench/**'] },
     { name: 'light-en', testDir: 'e2e/screenshots' },
     {
       name: 'dark-es',
@@ -50,6 +52,17 @@ export default defineConfig({
         colorScheme: 'dark',
         locale: 'es-US',
         viewport: { width: 320, height: 693 },
+      },
+    },
+    {
+      name: 'large-text',
+      testDir: 'e2e/screenshots',
+      use: {
+        launchOptions: {
+          ...launchOptions,
+          // Twice the default, which the preview reads as a font scale of 2.
+          args: [...launchOptions.args, '--blink-settings=defaultFontSize=32'],
+        },
       },
     },
   ],

@@ -4,6 +4,7 @@ import { browserFiles } from './fakes/files';
 import { browserLocation } from './fakes/location';
 import { browserNetwork } from './fakes/network';
 import { browserReminders } from './fakes/reminders';
+import { createBrowserText } from './fakes/text';
 import { browserTokenStore } from './fakes/tokenStore';
 
 /** Replaces the services that a browser lacks. */
@@ -30,6 +31,7 @@ export function addBrowserFakes(services: Services): Services {
     location: browserLocation,
     network: browserNetwork,
     reminders: browserReminders,
+    text: createBrowserText(),
     tokenStore: browserTokenStore,
   };
 }

@@ -94,7 +94,7 @@ test("acceptance check 4: a swap that overlaps the colleague's shift is blocked 
   await sendSwapToTheo(phone);
 
   await expect(page.getByRole('alert')).toContainText(
-    'Theo Marsh already works Station 1 on Mon, Jan 11, 19:00 – 07:00.',
+    'Theo Marsh already works Station 1 on Mon, Jan 11, 19:00 – 07:00⁺¹.',
   );
   expect((await dana.get('/requests?tab=mine')).items).toEqual([]);
 });

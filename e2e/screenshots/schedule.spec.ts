@@ -14,7 +14,7 @@ test('worker schedules', async ({ backend, phone, page, capture, t }) => {
   ).toBeVisible();
   await capture('schedule-agenda');
 
-  await phone.tapButton(/Paramedic 24/);
+  await phone.tapButton(/Paramedic( 24h)?$/);
   await capture('schedule-detail');
   await phone.tapButton(t('common.back'));
 

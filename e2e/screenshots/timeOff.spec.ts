@@ -51,6 +51,7 @@ test('time off as a worker', async ({ backend, phone, capture, t }) => {
 test('time off as a supervisor', async ({ backend, phone, capture, t }) => {
   await phone.launchAs(await backend.signInToDemo('Supervisor'));
   await phone.tapTab(t('common.tabs.requests'));
+  await phone.scrollToRow(phone.getControl('button', 'Priya Lund'));
   await phone.tapButton('Priya Lund');
   await capture('timeOff-to-approve');
 });

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createI18n } from '@/i18n';
 import { Backend } from './backend';
-import { captureScreen } from './capture';
+import { captureScreen, checkAccessibility } from './capture';
 import { Phone } from './phone';
 
 export { expect };
@@ -26,12 +26,14 @@ export const test = base.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  capture: ({ page }, provide, testInfo) =>
-    provide((name, options) =>
-      captureScreen(
+  capture: ({ page }, provide, { project }) =>
+    provide(async (name, options) => {
+      await captureScreen(
         page,
-        `screenshots/${name}.${testInfo.project.name}.png`,
+        `screenshots/${name}.${project.name}.png`,
         options,
-      ),
-    ),
+      );
+      // Text size changes no role, label or colour.
+      if (project.name !== 'large-text') await checkAccessibility(page, name);
+    }),
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { parseTime } from '@test/fakeServer/builders';
 import type { Account } from './backend';
@@ -66,6 +66,16 @@ export class Phone {
 
   fillField(label: string, text: string) {
     return this.getControl('textbox', label).fill(text);
+  }
+
+  /** Scrolls down a virtualized list until it has mounted `row`. */
+  async scrollToRow(row: Locator) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await expect(async () => {
+      if (!(await row.isVisible())) await this.page.mouse.wheel(0, height / 2);
+      await expect(row).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
   }
 
   async openAdminHome() {

@@ -5,9 +5,10 @@ import {
   useEffect,
   useMemo,
   useState,
+  useSyncExternalStore,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { createI18n } from '@/i18n';
 import type { Language } from '@/services/api/schema';
 import type { AppearanceChoice } from '@/services/device/appearance';
@@ -26,6 +27,7 @@ interface DisplaySettings {
   language: Language;
   uses24HourClock: boolean;
   deviceTimeZone: string;
+  fontScale: number;
 }
 
 const storageKey = 'displayChoices';
@@ -36,12 +38,21 @@ const defaultChoices: DisplayChoices = {
 
 const DisplaySettingsContext = createContext<DisplaySettings | null>(null);
 
+function subscribeToDimensions(listener: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 export function DisplaySettingsProvider({
   children,
 }: PropsWithChildren): ReactNode {
-  const { storage, getLocale } = useServices();
+  const { storage, getLocale, text } = useServices();
   const [choices, setChoices] = useState<DisplayChoices | null>(null);
   const [locale, setLocale] = useState(getLocale);
+  const fontScale = useSyncExternalStore(
+    subscribeToDimensions,
+    text.getFontScale,
+  );
 
   useEffect(() => {
     storage
@@ -71,13 +82,21 @@ export function DisplaySettingsProvider({
         language,
         uses24HourClock: locale.uses24HourClock,
         deviceTimeZone: locale.timeZone,
+        fontScale,
         updateChoices(changes) {
           const updatedChoices = { ...choices, ...changes };
           setChoices(updatedChoices);
           void storage.setItem(storageKey, JSON.stringify(updatedChoices));
         },
       },
-    [choices, language, locale.uses24HourClock, locale.timeZone, storage],
+    [
+      choices,
+      language,
+      locale.uses24HourClock,
+      locale.timeZone,
+      fontScale,
+      storage,
+    ],
   );
 
   if (!settings) return null;

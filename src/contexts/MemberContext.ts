@@ -5,6 +5,8 @@ import { useRequiredContext } from './useRequiredContext';
 export const MemberContext = createContext<{
   member: Member;
   organization: Organization;
+  /** The names of the organization's units, positions and PTO types. */
+  recordNamesById: Map<string, string>;
 } | null>(null);
 
 export function useCurrentMember(): Member {

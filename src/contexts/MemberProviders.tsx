@@ -9,7 +9,7 @@ import { organizationQuery } from '@/hooks/resources/useOrganizationSettings';
 import { type ApiQuery, useGlobalApiQuery } from '@/hooks/useApiQuery';
 import { unwrapResponse } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
-import type { Member } from '@/services/api/schema';
+import type { Member, Organization } from '@/services/api/schema';
 import { MemberContext } from './MemberContext';
 import { PunchQueueProvider } from './PunchQueueContext';
 import { useSession } from './SessionContext';
@@ -20,6 +20,16 @@ const currentMemberQuery: ApiQuery<Member> = {
   isPersisted: true,
   load: (api) => unwrapResponse(api.GET('/me')),
 };
+
+function indexRecordNames({
+  units,
+  positions,
+  ptoTypes,
+}: Organization): Map<string, string> {
+  return new Map(
+    [...units, ...positions, ...ptoTypes].map(({ id, name }) => [id, name]),
+  );
+}
 
 /** The contexts of a signed-in member. Children render once the member and organization are cached or loaded. */
 export function MemberProviders({ children }: PropsWithChildren): ReactNode {
@@ -35,7 +45,14 @@ export function MemberProviders({ children }: PropsWithChildren): ReactNode {
     refetch: refetchOrganization,
   } = useGlobalApiQuery(organizationQuery);
   const value = useMemo(
-    () => (member && organization ? { member, organization } : null),
+    () =>
+      member && organization
+        ? {
+            member,
+            organization,
+            recordNamesById: indexRecordNames(organization),
+          }
+        : null,
     [member, organization],
   );
 

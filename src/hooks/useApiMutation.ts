@@ -7,7 +7,7 @@ import { useShowToast } from '@/contexts/ToastContext';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import type { LiveTopic } from '@/services/api/schema';
-import { invalidateTopics } from '@/services/queryCache';
+import { hasForegroundObserver, invalidateTopics } from '@/services/queryCache';
 import { useApi } from './useApi';
 import { useProblemText } from './useProblemText';
 
@@ -36,8 +36,13 @@ export function useApiMutation<Data, Variables = void>(
   const showToast = useShowToast();
   const { describeError } = useProblemText();
 
+  /** The offline copies wait for the write's live update, which names the topics that did change. */
   function refreshQueries(): void {
-    void invalidateTopics(queryClient, mutation.invalidatedTopics ?? 'all');
+    void invalidateTopics(
+      queryClient,
+      mutation.invalidatedTopics ?? 'all',
+      hasForegroundObserver,
+    );
   }
 
   return useMutation({

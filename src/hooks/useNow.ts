@@ -21,21 +21,32 @@ function subscribeToTicks(listener: () => void): () => void {
   };
 }
 
+function getRoundedNow(resolution: keyof typeof resolutionsMs): number {
+  const stepMs = resolutionsMs[resolution];
+  return Math.floor(Date.now() / stepMs) * stepMs;
+}
+
+// Every subscriber reads the date on each tick and each render, so it is converted only once a minute.
+let cachedToday = { now: 0, timeZone: '', date: '' };
+
+function getToday(timeZone: string): CalendarDate {
+  const now = getRoundedNow('minute');
+  if (cachedToday.now !== now || cachedToday.timeZone !== timeZone)
+    cachedToday = { now, timeZone, date: getDate(now, timeZone) };
+  return cachedToday.date;
+}
+
 /** Returns epoch milliseconds, rounded down to `resolution`, and re-renders when that value changes. */
 export function useNow(
   resolution: keyof typeof resolutionsMs = 'minute',
 ): number {
-  const stepMs = resolutionsMs[resolution];
-  return useSyncExternalStore(
-    subscribeToTicks,
-    () => Math.floor(Date.now() / stepMs) * stepMs,
+  return useSyncExternalStore(subscribeToTicks, () =>
+    getRoundedNow(resolution),
   );
 }
 
 /** Returns the organization's current date, and re-renders at its midnight. */
 export function useToday(): CalendarDate {
   const { timeZone } = useFormatter().options;
-  return useSyncExternalStore(subscribeToTicks, () =>
-    getDate(Date.now(), timeZone),
-  );
+  return useSyncExternalStore(subscribeToTicks, () => getToday(timeZone));
 }

@@ -4,19 +4,8 @@ import { joinDetails } from '@/utils/text';
 
 /** Returns the function that names a unit, position or PTO type by its id. */
 export function useRecordName(): (id: string | undefined) => string {
-  const organization = use(MemberContext)?.organization;
-  return useCallback(
-    (id) => {
-      if (!organization) return '';
-      const records = [
-        ...organization.positions,
-        ...organization.ptoTypes,
-        ...organization.units,
-      ];
-      return records.find((record) => record.id === id)?.name ?? '';
-    },
-    [organization],
-  );
+  const namesById = use(MemberContext)?.recordNamesById;
+  return useCallback((id = '') => namesById?.get(id) ?? '', [namesById]);
 }
 
 /** Returns the function that formats a shift's unit and position: "Station 1 · Paramedic". */

@@ -9,6 +9,8 @@ interface QueryMeta extends Record<string, unknown> {
   topics: LiveTopic[];
   /** Keeps the data on the device for offline reads. */
   isPersisted?: boolean;
+  /** Marks an observer that shows nothing and only keeps the stored copy current. */
+  isBackground?: boolean;
 }
 
 declare module '@tanstack/react-query' {
@@ -47,10 +49,11 @@ export function createQueryClient(
   });
 }
 
-/** Marks the queries of `topics` as stale, and refetches those that a visible screen reads. */
+/** Marks the queries of `topics` as stale, and refetches the observed ones that pass `shouldRefetch`. */
 export function invalidateTopics(
   queryClient: QueryClient,
   topics: LiveTopic[] | 'all',
+  shouldRefetch: (query: Query) => boolean = () => true,
 ): Promise<void> {
   const predicate = ({ meta }: Query): boolean =>
     topics === 'all' || topics.some((topic) => meta?.topics.includes(topic));
@@ -59,7 +62,15 @@ export function invalidateTopics(
     .findAll({ predicate, fetchStatus: 'fetching' })
     .filter((query) => query.state.data === undefined || !query.isActive())
     .forEach((query) => invalidateAfterFetch(queryClient, query));
-  return queryClient.invalidateQueries({ predicate });
+  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && shouldRefetch(query),
+  });
+}
+
+export function hasForegroundObserver({ observers }: Query): boolean {
+  return observers.some(({ options }) => !options.meta?.isBackground);
 }
 
 /**

@@ -10,6 +10,7 @@ import type { PushService } from './device/push';
 import type { ReminderScheduler } from './device/reminders';
 import type { SocketFactory } from './device/socket';
 import type { KeyValueStorage } from './device/storage';
+import type { TextService } from './device/text';
 import type { TokenStore } from './device/tokenStore';
 
 /** Everything that touches the device or the network. An entry point hands it to `App`. */
@@ -30,5 +31,6 @@ export interface Services {
   push: PushService;
   reminders: ReminderScheduler;
   storage: KeyValueStorage;
+  text: TextService;
   tokenStore: TokenStore;
 }

@@ -78,6 +78,9 @@ export const radii = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
 export const minTargetSize = 44;
 
+/** Text grows no further, whatever the phone's setting. */
+export const maxFontScale = 2;
+
 export const pressedOpacity = 0.7;
 
 export const cardShadow = '0 1px 3px rgba(17, 24, 39, 0.06)';

@@ -20,6 +20,11 @@ export interface Interval {
 
 const dateFormat = 'YYYY-MM-DD';
 
+/** Returns the UTC midnight of `date`. Date.parse is much faster than moment's parser, and lists call this for each row. */
+export function parseDate(date: CalendarDate): moment.Moment {
+  return moment.utc(Date.parse(date));
+}
+
 export function getDate(instant: Instant, timeZone: string): CalendarDate {
   return moment.tz(new Date(instant), timeZone).format(dateFormat);
 }
@@ -63,21 +68,21 @@ export function toQueryRange(
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return moment.utc(date).add(dayCount, 'days').format(dateFormat);
+  return parseDate(date).add(dayCount, 'days').format(dateFormat);
 }
 
 export function addMonths(
   date: CalendarDate,
   monthCount: number,
 ): CalendarDate {
-  return moment.utc(date).add(monthCount, 'months').format(dateFormat);
+  return parseDate(date).add(monthCount, 'months').format(dateFormat);
 }
 
 export function countDaysBetween(
   earlierDate: CalendarDate,
   laterDate: CalendarDate,
 ): number {
-  return moment.utc(laterDate).diff(moment.utc(earlierDate), 'days');
+  return parseDate(laterDate).diff(parseDate(earlierDate), 'days');
 }
 
 export function countMinutesBetween(start: Instant, end: Instant): number {
@@ -92,8 +97,8 @@ export function getDateRange(
   unit: 'week' | 'month',
 ): DateRange {
   return {
-    startDate: moment.utc(date).startOf(unit).format(dateFormat),
-    endDate: moment.utc(date).endOf(unit).format(dateFormat),
+    startDate: parseDate(date).startOf(unit).format(dateFormat),
+    endDate: parseDate(date).endOf(unit).format(dateFormat),
   };
 }
 

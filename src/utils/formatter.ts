@@ -10,6 +10,7 @@ import {
   getDate,
   getTimeOfDay,
   type Instant,
+  parseDate,
   type TimeOfDay,
 } from './dates';
 
@@ -52,8 +53,7 @@ export class Formatter {
 
   formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
     const { language } = this.options;
-    return moment
-      .utc(date)
+    return parseDate(date)
       .locale(language)
       .format(dateFormats[style][language]);
   }
@@ -65,9 +65,10 @@ export class Formatter {
   /** "Jan 3 – 16", "Jan 31 – Feb 13" or "Jan 3". */
   formatDateRange({ startDate, endDate }: DateRange): string {
     if (startDate === endDate) return this.formatDate(startDate, 'monthDay');
-    const isSameMonth = moment
-      .utc(startDate)
-      .isSame(moment.utc(endDate), 'month');
+    const isSameMonth = parseDate(startDate).isSame(
+      parseDate(endDate),
+      'month',
+    );
     const isMonthFirst = this.options.language === 'en';
     const start = this.formatDate(
       startDate,
@@ -138,11 +139,11 @@ export class Formatter {
     return `${this.formatTime(start)} – ${this.formatTimeAfter(end, start)}`;
   }
 
-  /** "Mon, Jan 11, 19:00 – 07:00", for use in a sentence. Past a day, the end has its date too. */
+  /** "Mon, Jan 11, 19:00 – 07:00⁺¹", for use in a sentence. Past a day, the end has its date too. */
   formatDateTimeRange(start: Instant, end: Instant): string {
     // A 24-hour shift has 25 hours when daylight saving time ends.
     const exceedsOneDay = countMinutesBetween(start, end) > minutesPerDay + 60;
-    return `${this.formatDateTime(start)} – ${exceedsOneDay ? this.formatDateTime(end) : this.formatTime(end)}`;
+    return `${this.formatDateTime(start)} – ${exceedsOneDay ? this.formatDateTime(end) : this.formatTimeAfter(end, start)}`;
   }
 
   /** "24h", "11h 54m" or "8m". */

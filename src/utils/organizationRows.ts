@@ -79,19 +79,20 @@ function buildUnitRows(
   const dayStart = Date.parse(toInstant(date, '00:00', organization.timeZone));
   const positionIds = organization.positions.map(({ id }) => id);
   const isOwnUnit = (unit: Unit): boolean => member.unitIds.includes(unit.id);
+  const shiftsByUnitId = new Map<string, Shift[]>(
+    organization.units.map(({ id }) => [id, []]),
+  );
+  for (const shift of shifts) shiftsByUnitId.get(shift.unitId)?.push(shift);
 
   return organization.units
     .filter((unit) => !filter.unitId || unit.id === filter.unitId)
     .sort((a, b) => Number(isOwnUnit(b)) - Number(isOwnUnit(a)))
     .flatMap((unit): OrganizationRow[] => {
-      const unitShifts = shifts
-        .filter((shift) => shift.unitId === unit.id)
-        .sort(
-          (a, b) =>
-            compareStarts(a, b) ||
-            positionIds.indexOf(a.positionId) -
-              positionIds.indexOf(b.positionId),
-        );
+      const unitShifts = (shiftsByUnitId.get(unit.id) ?? []).sort(
+        (a, b) =>
+          compareStarts(a, b) ||
+          positionIds.indexOf(a.positionId) - positionIds.indexOf(b.positionId),
+      );
       if (unitShifts.length === 0 && (unit.archived || filter.positionId))
         return [];
       return [

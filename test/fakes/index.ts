@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DeviceLocale } from '@/services/device/locale';
+import { deviceText } from '@/services/device/text';
 import type { Services } from '@/services/types';
 import type { FakeServer } from '../fakeServer';
 import { createFakeAuthBrowser } from './authBrowser';
@@ -42,6 +43,7 @@ export function createFakeServices(server: FakeServer) {
     push: new FakePush(),
     reminders: new FakeReminders(),
     storage: createFakeStorage(),
+    text: deviceText,
     tokenStore: createFakeTokenStore(),
   } satisfies Services;
 }

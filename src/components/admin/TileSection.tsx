@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
@@ -8,6 +8,7 @@ import {
   Row,
   SectionHeader,
 } from '@/components/common';
+import { useEffectiveWidth, useFontScale } from '@/hooks/useFontScale';
 import type { ToneName } from '@/theme';
 
 export interface Tile {
@@ -25,8 +26,9 @@ export function TileSection({
   title: string;
   tiles: Tile[];
 }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < 375;
+  const effectiveWidth = useEffectiveWidth();
+  const fontScale = useFontScale();
+  const isNarrow = effectiveWidth < 375;
   return (
     <>
       <SectionHeader title={title} />

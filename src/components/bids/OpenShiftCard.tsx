@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Divider } from '@/components/common';
 import { getStatusBadge } from '@/components/requests/RequestStatusBadge';
@@ -8,7 +8,11 @@ import type { Shift } from '@/services/api/schema';
 import { BidControls } from './BidControls';
 import { BiddingSummary } from './BiddingSummary';
 
-export function OpenShiftCard({ shift }: { shift: Shift }): ReactNode {
+export const OpenShiftCard = memo(function OpenShiftCard({
+  shift,
+}: {
+  shift: Shift;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: shiftId, myBid, allowedActions } = shift;
@@ -48,4 +52,4 @@ export function OpenShiftCard({ shift }: { shift: Shift }): ReactNode {
       )}
     </ShiftCard>
   );
-}
+});

@@ -18,5 +18,5 @@ export function formatCoordinates({
   lat: number;
   lng: number;
 }): string {
-  return `${lat.toFixed(4)},\u00A0${lng.toFixed(4)}`;
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-// eslint-disable-next-line no-restricted-imports -- This is the one wrapper around Text.
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { useServices } from '@/contexts/ServicesContext';
 import {
   fontFamilies,
+  maxFontScale,
   textVariants,
   type Theme,
   type ToneName,
@@ -41,9 +42,12 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const theme = useTheme();
+  const { ScalableText } = useServices().text;
   return (
-    <Text
-      maxFontSizeMultiplier={textVariants[variant].fontSize > 20 ? 1.4 : 2}
+    <ScalableText
+      maxFontSizeMultiplier={
+        textVariants[variant].fontSize > 20 ? 1.4 : maxFontScale
+      }
       style={[
         styles.text,
         textVariants[variant],

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 48,
     paddingHorizontal: 12,
-    paddingVertical: 2,
+    paddingVertical: 6,
     borderRadius: radii.control,
   },
   rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },

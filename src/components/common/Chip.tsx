@@ -43,6 +43,7 @@ export function Chip({
           weight="medium"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
         >
           {label}
         </AppText>
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: minTargetSize,
     minWidth: minTargetSize,
-    maxWidth: 260,
+    maxWidth: 280,
     justifyContent: 'center',
   },
   chip: {

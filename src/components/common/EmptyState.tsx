@@ -55,7 +55,7 @@ export function ErrorState({
   onRetry,
 }: {
   error: unknown;
-  onRetry: () => void;
+  onRetry?: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { describeError } = useProblemText();
@@ -65,11 +65,13 @@ export function ErrorState({
       tone="gray"
       title={t('common.loadFailed')}
       message={describeError(error)}
-      action={{
-        label: t('common.retry'),
-        icon: 'refresh-cw',
-        onPress: onRetry,
-      }}
+      action={
+        onRetry && {
+          label: t('common.retry'),
+          icon: 'refresh-cw',
+          onPress: onRetry,
+        }
+      }
     />
   );
 }

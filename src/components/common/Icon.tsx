@@ -1,6 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { useTheme } from '@/theme';
+import { View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
+import { maxFontScale, textVariants, useTheme } from '@/theme';
 import { getTextColor, type TextColor } from './AppText';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -24,5 +26,20 @@ export function Icon({
       color={getTextColor(useTheme(), color)}
       aria-hidden
     />
+  );
+}
+
+/** Leads a paragraph of `small` text. It grows at half the rate of the text, and stays centred on the first line. */
+export function LeadingIcon({
+  size = 16,
+  maxFontSizeMultiplier = maxFontScale,
+  ...props
+}: IconProps & { maxFontSizeMultiplier?: number }): ReactNode {
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier);
+  const height = textVariants.small.lineHeight * fontScale;
+  return (
+    <View style={{ height, justifyContent: 'center' }}>
+      <Icon size={(size * (1 + fontScale)) / 2} {...props} />
+    </View>
   );
 }

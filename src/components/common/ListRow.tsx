@@ -5,7 +5,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -45,7 +46,7 @@ export function ListRow({
   isDisabled,
   isCompact,
 }: ListRowProps): ReactNode {
-  const minTextWidth = 132 * useWindowDimensions().fontScale;
+  const minTextWidth = 132 * useFontScale();
   const style = [styles.row, !isCompact && styles.padded];
   const content = (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, type TextColor } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { type IconName, LeadingIcon } from './Icon';
 import { Row } from './Layout';
 
 interface MetaRowProps {
@@ -18,9 +18,7 @@ export function MetaRow({
 }: MetaRowProps): ReactNode {
   return (
     <Row gap={8} align="flex-start" style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={color} />
-      </View>
+      <LeadingIcon name={icon} color={color} />
       <AppText variant="small" color={color}>
         {text}
       </AppText>
@@ -30,5 +28,4 @@ export function MetaRow({
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1 },
-  icon: { paddingTop: 2 },
 });

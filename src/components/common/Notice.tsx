@@ -5,7 +5,7 @@ import { ApiError } from '@/services/api/errors';
 import type { Warning } from '@/services/api/schema';
 import { minTargetSize, radii, type ToneName, useTheme } from '@/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { type IconName, LeadingIcon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -15,6 +15,7 @@ interface NoticeProps {
   tone?: ToneName;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  maxFontSizeMultiplier?: number;
 }
 
 const defaultIcons: Partial<Record<ToneName, IconName>> = {
@@ -28,6 +29,7 @@ export function Notice({
   tone = 'blue',
   icon,
   action,
+  maxFontSizeMultiplier,
 }: NoticeProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].fill;
   return (
@@ -37,13 +39,18 @@ export function Notice({
       role={tone === 'red' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
-      <Icon
+      <LeadingIcon
         name={icon ?? defaultIcons[tone] ?? 'info'}
         size={18}
         color={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
       />
       <Column gap={0} isFlexible>
-        <AppText variant="small" color={tone}>
+        <AppText
+          variant="small"
+          color={tone}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {text}
         </AppText>
         {action && (
@@ -63,7 +70,12 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   const { describeError } = useProblemText();
   const text = error instanceof ApiError ? describeError(error) : undefined;
   useAnnouncement(text);
-  return text !== undefined && <Notice tone="red" text={text} />;
+  // It is often in a footer, which does not scroll and shares the screen with the keyboard.
+  return (
+    text !== undefined && (
+      <Notice tone="red" text={text} maxFontSizeMultiplier={1.4} />
+    )
+  );
 }
 
 /** Shows an approver the consequences of a decision. */
@@ -84,7 +96,7 @@ const styles = StyleSheet.create({
   notice: { padding: 12, borderRadius: radii.control },
   action: {
     minHeight: minTargetSize,
-    justifyContent: 'center',
+    paddingVertical: 12,
     marginTop: -8,
     marginBottom: -12,
   },

@@ -23,7 +23,12 @@ export function PeriodStepper({
         label={t('common.previous')}
         onPress={() => onStep(-1)}
       />
-      <AppText role="heading" variant="section" align="center">
+      <AppText
+        role="heading"
+        variant="section"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </AppText>
       <IconButton

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isRecordUnavailable } from '@/services/api/errors';
 import { ErrorState } from './EmptyState';
 import { getVisibleData, type QueryState } from './queryState';
 import { ScrollContent } from './ScrollContent';
@@ -43,7 +44,10 @@ export function QueryFallback({
   skeleton,
 }: QueryFallbackProps<unknown>): ReactNode {
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <ErrorState
+      error={query.error}
+      onRetry={isRecordUnavailable(query.error) ? undefined : query.refetch}
+    />
   ) : (
     <Skeleton {...skeleton} />
   );

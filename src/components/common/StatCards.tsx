@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
 import { Row } from './Layout';
@@ -12,7 +13,8 @@ interface Stat {
 }
 
 export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const longestValueLength = Math.max(
     ...stats.map((stat) => stat.value.length),
   );
@@ -29,6 +31,7 @@ export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
             variant={usesSmallText ? 'strong' : 'heading'}
             weight="bold"
             color={color}
+            maxFontSizeMultiplier={1.6}
             align="center"
           >
             {value}

@@ -46,7 +46,12 @@ export function ToastHost(): ReactNode {
           name={toast.kind === 'success' ? 'check-circle' : 'alert-circle'}
           color="background"
         />
-        <AppText variant="small" weight="medium" color="background">
+        <AppText
+          variant="small"
+          weight="medium"
+          color="background"
+          maxFontSizeMultiplier={1.4}
+        >
           {toast.message}
         </AppText>
       </Row>

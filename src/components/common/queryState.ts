@@ -1,4 +1,4 @@
-import { ApiError } from '@/services/api/errors';
+import { isRecordUnavailable } from '@/services/api/errors';
 import type { CachedRecord } from '@/services/cachedRecord';
 
 /** The part of a query result that the loading, failed and offline states need. */
@@ -12,14 +12,12 @@ export interface QueryState<Data> {
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
-/** Returns the data to show: none once the server says that the record is gone or no longer the user's to see. */
+/** Returns the data to show: none once the record is unavailable, even if it is cached. */
 export function getVisibleData<Data>({
   data,
   error,
 }: QueryState<Data>): Data | undefined {
-  return error instanceof ApiError && [403, 404].includes(error.status)
-    ? undefined
-    : data;
+  return isRecordUnavailable(error) ? undefined : data;
 }
 
 /** Substitutes a list's copy of a record while the record's own request is pending or has failed. */

@@ -86,6 +86,16 @@ describe('QueryContent', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
+  it('offers no Retry for a record that is gone', async () => {
+    const context = createTestContext();
+    context.server.setError('get', '/shifts/{id}', 404, 'not_found');
+
+    await renderScreen(context, NotesScreen);
+
+    await screen.findByText('This is no longer available.');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('shows cached data with its age after an offline cold start', async () => {
     const context = await renderCachedNotes();
     jest.setSystemTime(new Date(parseTime('01-08 09:00')));

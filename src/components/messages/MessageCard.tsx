@@ -68,6 +68,7 @@ export function MessageCard({ message, isSent }: MessageCardProps): ReactNode {
               weight="medium"
               color="secondaryText"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
               style={styles.correspondent}
             >
               {isSent ? audienceText : message.senderName}
@@ -75,6 +76,7 @@ export function MessageCard({ message, isSent }: MessageCardProps): ReactNode {
             <AppText
               variant="caption"
               color={isUnread ? 'link' : 'secondaryText'}
+              maxFontSizeMultiplier={1.4}
             >
               {sentAtText}
             </AppText>

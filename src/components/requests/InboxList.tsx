@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Column,
@@ -28,16 +28,10 @@ const getItemKey = (item: InboxItem): string => `${item.kind}:${item.id}`;
 
 export function InboxList({ tab, onCreateRequest }: InboxListProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const inbox = useInbox(tab);
   const firstEarlierItem = inbox.data?.find((item) => !item.isWaiting);
   const hasOnlyEarlierItems =
     !!firstEarlierItem && firstEarlierItem === inbox.data?.[0];
-
-  function openItem({ kind, id }: InboxItem): void {
-    if (kind === 'bid_group') navigation.navigate('ShiftBids', { shiftId: id });
-    else navigation.navigate('RequestDetail', { kind, id });
-  }
 
   return (
     <QueryList
@@ -68,13 +62,25 @@ export function InboxList({ tab, onCreateRequest }: InboxListProps): ReactNode {
           {item === firstEarlierItem && (
             <SectionHeader title={t('requests.inbox.earlier')} />
           )}
-          <InboxItemCard
-            key={getItemKey(item)}
-            item={item}
-            onPress={() => openItem(item)}
-          />
+          <InboxRow key={getItemKey(item)} item={item} />
         </Column>
       )}
     />
   );
 }
+
+const InboxRow = memo(function InboxRow({
+  item,
+}: {
+  item: InboxItem;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { kind, id } = item;
+
+  function openItem(): void {
+    if (kind === 'bid_group') navigation.navigate('ShiftBids', { shiftId: id });
+    else navigation.navigate('RequestDetail', { kind, id });
+  }
+
+  return <InboxItemCard item={item} onPress={openItem} />;
+});

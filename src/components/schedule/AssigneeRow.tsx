@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText, Avatar, ListRow } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
+import { useEffectiveWidth } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordName } from '@/hooks/useRecordName';
 import type { ShiftSummary } from '@/services/api/schema';
@@ -41,9 +41,9 @@ function ShiftTimes({
   shift: ShiftSummary;
 }): ReactNode {
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   const fitsOneLine =
-    width / fontScale >= (formatter.options.uses24HourClock ? 375 : 430);
+    effectiveWidth >= (formatter.options.uses24HourClock ? 375 : 430);
   return (
     <AppText variant="small" color="secondaryText" maxFontSizeMultiplier={1.3}>
       {fitsOneLine

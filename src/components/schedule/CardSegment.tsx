@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -28,7 +28,10 @@ interface CardSegmentProps {
 }
 
 /** One row of a unit's card in Org Schedule. */
-export function CardSegment({ row, date }: CardSegmentProps): ReactNode {
+export const CardSegment = memo(function CardSegment({
+  row,
+  date,
+}: CardSegmentProps): ReactNode {
   const styles = useStyles(createStyles);
   const isCarryOver =
     row.kind === 'carryOver' || row.kind === 'carryOverHeader';
@@ -45,7 +48,7 @@ export function CardSegment({ row, date }: CardSegmentProps): ReactNode {
       <SegmentContent row={row} date={date} />
     </SegmentFrame>
   );
-}
+});
 
 function SegmentContent({ row, date }: CardSegmentProps): ReactNode {
   const { t } = useTranslation();

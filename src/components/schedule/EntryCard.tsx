@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, DateBlock, ListRow } from '@/components/common';
@@ -14,7 +14,11 @@ import type { ScheduleEntry } from '@/utils/scheduleEntries';
 import { assignmentTones, getAssignmentBadge } from './shiftBadge';
 
 /** One of the member's shifts, days off or events. It opens its record. */
-export function EntryCard({ entry }: { entry: ScheduleEntry }): ReactNode {
+export const EntryCard = memo(function EntryCard({
+  entry,
+}: {
+  entry: ScheduleEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (entry.kind === 'event') return <EventEntryCard event={entry.event} />;
@@ -29,7 +33,7 @@ export function EntryCard({ entry }: { entry: ScheduleEntry }): ReactNode {
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />
   );
-}
+});
 
 export function EventEntryCard({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation();

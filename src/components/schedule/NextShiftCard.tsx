@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, MetaRow, Row, Touchable } from '@/components/common';
@@ -16,7 +16,11 @@ import { getAssignmentBadge } from './shiftBadge';
 const maxExactCountdownMinutes = 48 * 60;
 
 /** The member's shift in progress, or else their next one. */
-export function NextShiftCard({ shift }: { shift: Shift }): ReactNode {
+export const NextShiftCard = memo(function NextShiftCard({
+  shift,
+}: {
+  shift: Shift;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -105,7 +109,7 @@ export function NextShiftCard({ shift }: { shift: Shift }): ReactNode {
       )}
     </Touchable>
   );
-}
+});
 
 function describeColleagues(colleagues: ShiftSummary[], t: TFunction): string {
   const namesById = new Map(

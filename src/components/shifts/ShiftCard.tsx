@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   type BadgeProps,
@@ -9,6 +9,7 @@ import {
   ListRow,
   type ListRowProps,
 } from '@/components/common';
+import { useEffectiveWidth } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPositionText } from '@/hooks/useRecordName';
 import type { ShiftSummary } from '@/services/api/schema';
@@ -34,9 +35,9 @@ export function ShiftCard({
 }: ShiftCardProps): ReactNode {
   const formatter = useFormatter();
   const formatUnitPosition = useUnitPositionText();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   const showsDuration =
-    formatter.options.uses24HourClock || width / fontScale >= 360;
+    formatter.options.uses24HourClock || effectiveWidth >= 360;
   const durationBadge = showsDuration && {
     label: formatter.formatDuration(
       countMinutesBetween(shift.start, shift.end),

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Badge,
@@ -16,6 +16,7 @@ import {
 } from '@/components/common';
 import { getAssignmentBadge } from '@/components/schedule/shiftBadge';
 import { useCurrentMember } from '@/contexts/MemberContext';
+import { useEffectiveWidth } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRecordName } from '@/hooks/useRecordName';
@@ -126,9 +127,9 @@ function Endpoint({
   align: 'flex-start' | 'flex-end';
 }): ReactNode {
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   const usesSmallText =
-    width / fontScale < (formatter.options.uses24HourClock ? 300 : 380);
+    effectiveWidth < (formatter.options.uses24HourClock ? 300 : 380);
   return (
     <Column gap={0} align={align}>
       <AppText

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText, Column, Icon, Inset, Row } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
+import { useEffectiveWidth } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ShiftSummary, SwapRequest } from '@/services/api/schema';
 import { countMinutesBetween } from '@/utils/dates';
@@ -15,8 +15,8 @@ export function SwapSummary({ request }: { request: SwapRequest }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const ownMemberId = useCurrentMember().id;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < minSideBySideWidth * fontScale;
+  const effectiveWidth = useEffectiveWidth();
+  const isNarrow = effectiveWidth < minSideBySideWidth;
   const isSwap = request.type === 'swap';
   const getPartyName = (id: string | null, name: string | null): string =>
     id === ownMemberId

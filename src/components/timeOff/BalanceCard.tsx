@@ -1,18 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  Column,
-  IconTile,
-  MetaRow,
-  ProgressBar,
-  Row,
-} from '@/components/common';
+import { AppText, Card, MetaRow, ProgressBar } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import type { PtoBalance } from '@/services/api/schema';
 import { getRemainingAmount } from '@/utils/pto';
+import { AmountRow } from './AmountRow';
 import { getPtoAppearance } from './ptoAppearance';
 
 interface BalanceCardProps {
@@ -32,29 +25,22 @@ export function BalanceCard({ balance, onPress }: BalanceCardProps): ReactNode {
 
   return (
     <Card onPress={onPress}>
-      <Row>
-        <IconTile icon={icon} tone={tone} />
-        <Column gap={0} isFlexible>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="small" color="secondaryText">
-            {t('timeOff.balance.pendingAndUsed', {
-              pending: formatter.formatNumber(balance.pending),
-              used: formatter.formatNumber(balance.used),
-            })}
-          </AppText>
-        </Column>
-        <Column gap={0} align="flex-end">
-          <AppText
-            variant="figure"
-            color={remainingAmount < 0 ? 'red' : 'text'}
-          >
-            {formatter.formatNumber(remainingAmount)}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {t(`timeOff.balance.left.${unit}`, { count: remainingAmount })}
-          </AppText>
-        </Column>
-      </Row>
+      <AmountRow
+        icon={icon}
+        tone={tone}
+        title={name}
+        subtitle={t('timeOff.balance.pendingAndUsed', {
+          pending: formatter.formatNumber(balance.pending),
+          used: formatter.formatNumber(balance.used),
+        })}
+      >
+        <AppText variant="figure" color={remainingAmount < 0 ? 'red' : 'text'}>
+          {formatter.formatNumber(remainingAmount)}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {t(`timeOff.balance.left.${unit}`, { count: remainingAmount })}
+        </AppText>
+      </AmountRow>
       <ProgressBar
         segments={[
           { fraction: remainingAmount / totalAmount, tone },

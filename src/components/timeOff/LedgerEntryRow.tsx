@@ -5,15 +5,13 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
-  Column,
   type IconAppearance,
-  IconTile,
   MetaRow,
-  Row,
 } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PtoLedgerCause, PtoLedgerEntry } from '@/services/api/schema';
 import { joinDetails } from '@/utils/text';
+import { AmountRow } from './AmountRow';
 
 const appearances: Record<PtoLedgerCause, IconAppearance> = {
   adjustment: { icon: 'sliders', tone: 'gray' },
@@ -51,22 +49,19 @@ export function LedgerEntryRow({
           : undefined
       }
     >
-      <Row>
-        <IconTile {...appearances[entry.cause]} />
-        <Column gap={0} isFlexible>
-          <AppText variant="strong">
-            {t(`timeOff.ledger.causes.${entry.cause}`)}
-          </AppText>
-          {startDate && endDate && (
-            <AppText variant="small" color="secondaryText">
-              {t('timeOff.ledger.forDates', {
-                dates: formatter.formatDateRange({ startDate, endDate }),
-              })}
-            </AppText>
-          )}
-        </Column>
+      <AmountRow
+        {...appearances[entry.cause]}
+        title={t(`timeOff.ledger.causes.${entry.cause}`)}
+        subtitle={
+          startDate &&
+          endDate &&
+          t('timeOff.ledger.forDates', {
+            dates: formatter.formatDateRange({ startDate, endDate }),
+          })
+        }
+      >
         <EntryAmount entry={entry} />
-      </Row>
+      </AmountRow>
       {entry.reason !== '' && (
         <MetaRow icon="message-square" color="text" text={entry.reason} />
       )}
@@ -89,7 +84,7 @@ function EntryAmount({ entry }: { entry: PtoLedgerEntry }): ReactNode {
   const sign = availableChange < 0 ? '−' : '+';
 
   return (
-    <Column gap={0} align="flex-end">
+    <>
       {changesOnlyPending ? (
         <AppText variant="section" color="secondaryText">
           {formatter.formatNumber(Math.abs(pendingChange))}
@@ -113,7 +108,7 @@ function EntryAmount({ entry }: { entry: PtoLedgerEntry }): ReactNode {
               amount: formatter.formatNumber(entry.availableAfter),
             })}
       </AppText>
-    </Column>
+    </>
   );
 }
 

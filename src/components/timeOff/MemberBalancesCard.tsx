@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   AppText,
   Avatar,
@@ -11,6 +10,7 @@ import {
   ListRow,
   Row,
 } from '@/components/common';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import { useRecordName } from '@/hooks/useRecordName';
@@ -50,10 +50,7 @@ function BalanceFigure({ balance }: { balance: PtoBalance }): ReactNode {
   const formatter = useFormatter();
   const { name, unit } = usePtoType(balance.ptoTypeId);
   return (
-    <Column
-      gap={0}
-      style={{ flexGrow: 1, flexBasis: 72 * useWindowDimensions().fontScale }}
-    >
+    <Column gap={0} style={{ flexGrow: 1, flexBasis: 72 * useFontScale() }}>
       <AppText variant="caption" color="secondaryText">
         {name}
       </AppText>

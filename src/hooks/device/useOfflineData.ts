@@ -15,20 +15,25 @@ import {
 } from '@/hooks/resources/useSchedule';
 import { buildTimecardQuery } from '@/hooks/resources/useTimecard';
 import { useApi } from '@/hooks/useApi';
-import { prefetchApiQuery, toQueryOptions } from '@/hooks/useApiQuery';
+import {
+  type ApiQuery,
+  type PagedApiQuery,
+  prefetchApiQuery,
+  toQueryOptions,
+} from '@/hooks/useApiQuery';
 import { findPayPeriod } from '@/utils/payPeriod';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 
+/** Lets the first screen render before the organization's days, which can be large, are read. */
+const prefetchDelayMs = 1500;
+
 /** Keeps what a member must be able to read offline on the device, whether or not they open its screens. */
 export function useOfflineData(): void {
   const api = useApi();
-  const queryClient = useQueryClient();
   const scope = useScheduleScope();
   const organization = useOrganization();
   const { role } = useCurrentMember();
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
   const { data: requestCounts } = useQuery(
     toQueryOptions(api, buildRequestCountsQuery()),
   );
@@ -56,18 +61,34 @@ export function useOfflineData(): void {
   useQueries({
     queries: queries
       .filter(({ topics }) => !topics.includes('organization_shifts'))
-      .map((query) => ({
-        ...toQueryOptions<unknown>(api, query),
+      .map((query) => toQueryOptions<unknown>(api, query))
+      .map((options) => ({
+        ...options,
+        meta: options.meta && { ...options.meta, isBackground: true },
         notifyOnChangeProps: [],
       })),
   });
 
+  useDelayedPrefetch(queries, scope.today);
+  useDelayedPrefetch(pagedQueries, requestCounts);
+}
+
+/** Loads those of `queries` that are stale when the app is online in the foreground, and again when `trigger` changes. */
+function useDelayedPrefetch(
+  queries: (ApiQuery<unknown> | PagedApiQuery<unknown>)[],
+  trigger: unknown,
+): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
   const prefetchQueries = useEffectEvent(() => {
-    for (const query of [...queries, ...pagedQueries])
-      void prefetchApiQuery(queryClient, api, query);
+    for (const query of queries) void prefetchApiQuery(queryClient, api, query);
   });
 
   useEffect(() => {
-    if (isOnline && isForeground) prefetchQueries();
-  }, [isOnline, isForeground, scope.today, requestCounts]);
+    if (!isOnline || !isForeground) return;
+    const timer = setTimeout(() => prefetchQueries(), prefetchDelayMs);
+    return () => clearTimeout(timer);
+  }, [isOnline, isForeground, trigger]);
 }

@@ -8,6 +8,7 @@ import {
   buildPunch,
 } from '@test/fakeServer/punchBuilders';
 import { createTestContext, renderScreen } from '@test/renderScreen';
+import { Text } from 'react-native';
 import { ClockScreen } from './ClockScreen';
 
 const returnToForeground = () =>
@@ -118,6 +119,27 @@ it('counts the seconds since the "in"', async () => {
   await advanceTime(3000);
 
   expect(screen.getByText('2:05:03')).toBeOnTheScreen();
+});
+
+it('renders no text but the timer as the seconds pass', async () => {
+  const context = createTestContext('01-08 09:00');
+  const ScalableText = jest.fn((props) => <Text {...props} />);
+  context.services.text = { ...context.services.text, ScalableText };
+  setShift(
+    context,
+    buildPunch({ kind: 'in', deviceTime: parseTime('01-08 06:55') }),
+  );
+  await renderClock(context);
+  await advanceTime(100);
+  ScalableText.mockClear();
+
+  await advanceTime(1000);
+  await advanceTime(1000);
+
+  const renderedTexts = ScalableText.mock.calls.map(
+    ([props]) => props.children,
+  );
+  expect(renderedTexts).toEqual(['2:05:01', '2:05:02']);
 });
 
 it('announces a refusal and gives its reason', async () => {

@@ -30,3 +30,8 @@ export class NetworkError extends Error {
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** The server says that the record is gone or not the user's to see. */
+export function isRecordUnavailable(error: unknown): boolean {
+  return error instanceof ApiError && [403, 404].includes(error.status);
+}

@@ -13,6 +13,7 @@ import { devicePush } from './push';
 import { deviceReminders } from './reminders';
 import { createDeviceSocket } from './socket';
 import { deviceStorage } from './storage';
+import { deviceText } from './text';
 import { deviceTokenStore } from './tokenStore';
 
 export function createDeviceServices(): Services {
@@ -40,6 +41,7 @@ export function createDeviceServices(): Services {
     push: devicePush,
     reminders: deviceReminders,
     storage: deviceStorage,
+    text: deviceText,
     tokenStore: deviceTokenStore,
   };
 }

@@ -1,10 +1,11 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { Row } from '../Layout';
 
 /** Fields side by side, such as a start and an end. They stack when there is no room. */
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  const flexBasis = 140 * useWindowDimensions().fontScale;
+  const flexBasis = 140 * useFontScale();
   return (
     <Row isWrapping align="flex-start">
       {Children.map(
