@@ -231,3 +231,39 @@ test('an approver adds a missing clock-out from On duty now', async ({
 
   await expect(phone.getControl('button', 'Mon, Feb 1')).toContainText('8h 5m');
 });
+
+test('Clock counts down to the next shift in hours and minutes', async ({
+  backend,
+  phone,
+}) => {
+  await phone.setClock('02-01 17:15');
+  const { dana } = await createScheduledWorker(
+    backend,
+    '02-01 19:00',
+    '02-02 07:00',
+  );
+
+  await openClock(phone, dana);
+
+  await expect(phone.getText(/^Shift starts in 1h 4\dm$/)).toBeVisible();
+});
+
+test('a shift without punches opens a correction for its date', async ({
+  backend,
+  phone,
+}) => {
+  await phone.setClock('02-03 12:00');
+  const { dana } = await createScheduledWorker(
+    backend,
+    '02-01 19:00',
+    '02-02 07:00',
+  );
+  await openClock(phone, dana);
+  await phone.tapButton('Timecard');
+
+  await phone.tapButton(/^Add time for Feb\s1$/);
+
+  await expect(phone.getControl('button', 'Clock-in date:')).toContainText(
+    'Feb 1',
+  );
+});

@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { createWorkedShift } from './support/payroll';
+import {
+  createCorrectionAfterExport,
+  createWorkedShift,
+} from './support/payroll';
 import { createPunch } from './support/punches';
 
 test('an admin approves the clean timecards and downloads the export', async ({
@@ -67,4 +70,33 @@ test('an admin creates a 7(k) rule and assigns it to everyone', async ({
     regularMinutes: 2880,
     overtimeMinutes: 0,
   });
+});
+
+test('Timecards links to a timecard that changed after the previous export', async ({
+  backend,
+  phone,
+}) => {
+  const { admin } = await createCorrectionAfterExport(backend, phone);
+  await phone.launchAs(admin);
+  await phone.openAdminTile('timecards');
+
+  await phone.tapButton('Open Jan');
+
+  await expect(phone.getControl('button', 'Dana Whitlock')).toContainText(
+    'Changed',
+  );
+});
+
+test("Payroll export links to the previous period's unexported changes", async ({
+  backend,
+  phone,
+}) => {
+  const { admin, timecard } = await createCorrectionAfterExport(backend, phone);
+  await admin.post('/timecards/approve', timecard);
+  await phone.launchAs(admin);
+  await phone.openAdminTile('payrollExports');
+
+  await phone.tapButton('Open Jan');
+
+  await expect(phone.getText('Revision 2')).toBeVisible();
 });

@@ -158,3 +158,74 @@ test("a second browser shows a swap's approval without a reload", async ({
   );
   await supervisorPhone.page.close();
 });
+
+test('a request that arrived while the app was closed is approved in two taps', async ({
+  backend,
+  phone,
+  page,
+}) => {
+  const station = await createStation(backend, phone);
+  await phone.launchAs(station.supervisor);
+  await phone.tapTab('Requests');
+  await expect(phone.getText('Nothing is waiting for you')).toBeVisible();
+  await page.goto('/healthz');
+  await createAcceptedSwap(station);
+
+  await phone.launchAs(station.supervisor);
+  await phone.tapTab('Requests');
+  await phone.tapButton('Approve');
+
+  await expect(phone.getText('The schedule is updated.')).toBeVisible();
+});
+
+test('the notification of a cover that a colleague took says that the offer is closed', async ({
+  backend,
+  phone,
+}) => {
+  const { organization, dana, theo, supervisor, danaShift } =
+    await createStation(backend, phone);
+  const priya = await organization.createMember('Priya Lund');
+  const { id } = await dana.post('/swaps', {
+    type: 'cover',
+    requesterShiftId: danaShift.id,
+  });
+  await theo.post(`/swaps/${id}/accept`);
+  await supervisor.post(`/swaps/${id}/approve`);
+  await phone.launchAs(priya);
+
+  await phone.tapButton('Notifications');
+  await phone.tapButton(/Can you cover a shift/);
+
+  await expect(phone.getText('This offer is closed')).toBeVisible();
+});
+
+test("time off requested from a shift starts with that shift's date and hours", async ({
+  backend,
+  phone,
+}) => {
+  const { organization, dana } = await createStation(backend, phone);
+  await organization.createBalance(dana, 'Vacation', 48);
+  await phone.launchAs(dana);
+
+  await phone.tapButton('Next shift');
+  await phone.tapButton('Request time off');
+  await phone.tapButton(/^Submit request.*24\shours/);
+
+  await expect(phone.getText('Request sent for approval')).toBeVisible();
+  expect((await dana.get('/pto')).requests).toMatchObject([
+    { startDate: '2027-01-11', endDate: '2027-01-11', totalAmount: 24 },
+  ]);
+});
+
+test('a hidden offer can still be accepted', async ({ backend, phone }) => {
+  const { dana, theo, danaShift } = await createStation(backend, phone);
+  await dana.post('/swaps', { type: 'cover', requesterShiftId: danaShift.id });
+  await phone.launchAs(theo);
+  await phone.tapTab('Requests');
+  await phone.tapButton('Not for me');
+  await expect(phone.getText('No offers need your answer.')).toBeVisible();
+
+  await phone.tapButton('Accept');
+
+  await expect(phone.getText('It now needs approval.')).toBeVisible();
+});

@@ -30,6 +30,12 @@ test('team home', async ({ phone, backend, capture, t }) => {
   await phone.tapTab(t('common.tabs.more'));
   await phone.tapButton(t('admin.teamTitle'));
   await capture('admin-team');
+
+  await phone.tapButton(t('timeOff.sickCall.title'));
+  await capture('admin-sick-call');
+  await phone.fillField(t('vacancy.search'), 'zzz');
+  await phone.getText(t('common.noResults')).waitFor();
+  await capture('admin-sick-call-no-results');
 });
 
 test('a new organization', async ({ phone, backend, capture, t }) => {
@@ -42,4 +48,21 @@ test('a new organization', async ({ phone, backend, capture, t }) => {
   await capture('coverage-empty');
   await phone.tapButton(t('coverage.setMinimums'));
   await capture('coverage-minimums-empty');
+});
+
+test('a sick call on a day without shifts', async ({
+  phone,
+  backend,
+  capture,
+  t,
+}) => {
+  await phone.setClock('01-08 05:30');
+  const { createMember } = await backend.createOrganization();
+  await phone.launchAs(
+    await createMember('Omar Reyes', { role: 'supervisor' }),
+  );
+  await phone.tapTab(t('common.tabs.more'));
+  await phone.tapButton(t('admin.teamTitle'));
+  await phone.tapButton(t('timeOff.sickCall.title'));
+  await capture('admin-sick-call-empty');
 });

@@ -46,3 +46,34 @@ test('shift history', async ({ backend, phone, capture, t }) => {
   await phone.tapButton(t('schedule.actions.cancel'));
   await capture('audit-cancel-reason');
 });
+
+test('empty history and edit reason', async ({
+  backend,
+  phone,
+  page,
+  capture,
+  t,
+}) => {
+  await phone.setClock('01-08 06:00');
+  const { admin, createMember, createShift } =
+    await backend.createOrganization();
+  await createShift(
+    await createMember('Dana Whitlock'),
+    '01-08 07:00',
+    '01-09 07:00',
+  );
+  await page.route('**/history*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await phone.launchAs(admin);
+  await phone.tapTab(t('schedule.orgSchedule'));
+  await phone.tapButton('Dana Whitlock');
+  await phone.tapButton(t('schedule.actions.view_history'));
+  await expect(phone.getText(t('audit.history.emptyTitle'))).toBeVisible();
+  await capture('audit-shift-history-empty');
+
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(t('schedule.actions.edit'));
+  await phone.fillField(t('common.fields.reason'), 'Moved for training.');
+  await capture('audit-edit-reason');
+});

@@ -16,6 +16,10 @@ test('members', async ({ backend, phone, capture, t }) => {
     await capture(`members-${sheet}`);
     await phone.tapButton(t('common.cancel'));
   }
+  await phone.tapButton(t('members.deactivation.action'));
+  await phone.fillField(t('common.fields.reason'), 'Retired after 22 years.');
+  await capture('members-deactivation-reason');
+  await phone.tapButton(t('common.cancel'));
   await phone.tapButton(t('members.form.editTitle'));
   await capture('members-edit');
 });

@@ -1,6 +1,9 @@
 import { parseTime } from '@test/fakeServer/builders';
 import { test } from '../support/fixtures';
-import { createWorkedShift } from '../support/payroll';
+import {
+  createCorrectionAfterExport,
+  createWorkedShift,
+} from '../support/payroll';
 import { createPunch } from '../support/punches';
 
 const period = '2027-01-03';
@@ -141,4 +144,22 @@ test('hours from the schedule', async ({ phone, backend, capture, t }) => {
   await phone.tapTab(t('common.tabs.clock'));
   await phone.tapButton(t('clock.timecard.title'));
   await capture('payroll-timecard-scheduled');
+});
+
+test('a change after the previous export', async ({
+  backend,
+  phone,
+  capture,
+  t,
+}) => {
+  const { admin } = await createCorrectionAfterExport(backend, phone);
+  await phone.launchAs(admin);
+  await phone.openAdminTile('timecards');
+  await phone
+    .getControl(
+      'button',
+      t('payroll.previousPeriod.open', { dates: '' }).trim(),
+    )
+    .waitFor();
+  await capture('payroll-previous-period');
 });

@@ -173,3 +173,22 @@ test('details of a bid, time off and a correction', async ({
     await phone.tapButton(t('common.back'));
   }
 });
+
+test('closed offer', async ({ backend, phone, capture, t }) => {
+  await phone.setClock('01-08 06:00');
+  const { createMember, createShift } = await backend.createOrganization();
+  const dana = await createMember('Dana Whitlock');
+  const theo = await createMember('Theo Marsh');
+  const priya = await createMember('Priya Lund');
+  const shift = await createShift(dana, '01-11 07:00', '01-12 07:00');
+  const { id } = await dana.post('/swaps', {
+    type: 'cover',
+    requesterShiftId: shift.id,
+  });
+  await theo.post(`/swaps/${id}/accept`);
+  await phone.launchAs(priya);
+  await phone.tapButton(t('notifications.title'));
+  await phone.tapButton(/Dana Whitlock/);
+  await phone.getText(t('requests.detail.closedOfferTitle')).waitFor();
+  await capture('requests-closed-offer');
+});

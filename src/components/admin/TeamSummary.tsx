@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, StatCards } from '@/components/common';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  StatCards,
+} from '@/components/common';
+import { GapSheet } from '@/components/coverage/GapSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManagedUnits } from '@/hooks/useManagedUnits';
 import { useNow, useToday } from '@/hooks/useNow';
@@ -26,6 +33,8 @@ export function TeamSummary({
   const getRecordName = useRecordName();
   const now = useNow();
   const today = useToday();
+  const [selectedCell, setSelectedCell] =
+    useState<Pick<UnitCoverage, 'unitId' | 'date'>>();
   const unitIds = new Set(useManagedUnits().map((unit) => unit.id));
   const gaps = coverages
     ?.flatMap((coverage) =>
@@ -40,6 +49,10 @@ export function TeamSummary({
       (first, second) => Date.parse(first.start) - Date.parse(second.start),
     );
   const nextGap = gaps?.[0];
+  const selectedCoverage = coverages?.find(
+    ({ unitId, date }) =>
+      unitId === selectedCell?.unitId && date === selectedCell.date,
+  );
   const formatCount = (count: number | undefined): string =>
     count === undefined ? '–' : formatter.formatNumber(count);
 
@@ -85,6 +98,24 @@ export function TeamSummary({
             missingCount: nextGap.missingCount,
             when: formatter.formatDateTimeRange(nextGap.start, nextGap.end),
           })}
+          action={{
+            label: t('admin.fillGap'),
+            onPress: () => setSelectedCell(nextGap),
+          }}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon="phone-incoming" tone="amber" />}
+          title={t('timeOff.sickCall.title')}
+          subtitle={t('admin.sickCallHint')}
+          onPress={() => navigation.navigate('SickCall')}
+        />
+      </ListGroup>
+      {selectedCoverage && (
+        <GapSheet
+          coverage={selectedCoverage}
+          onClose={() => setSelectedCell(undefined)}
         />
       )}
     </>

@@ -29,13 +29,32 @@ const adminSections = [
 ] as const;
 
 const supervisorSections = [
-  { name: 'team', tileNames: ['onDuty', 'coverage', 'members', 'timecards'] },
+  {
+    name: 'staffing',
+    tileNames: ['schedule', 'openShifts', 'coverage', 'onDuty'],
+  },
+  { name: 'people', tileNames: ['members', 'timecards'] },
 ] as const;
 
 export function TileMenu({ isAdmin }: { isAdmin: boolean }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const tiles = {
+    schedule: {
+      icon: 'calendar',
+      tone: 'blue',
+      onPress: () =>
+        navigate(
+          'Tabs',
+          { screen: 'Schedule', params: { view: 'organization' } },
+          { pop: true },
+        ),
+    },
+    openShifts: {
+      icon: 'plus-square',
+      tone: 'violet',
+      onPress: () => navigate('Tabs', { screen: 'OpenShifts' }, { pop: true }),
+    },
     createShift: {
       icon: 'calendar',
       tone: 'blue',

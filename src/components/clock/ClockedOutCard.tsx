@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common';
+import { formatCountdown } from '@/components/shifts/countdown';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { countMinutesBetween } from '@/utils/dates';
@@ -22,9 +23,7 @@ export function ClockedOutCard({
         ? formatter.formatDateOf(now)
         : t('clock.dial.noShift');
     const formatTimeFromNow = (instant: string): string =>
-      formatter.formatApproximateDuration(
-        Math.abs(countMinutesBetween(now, instant)),
-      );
+      formatCountdown(formatter, Math.abs(countMinutesBetween(now, instant)));
     if (now < Date.parse(block.start))
       return t('clock.dial.startsIn', {
         duration: formatTimeFromNow(block.start),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
+  Button,
   Card,
   ListRow,
   MetaRow,
@@ -26,6 +27,9 @@ const statusTones: Record<DutyStatus, ToneName> = {
   clocked_in: 'green',
   scheduled: 'green',
 };
+
+/** The statuses of a member who is not at a shift in progress. */
+const missingStatuses: DutyStatus[] = ['absent', 'late', 'clocked_out'];
 
 export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +82,15 @@ export function OnDutyRow({ member }: { member: OnDutyMember }): ReactNode {
       )}
       {!!phone && status !== 'clocked_in' && status !== 'scheduled' && (
         <CallLink name={displayName} phone={phone} />
+      )}
+      {shift && missingStatuses.includes(status) && (
+        <Button
+          variant="secondary"
+          label={t('clock.onDuty.manageShift')}
+          onPress={() =>
+            navigation.navigate('ShiftDetail', { shiftId: shift.id })
+          }
+        />
       )}
     </Card>
   );

@@ -35,7 +35,9 @@ export function ReportOutSheet({
   const { timeZone } = formatter.options;
   const now = useNow();
   const { control, handleSubmit } = useForm({
-    defaultValues: { out: toWallClockTime(block?.end ?? inTime, timeZone) },
+    // The proposed time follows the block's end, which a refetch can change while the sheet is open.
+    values: { out: toWallClockTime(block?.end ?? inTime, timeZone) },
+    resetOptions: { keepDirtyValues: true },
   });
   const outTime = resolveWallClockTime(
     useWatch({ control, name: 'out' }),

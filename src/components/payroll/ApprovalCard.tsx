@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, MetaRow, Row } from '@/components/common';
+import { AppText, Button, Card, MetaRow, Row } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Overtime } from '@/services/api/schema';
+import type { CalendarDate } from '@/utils/dates';
 import { TimecardIssues } from './TimecardIssues';
 import { TimecardStatusBadge } from './TimecardStatusBadge';
 
+interface ApprovalCardProps {
+  overtime: Overtime;
+  /** Called with the date of the first shift without punches. */
+  onAddTime: (date: CalendarDate) => void;
+}
+
 /** Until the pay period ends it shows only shifts without punches, which no day card does. */
-export function ApprovalCard({ overtime }: { overtime: Overtime }): ReactNode {
+export function ApprovalCard({
+  overtime,
+  onAddTime,
+}: ApprovalCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { status, approval, isExported } = overtime;
@@ -16,6 +26,8 @@ export function ApprovalCard({ overtime }: { overtime: Overtime }): ReactNode {
     ({ code, isBlocking }) =>
       code === 'no_punches' || (isBlocking && !isInProgress),
   );
+  const unpunchedDate = issues.find(({ code }) => code === 'no_punches')
+    ?.dates[0];
   if (status === 'empty' || (isInProgress && issues.length === 0)) return null;
 
   return (
@@ -27,6 +39,16 @@ export function ApprovalCard({ overtime }: { overtime: Overtime }): ReactNode {
         </Row>
       )}
       <TimecardIssues issues={issues} />
+      {unpunchedDate && status !== 'approved' && (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('clock.timecard.addPunchForDate', {
+            date: formatter.formatDate(unpunchedDate, 'monthDay'),
+          })}
+          onPress={() => onAddTime(unpunchedDate)}
+        />
+      )}
       {approval && (
         <MetaRow
           icon="user-check"

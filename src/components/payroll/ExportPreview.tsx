@@ -79,6 +79,10 @@ export function ExportPreview({
           text={t('payroll.exports.unnumberedNames', {
             names: formatNames(unnumberedMembers),
           })}
+          action={{
+            label: t('payroll.exports.openMembers'),
+            onPress: () => navigation.navigate('Members'),
+          }}
         />
       )}
       {isConfirming && (

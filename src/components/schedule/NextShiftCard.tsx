@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, MetaRow, Row, Touchable } from '@/components/common';
+import { formatCountdown } from '@/components/shifts/countdown';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useUnitPositionText } from '@/hooks/useRecordName';
@@ -12,8 +13,6 @@ import { radii, type Theme, useStyles } from '@/theme';
 import { countMinutesBetween } from '@/utils/dates';
 import { capitalize, joinDetails } from '@/utils/text';
 import { getAssignmentBadge } from './shiftBadge';
-
-const maxExactCountdownMinutes = 48 * 60;
 
 /** The member's shift in progress, or else their next one. */
 export const NextShiftCard = memo(function NextShiftCard({
@@ -34,10 +33,7 @@ export const NextShiftCard = memo(function NextShiftCard({
     now,
     hasStarted ? shift.end : shift.start,
   );
-  const duration =
-    remainingMinutes < maxExactCountdownMinutes
-      ? formatter.formatDuration(remainingMinutes)
-      : formatter.formatApproximateDuration(remainingMinutes);
+  const duration = formatCountdown(formatter, remainingMinutes);
   const badge = getAssignmentBadge(shift, t);
 
   return (

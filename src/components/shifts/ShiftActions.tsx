@@ -10,7 +10,9 @@ import {
 } from '@/components/common';
 import { ReminderRow } from '@/components/settings/ReminderRow';
 import type { DraftAction } from '@/hooks/resources/useDrafts';
+import { useOrganization } from '@/contexts/MemberContext';
 import type { Shift, ShiftAction } from '@/services/api/schema';
+import { getDate } from '@/utils/dates';
 import { CancelShiftSheet } from './CancelShiftSheet';
 import { DraftActionSheet } from './DraftActionSheet';
 
@@ -19,11 +21,13 @@ type MenuAction =
       ShiftAction,
       'set_reminder' | 'bid' | 'withdraw_bid' | 'acknowledge'
     >
-  | 'discard';
+  | 'discard'
+  | 'request_time_off';
 
 const actionTiles: Record<MenuAction, IconAppearance> = {
   offer_swap: { icon: 'repeat', tone: 'blue' },
   request_cover: { icon: 'user-plus', tone: 'violet' },
+  request_time_off: { icon: 'sun', tone: 'green' },
   publish: { icon: 'send', tone: 'green' },
   record_absence: { icon: 'user-x', tone: 'amber' },
   review_bids: { icon: 'list', tone: 'violet' },
@@ -56,6 +60,7 @@ function ActionRow({
 /** What the assignee may do with a shift. */
 export function AssigneeActions({ shift }: { shift: Shift }): ReactNode {
   const { navigate } = useNavigation();
+  const { timeZone } = useOrganization();
   const { id: shiftId, allowedActions } = shift;
   return (
     <ListGroup>
@@ -69,6 +74,14 @@ export function AssigneeActions({ shift }: { shift: Shift }): ReactNode {
         <ActionRow
           action="request_cover"
           onPress={() => navigate('SwapForm', { type: 'cover', shiftId })}
+        />
+      )}
+      {allowedActions.includes('request_cover') && (
+        <ActionRow
+          action="request_time_off"
+          onPress={() =>
+            navigate('TimeOffForm', { date: getDate(shift.start, timeZone) })
+          }
         />
       )}
       {allowedActions.includes('set_reminder') && <ReminderRow shift={shift} />}
@@ -85,8 +98,9 @@ export function ApproverActions({ shift }: { shift: Shift }): ReactNode {
   >(null);
   const closeSheet = (): void => setActionToConfirm(null);
   const shiftId = shift.id;
-  const allowedActions = shift.allowedActions.map((action) =>
-    action === 'cancel' && shift.status === 'draft' ? 'discard' : action,
+  const allowedActions: (ShiftAction | MenuAction)[] = shift.allowedActions.map(
+    (action) =>
+      action === 'cancel' && shift.status === 'draft' ? 'discard' : action,
   );
 
   const handlers: [MenuAction, () => void][] = [

@@ -9,8 +9,9 @@ import { countMinutesBetween } from '@/utils/dates';
 import { capitalize, joinDetails } from '@/utils/text';
 
 const minSideBySideWidth = 380;
+const maxSideBySideNameLength = 24;
 
-/** The two parties, each over the shift that they give. They stack on a narrow screen or with large text. */
+/** The two parties, each over the shift that they give. They stack on a narrow screen, with large text or with a long name. */
 export function SwapSummary({ request }: { request: SwapRequest }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -35,10 +36,13 @@ export function SwapSummary({ request }: { request: SwapRequest }): ReactNode {
     name: getPartyName(request.counterpartId, request.counterpartName),
     detail: request.counterpartShift && describeShift(request.counterpartShift),
   };
+  const hasLongName = [requester, counterpart].some(
+    ({ name }) => name.length > maxSideBySideNameLength,
+  );
 
   return (
     <Inset>
-      {isNarrow ? (
+      {isNarrow || hasLongName ? (
         <Row>
           <Column gap={8} isFlexible>
             <Party {...requester} />

@@ -26,7 +26,7 @@ export const account = {
   },
   more: {
     admin: { title: 'Admin', hint: 'Schedule, people and payroll' },
-    supervisor: { title: 'Team', hint: 'Coverage and timecards' },
+    supervisor: { title: 'Team', hint: 'Sick calls, staffing and timecards' },
     timecard: { hint: 'Hours by pay period' },
     timeOff: { hint: 'Balances and requests' },
     messages: { hint: 'From administrators' },

@@ -112,6 +112,14 @@ export const payroll = {
     exported: 'Exported for payroll',
     done: 'Timecard approved for {{name}}',
   },
+  previousPeriod: {
+    unapproved_one:
+      '{{dates}} was exported, but {{count}} timecard has changed since or was never approved. Pay may be owed.',
+    unapproved_other:
+      '{{dates}} was exported, but {{count}} timecards have changed since or were never approved. Pay may be owed.',
+    unexported: '{{dates}} has approved changes that are not exported yet.',
+    open: 'Open {{dates}}',
+  },
   team: {
     title: 'Timecards',
     attention: 'To review',
@@ -218,6 +226,7 @@ export const payroll = {
     createRevision: 'Export the changes',
     upToDate: 'Every approved hour of this pay period has been exported.',
     omittedNames: 'Not approved, so left out: {{names}}.',
+    openMembers: 'Open Members',
     unnumberedNames:
       'No employee number: {{names}}. Add it under Members before you export.',
     moreNames: '{{names}} and {{moreCount}} more',

@@ -62,7 +62,7 @@ export const requests = {
     results: {
       accept: 'Accepted. It now needs approval.',
       decline: 'Request declined',
-      hide: 'Hidden from your requests',
+      hide: 'Moved to Earlier. You can still accept it.',
       approve: 'Approved. The schedule is updated.',
       deny: 'Request denied',
       cancel: 'Request cancelled',
@@ -109,6 +109,10 @@ export const requests = {
     },
     fromYou: 'From your schedule',
     fromMember: "From {{name}}'s schedule",
+    closedOfferTitle: 'This offer is closed',
+    closedOfferMessage:
+      'A colleague answered first, or the cover is no longer needed.',
+    viewTimecard: 'View timecard',
     viewShift: 'View shift',
     history: 'History',
   },

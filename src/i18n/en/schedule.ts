@@ -85,6 +85,7 @@ export const schedule = {
   actions: {
     offer_swap: 'Offer swap',
     request_cover: 'Request cover',
+    request_time_off: 'Request time off',
     publish: 'Publish',
     record_absence: 'Record absence',
     review_bids: 'Review bids',
@@ -98,6 +99,7 @@ export const schedule = {
   actionHints: {
     offer_swap: "Trade for a colleague's shift",
     request_cover: 'Ask someone to take it',
+    request_time_off: 'All of it or a few hours',
     publish: 'Make it visible to members',
     record_absence: 'Take a sick call and fill the shift',
     review_bids: 'See the ranking and award it',

@@ -100,12 +100,25 @@ export const timeOff = {
     cancelPendingConsequence:
       'Your schedule stays as it is, and nothing is taken from your balance.',
     cancelApprovedConsequence:
-      'Any paid time returns to the balance. Shifts that are still open go back on the schedule; a replacement keeps theirs.',
+      'Any paid time returns to the balance, and shifts that are still open go back on the schedule. A shift that a replacement took stays theirs, so those hours become unpaid.',
     results: {
       approve: 'Time off approved',
       deny: 'Time off denied',
       cancel: 'Time off cancelled',
     },
+  },
+  sickCall: {
+    title: 'Sick call',
+    subtitle: 'Who is out?',
+    phases: {
+      upcoming: 'Not started yet',
+      inProgress: 'On shift now',
+      ended: 'Ended',
+    },
+    emptyHint:
+      'Nobody whose absence you can record works that day. Try another.',
+    noResultsHint:
+      'Nobody by that name works that day. Check the spelling, or try another day.',
   },
   absence: {
     title: 'Record absence',

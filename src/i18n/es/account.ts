@@ -28,7 +28,7 @@ export const account: typeof english = {
   },
   more: {
     admin: { title: 'Administración', hint: 'Horario, personal y nómina' },
-    supervisor: { title: 'Equipo', hint: 'Cobertura y hojas de horas' },
+    supervisor: { title: 'Equipo', hint: 'Ausencias, cobertura y horas' },
     timecard: { hint: 'Horas por período de pago' },
     timeOff: { hint: 'Saldos y solicitudes' },
     messages: { hint: 'De la administración' },

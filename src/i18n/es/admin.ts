@@ -10,6 +10,8 @@ export const admin: typeof english = {
   },
   nextGap:
     '{{unitName}} necesita {{missingCount}} {{positionName}} el {{when}}.',
+  fillGap: 'Cubrir el puesto',
+  sickCallHint: 'Regístrala y cubre el turno',
   scheduleEnds: 'El horario publicado termina el {{date}}.',
   scheduleEnded: 'El horario publicado terminó el {{date}}.',
   extendSchedule: 'Ampliarlo',
@@ -21,9 +23,11 @@ export const admin: typeof english = {
     people: 'Personal',
     payroll: 'Nómina',
     organization: 'Organización',
-    team: 'Tus unidades',
+    staffing: 'Dotación',
   },
   tiles: {
+    schedule: 'Horario de hoy',
+    openShifts: 'Turnos vacantes',
     createShift: 'Crear turno',
     openShift: 'Turno vacante',
     rotations: 'Rotaciones',

@@ -112,6 +112,7 @@ export const clock: typeof english = {
       out: 'Salida sustituida: {{time}}',
     },
     corrections: 'Correcciones',
+    addPunchForDate: 'Agregar horas del {{date}}',
     addPunch: 'Agregar horas',
     emptyTitle: 'Sin horas en este período',
     emptyMessage:
@@ -205,6 +206,7 @@ export const clock: typeof english = {
       scheduled: 'En servicio, sin marcar',
     },
     working: 'En servicio',
+    manageShift: 'Gestionar turno',
     lateOrAbsent: 'Sin llegar',
     allUnits: 'Todas',
     inSince: 'Entró el {{time}}',

@@ -114,6 +114,14 @@ export const payroll: typeof english = {
     exported: 'Exportada a la nómina',
     done: 'Hoja de horas de {{name}} aprobada',
   },
+  previousPeriod: {
+    unapproved_one:
+      'El período {{dates}} ya se exportó, pero {{count}} hoja de horas cambió después o nunca se aprobó. Puede haber pagos pendientes.',
+    unapproved_other:
+      'El período {{dates}} ya se exportó, pero {{count}} hojas de horas cambiaron después o nunca se aprobaron. Puede haber pagos pendientes.',
+    unexported: 'El período {{dates}} tiene cambios aprobados sin exportar.',
+    open: 'Abrir {{dates}}',
+  },
   team: {
     title: 'Hojas de horas',
     attention: 'Por revisar',
@@ -226,6 +234,7 @@ export const payroll: typeof english = {
     upToDate:
       'Ya se exportaron todas las horas aprobadas de este período de pago.',
     omittedNames: 'Quedan fuera por falta de aprobación: {{names}}.',
+    openMembers: 'Abrir Miembros',
     unnumberedNames:
       'Sin número de empleado: {{names}}. Agrégalo en Miembros antes de exportar.',
     moreNames: '{{names}} y {{moreCount}} más',

@@ -64,7 +64,7 @@ export const requests: typeof english = {
     results: {
       accept: 'Aceptada. Ahora falta la aprobación.',
       decline: 'Solicitud rechazada',
-      hide: 'Se ocultó de tus solicitudes',
+      hide: 'Pasó a Anteriores. Aún puedes aceptarla.',
       approve: 'Aprobada. El horario ya está actualizado.',
       deny: 'Solicitud denegada',
       cancel: 'Solicitud cancelada',
@@ -112,6 +112,10 @@ export const requests: typeof english = {
     },
     fromYou: 'De tu horario',
     fromMember: 'Del horario de {{name}}',
+    closedOfferTitle: 'Esta oferta ya se cerró',
+    closedOfferMessage:
+      'Alguien respondió antes o ya no hace falta el reemplazo.',
+    viewTimecard: 'Ver hoja de horas',
     viewShift: 'Ver el turno',
     history: 'Historial',
   },

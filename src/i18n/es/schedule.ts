@@ -87,6 +87,7 @@ export const schedule: typeof english = {
   actions: {
     offer_swap: 'Ofrecer intercambio',
     request_cover: 'Pedir reemplazo',
+    request_time_off: 'Pedir tiempo libre',
     publish: 'Publicar',
     record_absence: 'Registrar ausencia',
     review_bids: 'Ver postulaciones',
@@ -100,6 +101,7 @@ export const schedule: typeof english = {
   actionHints: {
     offer_swap: 'Cámbialo por el turno de un colega',
     request_cover: 'Pide que alguien lo tome',
+    request_time_off: 'Todo el turno o unas horas',
     publish: 'Hazlo visible para los miembros',
     record_absence: 'Anota la falta y cubre el turno',
     review_bids: 'Revisa el orden y adjudícalo',

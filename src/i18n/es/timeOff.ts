@@ -103,12 +103,25 @@ export const timeOff: typeof english = {
     cancelPendingConsequence:
       'Tu horario queda igual y no se descuenta nada de tu saldo.',
     cancelApprovedConsequence:
-      'El tiempo pagado vuelve al saldo. Los turnos que siguen vacantes vuelven al horario; quien ya cubre uno lo conserva.',
+      'El tiempo pagado vuelve al saldo y los turnos que siguen vacantes vuelven al horario. Quien ya tomó un turno lo conserva, así que esas horas quedan sin pago.',
     results: {
       approve: 'Tiempo libre aprobado',
       deny: 'Tiempo libre denegado',
       cancel: 'Tiempo libre cancelado',
     },
+  },
+  sickCall: {
+    title: 'Aviso de ausencia',
+    subtitle: '¿Quién falta?',
+    phases: {
+      upcoming: 'Por empezar',
+      inProgress: 'En turno ahora',
+      ended: 'Terminados',
+    },
+    emptyHint:
+      'Ese día no trabaja nadie cuya ausencia puedas registrar. Prueba con otro.',
+    noResultsHint:
+      'Nadie con ese nombre trabaja ese día. Revisa el nombre o prueba con otro día.',
   },
   absence: {
     title: 'Registrar ausencia',

@@ -6,6 +6,7 @@ import { PtoAdjustmentScreen } from '@/screens/timeOff/PtoAdjustmentScreen';
 import { PtoBalancesScreen } from '@/screens/timeOff/PtoBalancesScreen';
 import { PtoLedgerScreen } from '@/screens/timeOff/PtoLedgerScreen';
 import { RecordAbsenceScreen } from '@/screens/timeOff/RecordAbsenceScreen';
+import { SickCallScreen } from '@/screens/timeOff/SickCallScreen';
 import { TimeOffFormScreen } from '@/screens/timeOff/TimeOffFormScreen';
 import { TimeOffRequestsScreen } from '@/screens/timeOff/TimeOffRequestsScreen';
 import { TimeOffScreen } from '@/screens/timeOff/TimeOffScreen';
@@ -17,6 +18,7 @@ export type TimeOffParamList = {
   TimeOff: { memberId?: string } | undefined;
   TimeOffRequests: { memberId?: string };
   TimeOffForm: { date?: string } | undefined;
+  SickCall: undefined;
   RecordAbsence: { shiftId: string };
   PtoLedger: { memberId?: string; ptoTypeId: string };
   PtoAdjustment: { memberId?: string; ptoTypeId?: string };
@@ -31,6 +33,7 @@ export const timeOffRoutes: RouteTable<TimeOffParamList> = {
   TimeOff: { component: TimeOffScreen },
   TimeOffRequests: { component: TimeOffRequestsScreen },
   TimeOffForm: { component: TimeOffFormScreen, isModal: true },
+  SickCall: { component: SickCallScreen },
   RecordAbsence: { component: RecordAbsenceScreen, isModal: true },
   PtoLedger: { component: PtoLedgerScreen },
   PtoAdjustment: { component: PtoAdjustmentScreen, isModal: true },

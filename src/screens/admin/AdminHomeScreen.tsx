@@ -5,6 +5,7 @@ import { ScheduleNotices } from '@/components/admin/ScheduleNotices';
 import { SetupChecklist } from '@/components/admin/SetupChecklist';
 import { TeamSummary } from '@/components/admin/TeamSummary';
 import { TileMenu } from '@/components/admin/TileMenu';
+import { countOnDuty } from '@/components/clock/onDutyCount';
 import { Notice, Screen, ScrollContent } from '@/components/common';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useCoverage, useScheduleStatus } from '@/hooks/resources/useCoverage';
@@ -48,7 +49,7 @@ export function AdminHomeScreen(): ReactNode {
           <SetupChecklist status={status.data} />
         ) : (
           <TeamSummary
-            onDutyCount={onDuty.data?.counts.clockedIn}
+            onDutyCount={onDuty.data && countOnDuty(onDuty.data.members)}
             toApproveCount={requestCounts.data?.toApprove}
             coverages={coverage.data}
           />

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countOnDuty } from '@/components/clock/onDutyCount';
 import { OnDutyRow } from '@/components/clock/OnDutyRow';
 import {
   Badge,
@@ -48,10 +49,7 @@ export function OnDutyScreen(): ReactNode {
         stats={[
           {
             label: t('clock.onDuty.working'),
-            value: String(
-              listMembers('clocked_in').length +
-                listMembers('scheduled').length,
-            ),
+            value: String(countOnDuty(members)),
             color: 'green',
           },
           {

@@ -34,6 +34,7 @@ import { useTimecard } from '@/hooks/resources/useTimecard';
 import { useToday } from '@/hooks/useNow';
 import { usePayPeriod } from '@/hooks/usePayPeriod';
 import type { ScreenProps } from '@/navigation/types';
+import type { CalendarDate } from '@/utils/dates';
 
 export function TimecardScreen({
   navigation,
@@ -54,14 +55,12 @@ export function TimecardScreen({
   const otherMember = memberId ? timecardQuery.data?.member : undefined;
   const { entries } = useQueueContents();
 
+  const openCorrectionForm = (date: CalendarDate): void =>
+    navigation.navigate('CorrectionForm', { otherMember, date });
   const addPunchAction = {
     icon: 'plus',
     label: t('clock.timecard.addPunch'),
-    onPress: () =>
-      navigation.navigate('CorrectionForm', {
-        otherMember,
-        date: isCurrentPeriod ? today : period.endDate,
-      }),
+    onPress: () => openCorrectionForm(isCurrentPeriod ? today : period.endDate),
   } as const;
 
   function openOvertimeDetail(): void {
@@ -107,8 +106,12 @@ export function TimecardScreen({
           overtime={overtime}
           onOpenOvertime={openOvertimeDetail}
         />
-        {overtime && <ApprovalCard overtime={overtime} />}
-        {activeDays.length > 0 && <HoursChart days={days} />}
+        {overtime && (
+          <ApprovalCard overtime={overtime} onAddTime={openCorrectionForm} />
+        )}
+        {days.some((day) => day.workedMinutes + day.timeOffMinutes > 0) && (
+          <HoursChart days={days} />
+        )}
         {activeDays.length === 0 && !overtime?.creditedMinutes && (
           <EmptyState
             icon="clock"

@@ -18,7 +18,12 @@ export function RequestsScreen({
 }: TabScreenProps<'Requests'>): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { data: counts, isFetching } = useRequestCounts();
+  const {
+    data: counts,
+    isFetching,
+    isFetchedAfterMount,
+    refetch,
+  } = useRequestCounts();
   const waitingCount = useWaitingRequestCount();
   const isCurrentRoute = useNavigationState(
     (state) => state.routes[state.index]?.key === route.key,
@@ -38,13 +43,19 @@ export function RequestsScreen({
   )?.value;
   const tab =
     selectedTab ?? tabs.findLast(({ count }) => count)?.value ?? 'mine';
+  const hasCurrentCounts = isFetchedAfterMount && !isFetching;
+
+  // After a cold start the counts are the stored ones, which can predate the request that the member came for.
+  useEffect(() => {
+    void refetch();
+  }, [refetch]);
 
   // The automatic choice is stored, so that deciding a tab's last item does not switch to another tab.
   // Leaving through the tab bar clears it, so that the next visit opens on whatever waits then.
   useEffect(() => {
     if (!isCurrentRoute) navigation.setParams({ tab: undefined });
-    else if (!isFetching) navigation.setParams({ tab });
-  }, [isCurrentRoute, isFetching, navigation, tab]);
+    else if (hasCurrentCounts) navigation.setParams({ tab });
+  }, [isCurrentRoute, hasCurrentCounts, navigation, tab]);
 
   function describeWaitingCount(): string | undefined {
     if (waitingCount === undefined) return undefined;
