@@ -134,3 +134,14 @@ func TestFeed_KeepsUsersTextInsideItsProperty(t *testing.T) {
 
 	assert.Equal(t, []string{`SUMMARY:Drill\; a\,b\\\nEND:VEVENTX`}, listLines(readFeed(server, server.Admin), "SUMMARY"))
 }
+
+func TestFeed_UsesConstantQueryCount(t *testing.T) {
+	t.Parallel()
+	server, dana := startWithApprovedTimeOff(t, testserver.JSON{"startDate": "2027-02-01", "endDate": "2027-02-01"})
+	server.CreateShift(dana, "01-11 07:00", "01-11 15:00")
+	expectedQueryCount := server.CountQueries(func() { readFeed(server, dana) })
+
+	server.CreateShift(dana, "01-12 07:00", "01-12 15:00", testserver.WithUnit(server.CreateUnit("Station 2")))
+
+	assert.Equal(t, expectedQueryCount, server.CountQueries(func() { readFeed(server, dana) }))
+}

@@ -48,16 +48,20 @@ func TestListCoverage_RefusesRangeOverLimit(t *testing.T) {
 	server.Admin.Get("/coverage?startDate=2027-01-01&endDate=2027-02-01").RequireError(http.StatusBadRequest, "range_too_long")
 }
 
-func TestListCoverage_UsesConstantQueryCount(t *testing.T) {
+func TestCoverageLists_UseConstantQueryCount(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	createMondayRequirement(server, 1)
-	expectedQueryCount := server.CountQueries(func() { listWeekCoverage(server) })
+	loadLists := func() {
+		listWeekCoverage(server)
+		server.Admin.Get("/staffing-requirements").RequireSuccess()
+	}
+	expectedQueryCount := server.CountQueries(loadLists)
 
 	server.Unit = server.CreateUnit("Station 2")
 	createMondayRequirement(server, 2)
 
-	assert.Equal(t, expectedQueryCount, server.CountQueries(func() { listWeekCoverage(server) }))
+	assert.Equal(t, expectedQueryCount, server.CountQueries(loadLists))
 }
 
 func TestPostCoverageGap_CountsExistingOpenShifts(t *testing.T) {

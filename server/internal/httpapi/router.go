@@ -34,6 +34,7 @@ func init() { gin.SetMode(gin.ReleaseMode) }
 
 // NewRouter returns the router of every operation in openapi.yaml.
 func NewRouter(options Options) (*gin.Engine, error) {
+	getOperations() // Parses the contract now, so that the first request does not wait for it.
 	h := &handler{Options: options}
 	router := gin.New()
 	router.ContextWithFallback = true

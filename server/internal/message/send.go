@@ -2,6 +2,7 @@ package message
 
 import (
 	"context"
+	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
@@ -75,11 +76,9 @@ func insertMessage(tx *database.Tx, actor authorization.Actor, input api.Message
 }
 
 func deliverMessage(tx *database.Tx, message model.Message, senderName string, recipientIDs []uuid.UUID) error {
-	recipients := lo.Map(recipientIDs, func(memberID uuid.UUID, _ int) model.MessageRecipient {
-		return model.MessageRecipient{MessageID: message.ID, MemberID: memberID}
-	})
-	if err := database.Insert(tx, recipients...); err != nil {
-		return err
+	err := tx.DB.Exec("INSERT INTO message_recipients (message_id, member_id) SELECT ?, unnest(?::uuid[])", message.ID, model.IDList(recipientIDs)).Error
+	if err != nil {
+		return fmt.Errorf("insert %d message recipients: %w", len(recipientIDs), err)
 	}
 	tx.PublishToMembers(api.LiveTopicMessages, append(recipientIDs, message.SenderID)...)
 	return notification.Store(tx, notification.Draft{

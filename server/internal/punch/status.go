@@ -26,14 +26,14 @@ func (s *Service) GetClockStatus(ctx context.Context, actor authorization.Actor)
 	if err != nil {
 		return api.ClockStatus{}, err
 	}
-	latestPairs, err := timecard.LoadLatestPairs(tx, model.IDList{actor.ID})
+	pair, err := timecard.LoadLatestPair(tx, actor.ID)
 	if err != nil {
 		return api.ClockStatus{}, err
 	}
 
 	status := api.ClockStatus{LastServerTime: lastServerTime, MissingOutMinutes: int(timecard.MissingOutAfterIn.Minutes())}
 	shiftRange := orgtime.Interval{Start: tx.Now, End: tx.Now.Add(statusLookahead)}
-	if pair, found := latestPairs[actor.ID]; found {
+	if pair.In != nil {
 		status.LatestPunch = new(newPunchMapper(actor, actor.Member).toAPIPunch(pair.GetLastPunch(), pair))
 		if pair.Out == nil {
 			shiftRange.Start = tx.Now.Add(-lo.Clamp(tx.Now.Sub(pair.In.DeviceTime), 0, timecard.MaxBlockDuration))

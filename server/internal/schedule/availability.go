@@ -102,6 +102,14 @@ func (a Availability) FindConflict(member model.Member, shift model.Shift, relea
 	return a.findTimeOffConflict(member, shift)
 }
 
+// ListUnavailableMemberIDs returns the members whose shifts or time off conflict with shift.
+func (a Availability) ListUnavailableMemberIDs(shift model.Shift) model.IDList {
+	return lo.Filter(lo.Union(lo.Keys(a.shiftsByMember), lo.Keys(a.timeOffByMember)), func(memberID uuid.UUID, _ int) bool {
+		qualifiedMember := model.Member{ID: memberID, Active: true, PositionIDs: model.IDList{shift.PositionID}}
+		return a.FindConflict(qualifiedMember, shift) != nil
+	})
+}
+
 func (a Availability) findOverlappingShift(memberID uuid.UUID, shift model.Shift, releasedShiftIDs model.IDList) (model.Shift, bool) {
 	shifts := a.shiftsByMember[memberID]
 	compareStart := func(other model.Shift, start time.Time) int { return other.StartAt.Compare(start) }

@@ -78,7 +78,7 @@ func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
 		return nil
 	}
 	shiftsByPosition := lo.GroupBy(openShifts, func(shift model.Shift) uuid.UUID { return shift.PositionID })
-	members, err := LoadQualifiedMembers(tx, lo.Keys(shiftsByPosition)...)
+	members, err := LoadQualifiedMembers(tx, lo.Keys(shiftsByPosition))
 	if err != nil {
 		return err
 	}

@@ -1,6 +1,8 @@
 package schedule
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
@@ -49,12 +51,22 @@ func LoadPendingSwaps(tx *database.Tx, shiftIDs model.IDList) ([]model.SwapReque
 		QueryPendingSwaps(tx).Where("requester_shift_id = ANY(?) OR counterpart_shift_id = ANY(?)", shiftIDs, shiftIDs))
 }
 
-// LoadQualifiedMembers returns the active members who hold one of positionIDs, with the columns that
-// eligibility, ranking and candidate lists need.
-func LoadQualifiedMembers(tx *database.Tx, positionIDs ...uuid.UUID) ([]model.Member, error) {
-	return database.FindAll[model.Member](tx.Query().
-		Select("id", "display_name", "sort_name", "position_ids", "active", "phone", "hire_date").
-		Where("active AND position_ids && ?", model.IDList(lo.Uniq(positionIDs))))
+// eligibilityColumns are the columns of members that FindConflict reads.
+var eligibilityColumns = []string{"id", "display_name", "position_ids", "active"}
+
+// LoadQualifiedMembers returns the active members who hold one of positionIDs, with extraColumns and those that FindConflict reads.
+func LoadQualifiedMembers(tx *database.Tx, positionIDs model.IDList, extraColumns ...string) ([]model.Member, error) {
+	return database.FindAll[model.Member](
+		tx.Query().Select(slices.Concat(eligibilityColumns, extraColumns)).Where("active AND position_ids && ?", positionIDs))
+}
+
+// LoadMembersForEligibility returns members by id, with only the columns that FindConflict reads.
+func LoadMembersForEligibility(tx *database.Tx, memberIDs model.IDList) (map[uuid.UUID]model.Member, error) {
+	if len(memberIDs) == 0 {
+		return nil, nil
+	}
+	members, err := database.FindAll[model.Member](tx.Query().Select(eligibilityColumns).Where("id = ANY(?)", lo.Uniq(memberIDs)))
+	return model.IndexMembers(members), err
 }
 
 // LoadAssigneeNames returns the names of the assignees of shifts.

@@ -12,19 +12,11 @@ import (
 	"turnout/server/internal/schedule"
 )
 
-// Assignee options are sorted by these groups, then by name.
-const (
-	groupEligibleInUnit = iota
-	groupEligible
-	groupUnavailable
-	groupPositionNotHeld
-)
-
-// assigneeOption is a member and the reason, if any, that they cannot work the shift.
-type assigneeOption struct {
-	member   model.Member
-	conflict *api.Conflict
-}
+// assigneeOptionColumns prefixes sort_name with a group: eligible in the unit, eligible, unavailable, position not held.
+// The name is cut so that the cursor stays within its length limit.
+const assigneeOptionColumns = `id, display_name, active, unit_ids, position_ids, CASE
+	WHEN ? <> ALL(position_ids) THEN '3' WHEN id IN (SELECT unnest(?::uuid[])) THEN '2' WHEN ? <> ALL(unit_ids) THEN '1' ELSE '0'
+	END || left(sort_name, 40) AS sort_name`
 
 // ListAssigneeOptions returns one page of the active members, each with their conflict with the shift that params describe.
 func (s *Service) ListAssigneeOptions(ctx context.Context, actor authorization.Actor, params api.ListAssigneeOptionsParams) (api.AssigneeOptionList, error) {
@@ -39,43 +31,19 @@ func (s *Service) ListAssigneeOptions(ctx context.Context, actor authorization.A
 	if err != nil {
 		return api.AssigneeOptionList{}, err
 	}
-	options, err := loadAssigneeOptions(tx, change.After, params.Search)
+	return loadAssigneeOptions(tx, change.After, params)
+}
+
+func loadAssigneeOptions(tx *database.Tx, shift model.Shift, params api.ListAssigneeOptionsParams) (api.AssigneeOptionList, error) {
+	availability, err := schedule.LoadOrganizationAvailability(tx, shift)
 	if err != nil {
 		return api.AssigneeOptionList{}, err
 	}
-	page, nextCursor, err := database.SelectRankedPage(options, func(option assigneeOption) (int, model.Member) {
-		return getOptionGroup(option.member, change.After, option.conflict), option.member
-	}, params.Cursor, params.Limit)
-	items := lo.Map(page, func(option assigneeOption, _ int) api.AssigneeOption {
-		return api.AssigneeOption{ID: option.member.ID, DisplayName: option.member.DisplayName, UnitIDs: option.member.UnitIDs, Conflict: option.conflict}
+	options := database.SearchMembers(tx, params.Search).Table("members").Where("active").
+		Select(assigneeOptionColumns, shift.PositionID, availability.ListUnavailableMemberIDs(shift), shift.UnitID)
+	members, nextCursor, err := database.MemberNameOrder.FindPage(tx.DB.Table("(?) AS members", options), params.Cursor, params.Limit)
+	items := lo.Map(members, func(member model.Member, _ int) api.AssigneeOption {
+		return api.AssigneeOption{ID: member.ID, DisplayName: member.DisplayName, UnitIDs: member.UnitIDs, Conflict: availability.FindConflict(member, shift)}
 	})
 	return api.AssigneeOptionList{Items: items, NextCursor: nextCursor}, err
-}
-
-func loadAssigneeOptions(tx *database.Tx, shift model.Shift, search *string) ([]assigneeOption, error) {
-	members, err := database.FindAll[model.Member](
-		database.SearchMembers(tx, search).Select("id", "display_name", "sort_name", "active", "unit_ids", "position_ids").Where("active"))
-	if err != nil {
-		return nil, err
-	}
-	availability, err := schedule.LoadOrganizationAvailability(tx, shift)
-	if err != nil {
-		return nil, err
-	}
-	return lo.Map(members, func(member model.Member, _ int) assigneeOption {
-		return assigneeOption{member, availability.FindConflict(member, shift)}
-	}), nil
-}
-
-func getOptionGroup(member model.Member, shift model.Shift, conflict *api.Conflict) int {
-	switch {
-	case conflict == nil && member.UnitIDs.Contains(shift.UnitID):
-		return groupEligibleInUnit
-	case conflict == nil:
-		return groupEligible
-	case conflict.Code == api.ConflictCodePositionNotHeld:
-		return groupPositionNotHeld
-	default:
-		return groupUnavailable
-	}
 }

@@ -54,7 +54,7 @@ func findDraftConflicts(tx *database.Tx, shifts []model.Shift) (map[uuid.UUID]*a
 		return shift.Status == api.ShiftStatusDraft && shift.AssigneeID != nil
 	})
 	assigneeIDs := lo.Map(drafts, func(draft model.Shift, _ int) uuid.UUID { return *draft.AssigneeID })
-	assigneesByID, err := database.GetMembersByID(tx, assigneeIDs)
+	assigneesByID, err := schedule.LoadMembersForEligibility(tx, assigneeIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -30,7 +30,7 @@ func loadAwardTotals(tx *database.Tx, criterion api.RankCriterion, memberIDs mod
 		return nil, nil
 	}
 	query := tx.Query().Table("awards").Joins("JOIN shifts ON shifts.award_id = awards.id AND shifts.status = 'published'").
-		Where("member_id = ANY(?)", memberIDs).Group("member_id")
+		Where("member_id IN (SELECT unnest(?::uuid[]))", memberIDs).Group("member_id")
 	switch criterion {
 	case api.RankCriterionSeniority:
 		return nil, nil

@@ -42,7 +42,7 @@ func loadEligibleMemberIDs(tx *database.Tx, request model.SwapRequest) ([]uuid.U
 	if err != nil {
 		return nil, err
 	}
-	members, err := schedule.LoadQualifiedMembers(tx, shift.PositionID)
+	members, err := schedule.LoadQualifiedMembers(tx, model.IDList{shift.PositionID})
 	if err != nil {
 		return nil, err
 	}

@@ -37,9 +37,20 @@ func LoadPairs(tx *database.Tx, memberIDs []uuid.UUID, interval orgtime.Interval
 	return pairsByMember, err
 }
 
+// LoadLatestPair returns a member's latest matched pair, with two queries. Its In is nil when there is none.
+func LoadLatestPair(tx *database.Tx, memberID uuid.UUID) (Pair, error) {
+	pairs, err := matchLatestPunches(tx, model.IDList{memberID}, punchColumns)
+	return pairs[memberID], err
+}
+
 // LoadLatestPairs returns the latest matched pair of each of memberIDs who has one, with two queries.
+// The punches hold only their kind, time and exceptions.
 func LoadLatestPairs(tx *database.Tx, memberIDs []uuid.UUID) (map[uuid.UUID]Pair, error) {
-	punches, err := loadLatestPunches(tx, memberIDs)
+	return matchLatestPunches(tx, memberIDs, matchingColumns)
+}
+
+func matchLatestPunches(tx *database.Tx, memberIDs []uuid.UUID, columns string) (map[uuid.UUID]Pair, error) {
+	punches, err := loadLatestPunches(tx, memberIDs, columns)
 	if err != nil {
 		return nil, err
 	}

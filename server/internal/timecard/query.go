@@ -1,6 +1,7 @@
 package timecard
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,6 +18,9 @@ const (
 	punchColumns = `id, member_id, client_id, kind, device_time, tie_breaker, server_time, lat, lng, accuracy_m, distance_m,
 		location_exception, has_clock_mismatch, is_reported, correction_id, replaced_by_correction_id`
 
+	// matchingColumns are those that pairing, matching and exceptions need.
+	matchingColumns = `member_id, kind, device_time, tie_breaker, location_exception, is_reported`
+
 	currentInsOfMember = `punches WHERE member_id = member.id AND kind = 'in' AND replaced_by_correction_id IS NULL`
 
 	memberPunchesInRangeSQL = `
@@ -32,7 +36,7 @@ const (
 
 	latestPunchesSQL = `
 		SELECT punch.* FROM unnest((SELECT ?::uuid[])) AS member (id), LATERAL (
-			SELECT ` + punchColumns + ` FROM punches
+			SELECT %s FROM punches
 			WHERE member_id = member.id AND organization_id = ? AND replaced_by_correction_id IS NULL
 			ORDER BY device_time DESC, tie_breaker DESC LIMIT 4
 		) AS punch ORDER BY device_time, tie_breaker`
@@ -64,8 +68,8 @@ func buildRangeArguments(tx *database.Tx, memberIDs []uuid.UUID, interval orgtim
 
 // loadLatestPunches returns the last two pairs of each member. The earlier one decides whether the later one
 // is the first of its block.
-func loadLatestPunches(tx *database.Tx, memberIDs []uuid.UUID) ([]model.Punch, error) {
-	return database.FindAll[model.Punch](tx.DB.Raw(latestPunchesSQL, model.IDList(lo.Uniq(memberIDs)), tx.Organization.ID))
+func loadLatestPunches(tx *database.Tx, memberIDs []uuid.UUID, columns string) ([]model.Punch, error) {
+	return database.FindAll[model.Punch](tx.DB.Raw(fmt.Sprintf(latestPunchesSQL, columns), model.IDList(lo.Uniq(memberIDs)), tx.Organization.ID))
 }
 
 // LoadBlocks returns each member's blocks, cut to the published shifts that intersect that member's range.

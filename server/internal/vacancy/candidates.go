@@ -71,7 +71,7 @@ func (v vacancy) buildProposal(memberID uuid.UUID) []schedule.Change {
 
 // loadRanking ranks every member who has no conflict with the vacancy.
 func (v vacancy) loadRanking(tx *database.Tx) (staffing.Ranking, error) {
-	members, err := schedule.LoadQualifiedMembers(tx, v.shift.PositionID)
+	members, err := schedule.LoadQualifiedMembers(tx, model.IDList{v.shift.PositionID}, "sort_name", "phone", "hire_date")
 	if err != nil {
 		return nil, err
 	}
