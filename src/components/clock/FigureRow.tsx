@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Column, Row } from '@/components/common';
-import { useEffectiveWidth } from '@/hooks/useFontScale';
 
 interface Figure {
   label: string;
@@ -11,7 +11,7 @@ export const missingValue = '—';
 
 /** Labelled figures spread across a card, with the last one aligned to its right edge. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
-  const isNarrow = useEffectiveWidth() < 360;
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <Row align="flex-start" gap={6}>
       {figures.map(({ label, value }, index) => {
