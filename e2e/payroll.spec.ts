@@ -100,3 +100,18 @@ test("Payroll export links to the previous period's unexported changes", async (
 
   await expect(phone.getText('Revision 2')).toBeVisible();
 });
+
+test("a correction links to its pay period's timecard", async ({
+  backend,
+  phone,
+}) => {
+  const { admin } = await createCorrectionAfterExport(backend, phone);
+  await phone.launchAs(admin);
+  await phone.tapTab('Requests');
+  await phone.tapTab('To approve');
+  await phone.tapButton('Dana Whitlock');
+
+  await phone.tapButton('View timecard');
+
+  await expect(phone.getText(/^Jan\s3\s–\s16$/)).toBeVisible();
+});

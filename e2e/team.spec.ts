@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 
 /** Dana works a tour from 07:00 on January 8. */
@@ -81,7 +82,7 @@ test('a supervisor posts the next gap from its notice', async ({
     organization: { admin, unit, position },
     supervisor,
   } = await createStation(backend, phone, '01-08 09:00');
-  await admin.post('/staffing-requirements', {
+  await admin.send('PUT', `/staffing-requirements/${randomUUID()}`, {
     unitId: unit.id,
     positionId: position.id,
     weekdays: [6],

@@ -25,7 +25,10 @@ export function BidControls({ shift, isCompact }: BidControlsProps): ReactNode {
 
   const { myBid, blockedReason, allowedActions } = shift;
   const canWithdraw = allowedActions.includes('withdraw_bid');
-  const showsBidButton = !(isCompact && canWithdraw);
+  const isUnqualifiedApprover =
+    allowedActions.includes('assign') &&
+    blockedReason?.code === 'position_not_held';
+  const showsBidButton = !isUnqualifiedApprover && !(isCompact && canWithdraw);
   return (
     <Column>
       <BiddingSummary shift={shift} />

@@ -8,7 +8,7 @@ export const admin = {
   },
   nextGap: '{{unitName}} needs {{missingCount}} {{positionName}} on {{when}}.',
   fillGap: 'Fill the gap',
-  sickCallHint: 'Record an absence and fill the shift',
+  sickCallHint: 'Record it and fill the shift',
   scheduleEnds: 'The published schedule ends on {{date}}.',
   scheduleEnded: 'The published schedule ended on {{date}}.',
   extendSchedule: 'Extend it',

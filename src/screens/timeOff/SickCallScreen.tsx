@@ -102,6 +102,7 @@ function ShiftRow({
         leading={<Avatar name={name} />}
         title={name}
         subtitle={`${timeText}\n${formatUnitPosition(shift)}`}
+        trailing={null}
         onPress={onPress}
       />
     </ListGroup>
