@@ -95,8 +95,9 @@ func addEmptyResult(operation func(*Tx) error) func(*Tx) (struct{}, error) {
 // A transaction that also needs the organization lock takes that one first.
 func (tx *Tx) LockMembers(memberIDs ...uuid.UUID) error {
 	var lockedIDs []uuid.UUID
+	// The subquery hides the array's length, or PostgreSQL would plan the statement again for every punch.
 	err := tx.Query().Model(&model.Member{}).Clauses(rowLock).
-		Where("id = ANY(?)", model.IDList(memberIDs)).Order("id").Pluck("id", &lockedIDs).Error
+		Where("id = ANY((SELECT ?::uuid[])::uuid[])", model.IDList(memberIDs)).Order("id").Pluck("id", &lockedIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock %d members: %w", len(memberIDs), err)
 	}
