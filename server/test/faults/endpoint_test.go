@@ -55,10 +55,10 @@ func (e *endpoint) replaceService(service tcpService) {
 		listener, err = net.Listen("tcp", formatAddress(e.port))
 		return err == nil
 	})
-	serveErrors := lo.Async(func() error { return service.Serve(listener) })
+	serveDone := lo.Async0(func() { _ = service.Serve(listener) }) // Serve fails when stop closes listener.
 	e.stop = sync.OnceFunc(func() {
 		require.NoError(e.t, listener.Close())
-		<-serveErrors
+		<-serveDone
 		service.Close()
 	})
 }
