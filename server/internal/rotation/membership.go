@@ -58,8 +58,8 @@ func (s *Service) ListCrewCandidates(ctx context.Context, actor authorization.Ac
 		return api.CrewCandidateList{}, err
 	}
 	tx := s.store.Read(ctx, actor.Scope())
-	memberships := queryMembershipsFrom(tx, params.StartDate).Where("member_id = members.id")
-	query := tx.Query().Select("id", "display_name", "sort_name", "unit_ids", "position_ids").Where("active AND NOT EXISTS (?)", memberships)
+	memberships := queryMembershipsFrom(tx, params.StartDate).Select("member_id")
+	query := tx.Query().Select("id", "display_name", "sort_name", "unit_ids", "position_ids").Where("active AND id NOT IN (?)", memberships)
 	members, nextCursor, err := database.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
 	items := lo.Map(members, func(member model.Member, _ int) api.CrewCandidate {
 		return api.CrewCandidate{ID: member.ID, DisplayName: member.DisplayName, UnitIDs: member.UnitIDs, PositionIDs: member.PositionIDs}
