@@ -5,7 +5,7 @@ import { browserLocation } from './fakes/location';
 import { browserNetwork } from './fakes/network';
 import { browserReminders } from './fakes/reminders';
 import { createBrowserText } from './fakes/text';
-import { browserTokenStore } from './fakes/tokenStore';
+import { createBrowserTokenStore } from './fakes/tokenStore';
 
 /** Replaces the services that a browser lacks. */
 export function addBrowserFakes(services: Services): Services {
@@ -32,6 +32,7 @@ export function addBrowserFakes(services: Services): Services {
     network: browserNetwork,
     reminders: browserReminders,
     text: createBrowserText(),
-    tokenStore: browserTokenStore,
+    tokenStore: createBrowserTokenStore('dev:sessionToken'),
+    signedOutTokenStore: createBrowserTokenStore('dev:signedOutToken'),
   };
 }

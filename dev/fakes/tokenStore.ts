@@ -1,9 +1,9 @@
 import type { TokenStore } from '@/services/device/tokenStore';
 
-const tokenKey = 'dev:sessionToken';
-
-export const browserTokenStore: TokenStore = {
-  getToken: async () => localStorage.getItem(tokenKey),
-  setToken: async (token) => localStorage.setItem(tokenKey, token),
-  removeToken: async () => localStorage.removeItem(tokenKey),
-};
+export function createBrowserTokenStore(key: string): TokenStore {
+  return {
+    getToken: async () => localStorage.getItem(key),
+    setToken: async (token) => localStorage.setItem(key, token),
+    removeToken: async () => localStorage.removeItem(key),
+  };
+}

@@ -6,6 +6,8 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useIsForeground } from '@/hooks/device/useIsForeground';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { createApiClient, unwrapResponse } from '@/services/api/client';
 import { removePersistedQueries } from '@/services/queryCache';
 import {
@@ -14,6 +16,7 @@ import {
   saveSession,
   type Session,
 } from '@/services/sessionStore';
+import { revokeSignedOutToken } from '@/services/signOut';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -25,7 +28,7 @@ interface SessionState {
   wasSessionRefused: boolean;
   /** Stores a session token. Rejects with ApiError `not_enrolled` when its address is not a member's. */
   signIn: (token: string) => Promise<void>;
-  /** Returns to Sign-in at once, then revokes the token if the server can be reached. */
+  /** Returns to Sign-in at once, and revokes the token as soon as the server can be reached. */
   signOut: () => Promise<void>;
   /** Returns to Sign-in after the server has refused the token. */
   discardSession: () => Promise<void>;
@@ -44,6 +47,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     loadSession(services).then(setSession, () => setSession(null));
   }, [services]);
+
+  const isOnline = useIsOnline();
+  const canRevoke = useIsForeground() && isOnline;
+  useEffect(() => {
+    if (canRevoke) void Promise.allSettled([revokeSignedOutToken(services)]);
+  }, [services, canRevoke]);
 
   const state = useMemo((): SessionState => {
     async function clearSession(): Promise<void> {
@@ -73,15 +82,16 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         setSession(newSession);
       },
       async signOut() {
+        if (!session) return;
         const listenerResults = [...signOutListeners].map((listener) =>
           listener(),
         );
-        await Promise.allSettled([clearSession(), ...listenerResults]);
         await Promise.allSettled([
-          createApiClient(services, { token: session?.token }).POST(
-            '/auth/sign-out',
-          ),
+          services.signedOutTokenStore.setToken(session.token),
+          clearSession(),
+          ...listenerResults,
         ]);
+        await Promise.allSettled([revokeSignedOutToken(services)]);
       },
       addSignOutListener(listener) {
         signOutListeners.add(listener);

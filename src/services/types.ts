@@ -33,4 +33,6 @@ export interface Services {
   storage: KeyValueStorage;
   text: TextService;
   tokenStore: TokenStore;
+  /** Holds the token of the last sign-out until the server has revoked it. */
+  signedOutTokenStore: TokenStore;
 }

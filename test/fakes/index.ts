@@ -45,5 +45,6 @@ export function createFakeServices(server: FakeServer) {
     storage: createFakeStorage(),
     text: deviceText,
     tokenStore: createFakeTokenStore(),
+    signedOutTokenStore: createFakeTokenStore(),
   } satisfies Services;
 }

@@ -202,3 +202,42 @@ it('names an unsent punch before and after signing out', async () => {
     await screen.findByText(/1 punch is waiting on this phone/),
   ).toBeVisible();
 });
+
+describe('after a sign-out without a connection', () => {
+  async function signOutOffline() {
+    const context = createTestContext();
+    await saveSession(context.services, {
+      token: 'token-dana',
+      memberId: 'dana',
+    });
+    await launchApp(context);
+    fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+    await act(async () => context.services.network.setOnline(false));
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await screen.findByLabelText('Organization code');
+    return context;
+  }
+
+  it('revokes the token on reconnection', async () => {
+    const { server, services } = await signOutOffline();
+
+    await act(async () => services.network.setOnline(true));
+
+    await waitFor(async () =>
+      expect(await services.signedOutTokenStore.getToken()).toBeNull(),
+    );
+    expect(server.listRequests('post', '/auth/sign-out')).toHaveLength(1);
+  });
+
+  it('keeps the token for another attempt while the server fails', async () => {
+    const { server, services } = await signOutOffline();
+    server.setError('post', '/auth/sign-out', 503, 'unavailable');
+
+    await act(async () => services.network.setOnline(true));
+
+    await waitFor(() =>
+      expect(server.listRequests('post', '/auth/sign-out')).toHaveLength(1),
+    );
+    expect(await services.signedOutTokenStore.getToken()).toBe('token-dana');
+  });
+});

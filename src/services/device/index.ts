@@ -14,7 +14,7 @@ import { deviceReminders } from './reminders';
 import { createDeviceSocket } from './socket';
 import { deviceStorage } from './storage';
 import { deviceText } from './text';
-import { deviceTokenStore } from './tokenStore';
+import { createDeviceTokenStore } from './tokenStore';
 
 export function createDeviceServices(): Services {
   const configuredUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
@@ -42,6 +42,7 @@ export function createDeviceServices(): Services {
     reminders: deviceReminders,
     storage: deviceStorage,
     text: deviceText,
-    tokenStore: deviceTokenStore,
+    tokenStore: createDeviceTokenStore('sessionToken'),
+    signedOutTokenStore: createDeviceTokenStore('signedOutToken'),
   };
 }

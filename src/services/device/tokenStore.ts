@@ -6,10 +6,10 @@ export interface TokenStore {
   removeToken(): Promise<void>;
 }
 
-const tokenKey = 'sessionToken';
-
-export const deviceTokenStore: TokenStore = {
-  getToken: () => SecureStore.getItemAsync(tokenKey),
-  setToken: (token) => SecureStore.setItemAsync(tokenKey, token),
-  removeToken: () => SecureStore.deleteItemAsync(tokenKey),
-};
+export function createDeviceTokenStore(key: string): TokenStore {
+  return {
+    getToken: () => SecureStore.getItemAsync(key),
+    setToken: (token) => SecureStore.setItemAsync(key, token),
+    removeToken: () => SecureStore.deleteItemAsync(key),
+  };
+}
