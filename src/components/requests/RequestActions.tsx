@@ -46,6 +46,8 @@ interface RequestActionsProps<Action extends RequestAction> {
   >;
   /** What each confirmation sheet says will happen. */
   consequences: Record<Action & ConfirmedAction, string>;
+  /** Replaces an action's usual button label and confirmation title. */
+  texts?: Partial<Record<RequestAction, { label: string; question: string }>>;
 }
 
 function needsConfirmation<Action extends RequestAction>(
@@ -59,6 +61,7 @@ export function RequestActions<Action extends RequestAction>({
   actions,
   mutation,
   consequences,
+  texts,
 }: RequestActionsProps<Action>): ReactNode {
   const { t } = useTranslation();
   const [actionToConfirm, setActionToConfirm] = useState<
@@ -66,9 +69,9 @@ export function RequestActions<Action extends RequestAction>({
   >(null);
   const [reason, setReason] = useState('');
   const getLabel = (action: RequestAction): string =>
-    t(`common.requestActions.${action}`);
+    texts?.[action]?.label ?? t(`common.requestActions.${action}`);
   const getQuestion = (action: ConfirmedAction): string =>
-    t(`common.requestConfirmations.${action}`);
+    texts?.[action]?.question ?? t(`common.requestConfirmations.${action}`);
   if (actions.length === 0) return null;
 
   function closeSheet(): void {

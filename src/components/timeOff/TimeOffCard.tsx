@@ -60,6 +60,16 @@ export function TimeOffCard({ request, onPress }: TimeOffCardProps): ReactNode {
       <RequestActions
         actions={request.allowedActions}
         mutation={useTimeOffAction(request.id)}
+        texts={
+          isPending
+            ? undefined
+            : {
+                cancel: {
+                  label: t('timeOff.card.cancelApproved'),
+                  question: t('timeOff.card.cancelApprovedQuestion'),
+                },
+              }
+        }
         consequences={{
           deny: t('timeOff.card.denyConsequence', { name: request.memberName }),
           cancel: t(

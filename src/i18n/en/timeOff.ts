@@ -99,6 +99,8 @@ export const timeOff = {
       '{{name}} stays on the schedule, and nothing is taken from the balance.',
     cancelPendingConsequence:
       'Your schedule stays as it is, and nothing is taken from your balance.',
+    cancelApproved: 'Cancel time off',
+    cancelApprovedQuestion: 'Cancel this time off?',
     cancelApprovedConsequence:
       'Any paid time returns to the balance, and shifts that are still open go back on the schedule. A shift that a replacement took stays theirs, so those hours become unpaid.',
     results: {

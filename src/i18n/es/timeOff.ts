@@ -102,6 +102,8 @@ export const timeOff: typeof english = {
       '{{name}} sigue en el horario y no se descuenta nada del saldo.',
     cancelPendingConsequence:
       'Tu horario queda igual y no se descuenta nada de tu saldo.',
+    cancelApproved: 'Cancelar tiempo libre',
+    cancelApprovedQuestion: '¿Cancelar este tiempo libre?',
     cancelApprovedConsequence:
       'El tiempo pagado vuelve al saldo y los turnos que siguen vacantes vuelven al horario. Quien ya tomó un turno lo conserva, así que esas horas quedan sin pago.',
     results: {
