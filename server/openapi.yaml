@@ -1556,6 +1556,18 @@ paths:
           content:
             application/json: {schema: {$ref: '#/components/schemas/PayrollExportPreview'}}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /outdated-pay-periods:
+    get:
+      operationId: listOutdatedPayPeriods
+      tags: [payroll]
+      summary: List the exported pay periods that have hours which no export holds, oldest first
+      description: The list is as of the daily check, which covers two years. An export removes its period at once.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: {schema: {$ref: '#/components/schemas/OutdatedPayPeriodList'}}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /payroll-exports:
     get:
       operationId: listPayrollExports
@@ -3565,7 +3577,7 @@ components:
         reason: {type: string, maxLength: 500, description: Stored in the audit log.}
     DeactivationPreview:
       type: object
-      required: [isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount]
+      required: [isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount, approvedTimeOffCount]
       properties:
         isLastAdmin: {type: boolean, description: The deactivation would be refused.}
         hasShiftInProgress: {type: boolean, description: The rest of that shift would open.}
@@ -3574,6 +3586,7 @@ components:
         bidCount: {type: integer}
         swapCount: {type: integer}
         timeOffCount: {type: integer}
+        approvedTimeOffCount: {type: integer, description: Approved paid time off that has not ended. It would be kept.}
     Audience:
       type: object
       description: Everyone, or the members of unitIds together with memberIds. A recipient sees only their own id in memberIds.
@@ -4070,7 +4083,7 @@ components:
       description: An empty timecard needs no approval. changed means that the figures differ from those that were approved.
     TimecardIssueCode:
       type: string
-      enum: [unmatched_in, reported_out, pending_correction, no_punches, exception]
+      enum: [unmatched_in, reported_out, pending_correction, worked_time_off, inactive_time_off, no_punches, exception]
     TimecardIssue:
       type: object
       required: [code, isBlocking, dates]
@@ -4239,6 +4252,17 @@ components:
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/PayrollExport'}}
+        nextCursor: {type: string, nullable: true}
+    OutdatedPayPeriod:
+      type: object
+      required: [periodStart]
+      properties:
+        periodStart: {$ref: '#/components/schemas/Date'}
+    OutdatedPayPeriodList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/OutdatedPayPeriod'}}
         nextCursor: {type: string, nullable: true}
     PunchKind:
       type: string

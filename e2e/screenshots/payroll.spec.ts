@@ -158,7 +158,7 @@ test('a change after the previous export', async ({
   await phone
     .getControl(
       'button',
-      t('payroll.previousPeriod.open', { dates: '' }).trim(),
+      t('payroll.outdatedPeriod.open', { dates: '' }).trim(),
     )
     .waitFor();
   await capture('payroll-previous-period');

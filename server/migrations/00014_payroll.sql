@@ -85,3 +85,11 @@ CREATE TABLE payroll_export_entries (
     lines jsonb NOT NULL,
     PRIMARY KEY (export_id, member_id)
 );
+
+CREATE TABLE exported_periods (
+    organization_id uuid NOT NULL REFERENCES organizations,
+    period_start date NOT NULL,
+    checked_at timestamptz NOT NULL,
+    is_outdated boolean NOT NULL,
+    PRIMARY KEY (organization_id, period_start)
+);

@@ -155,7 +155,7 @@ components:
         reason: { type: string, maxLength: 500, description: Stored in the audit log. }
     DeactivationPreview:
       type: object
-      required: [ isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount ]
+      required: [ isLastAdmin, hasShiftInProgress, futureShiftCount, draftCount, bidCount, swapCount, timeOffCount, approvedTimeOffCount ]
       properties:
         isLastAdmin: { type: boolean, description: The deactivation would be refused. }
         hasShiftInProgress: { type: boolean, description: The rest of that shift would open. }
@@ -164,3 +164,4 @@ components:
         bidCount: { type: integer }
         swapCount: { type: integer }
         timeOffCount: { type: integer }
+        approvedTimeOffCount: { type: integer, description: Approved paid time off that has not ended. It would be kept. }

@@ -198,6 +198,18 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/PayrollExportPreview' } }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /outdated-pay-periods:
+    get:
+      operationId: listOutdatedPayPeriods
+      tags: [ payroll ]
+      summary: List the exported pay periods that have hours which no export holds, oldest first
+      description: The list is as of the daily check, which covers two years. An export removes its period at once.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/OutdatedPayPeriodList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /payroll-exports:
     get:
       operationId: listPayrollExports
@@ -433,7 +445,7 @@ components:
       description: An empty timecard needs no approval. changed means that the figures differ from those that were approved.
     TimecardIssueCode:
       type: string
-      enum: [ unmatched_in, reported_out, pending_correction, no_punches, exception ]
+      enum: [ unmatched_in, reported_out, pending_correction, worked_time_off, inactive_time_off, no_punches, exception ]
     TimecardIssue:
       type: object
       required: [ code, isBlocking, dates ]
@@ -602,4 +614,15 @@ components:
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/PayrollExport' } }
+        nextCursor: { type: string, nullable: true }
+    OutdatedPayPeriod:
+      type: object
+      required: [ periodStart ]
+      properties:
+        periodStart: { $ref: '#/components/schemas/Date' }
+    OutdatedPayPeriodList:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OutdatedPayPeriod' } }
         nextCursor: { type: string, nullable: true }

@@ -51,3 +51,9 @@ it('opens a summary on the screen of its category', () => {
     params: { screen: 'OpenShifts' },
   });
 });
+
+it('opens the notice of outdated exports on Payroll export', () => {
+  const notice = { recordType: 'payroll_export', recordId: null };
+
+  expect(buildNotificationAction(notice).payload.name).toBe('PayrollExports');
+});

@@ -33,6 +33,7 @@ export function buildNotificationAction({
   recordType,
   recordId: id,
 }: Notification): NavigationAction {
+  if (recordType === 'payroll_export') return buildAction('PayrollExports');
   if (id === null) return categoryActionBuilders[category]();
   switch (recordType) {
     case 'shift':

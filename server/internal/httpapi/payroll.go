@@ -76,6 +76,11 @@ func (h *handler) PreviewPayrollExport(ctx context.Context, request api.PreviewP
 	return api.PreviewPayrollExport200JSONResponse(preview), err
 }
 
+func (h *handler) ListOutdatedPayPeriods(ctx context.Context, _ api.ListOutdatedPayPeriodsRequestObject) (api.ListOutdatedPayPeriodsResponseObject, error) {
+	periods, err := h.Payroll.ListOutdatedPeriods(ctx, getActor(ctx))
+	return api.ListOutdatedPayPeriods200JSONResponse(periods), err
+}
+
 func (h *handler) ListPayrollExports(ctx context.Context, request api.ListPayrollExportsRequestObject) (api.ListPayrollExportsResponseObject, error) {
 	exports, err := h.Payroll.ListExports(ctx, getActor(ctx), request.Params)
 	return api.ListPayrollExports200JSONResponse(exports), err

@@ -27,6 +27,7 @@ func listRecurringJobs(services httpapi.Services) []job {
 		{"expire_swap_requests", "* * * * *", services.Swap.ExpireRequests},
 		{"notify_closed_bidding", "* * * * *", services.Bid.NotifyClosedBidding},
 		{"post_accruals", "@hourly", services.Accrual.PostAccruals},
+		{"check_exported_periods", "@hourly", services.Payroll.CheckExportedPeriods},
 		{"delete_expired_sign_in_records", "@hourly", services.Auth.DeleteExpiredRecords},
 		{"delete_unused_attachments", "@hourly", services.Message.DeleteUnusedAttachments},
 		{"delete_expired_notifications", "@daily", services.Notification.DeleteExpiredNotifications},

@@ -106,7 +106,7 @@ func (s *Service) PreviewDeactivation(ctx context.Context, actor authorization.A
 		return api.DeactivationPreview{}, err
 	}
 
-	preview, err := countPendingRequests(tx, id)
+	preview, err := countRequests(tx, id)
 	preview.IsLastAdmin = len(lastAdminProblems) > 0
 	for _, shift := range shifts {
 		switch {
@@ -121,9 +121,12 @@ func (s *Service) PreviewDeactivation(ctx context.Context, actor authorization.A
 	return preview, err
 }
 
-func countPendingRequests(tx *database.Tx, memberID uuid.UUID) (api.DeactivationPreview, error) {
+func countRequests(tx *database.Tx, memberID uuid.UUID) (api.DeactivationPreview, error) {
 	bidCount, bidErr := database.Count(bid.QueryActionableBids(tx).Model(&model.Bid{}).Where("member_id = ?", memberID))
 	swapCount, swapErr := database.Count(schedule.QueryPendingSwaps(tx).Model(&model.SwapRequest{}).Where("? IN (requester_id, counterpart_id)", memberID))
 	timeOffCount, timeOffErr := database.Count(tx.Query().Model(&model.TimeOffRequest{}).Where("member_id = ? AND status = ?", memberID, api.TimeOffStatusPending))
-	return api.DeactivationPreview{BidCount: bidCount, SwapCount: swapCount, TimeOffCount: timeOffCount}, errors.Join(bidErr, swapErr, timeOffErr)
+	approvedCount, approvedErr := database.Count(tx.Query().Model(&model.TimeOffRequest{}).
+		Where("member_id = ? AND status = ? AND NOT is_unpaid AND end_date >= ?", memberID, api.TimeOffStatusApproved, tx.Today()))
+	preview := api.DeactivationPreview{BidCount: bidCount, SwapCount: swapCount, TimeOffCount: timeOffCount, ApprovedTimeOffCount: approvedCount}
+	return preview, errors.Join(bidErr, swapErr, timeOffErr, approvedErr)
 }

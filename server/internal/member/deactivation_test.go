@@ -47,6 +47,18 @@ func TestPreviewDeactivation_CountsCommitments(t *testing.T) {
 	assert.Equal(t, expected, getPreview(server, dana))
 }
 
+func TestPreviewDeactivation_CountsApprovedTimeOffThatHasNotEnded(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	dana := server.CreateMember("Dana Whitlock")
+	server.CreateApprovedDayOff(dana, "2027-01-11")
+	server.CreateApprovedDayOff(dana, "2027-01-12")
+
+	server.SetClock("01-12 09:00")
+
+	assert.Equal(t, 1, getPreview(server, dana).ApprovedTimeOffCount)
+}
+
 func TestPreviewDeactivation_MarksLastAdmin(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -94,3 +94,12 @@ type PayrollExportLine struct {
 	UnitName     string `json:"unitName,omitzero"`
 	PositionName string `json:"positionName,omitzero"`
 }
+
+// ExportedPeriod is the result of the latest comparison of a pay period's timecards with its exports.
+type ExportedPeriod struct {
+	OrganizationID uuid.UUID    `gorm:"primaryKey"`
+	PeriodStart    orgtime.Date `gorm:"primaryKey"`
+	CheckedAt      time.Time
+	// IsOutdated is true when the period has hours that no export holds.
+	IsOutdated bool
+}

@@ -56,7 +56,7 @@ func (s *Service) ApproveCleanTimecards(ctx context.Context, actor authorization
 		if err := requirePeriodEnded(period, tx.Now); err != nil {
 			return 0, err
 		}
-		members, err := loadTeamMembers(tx, actor, nil)
+		members, err := loadTeamMembers(queryTeamMembers(tx, actor, nil))
 		if err != nil {
 			return 0, err
 		}

@@ -26,7 +26,7 @@ func (s *Service) PreviewExport(ctx context.Context, actor authorization.Actor, 
 		return api.PayrollExportPreview{}, err
 	}
 	tx := s.store.Read(ctx, actor.Scope())
-	draft, err := loadExportDraft(tx, actor, tx.Organization.FindTimecardPeriod(lo.FromPtrOr(params.Period, tx.Today())))
+	draft, err := loadExportDraft(tx, tx.Organization.FindTimecardPeriod(lo.FromPtrOr(params.Period, tx.Today())))
 	return api.PayrollExportPreview{
 		Summary: toAPISummary(draft.export),
 		UnnumberedMembers: lo.FilterMap(draft.differences, func(difference memberDifference, _ int) (api.MemberRef, bool) {
@@ -60,14 +60,14 @@ func (s *Service) CreateExport(ctx context.Context, actor authorization.Actor, i
 }
 
 func insertExport(tx *database.Tx, admin authorization.Actor, id uuid.UUID, period model.TimecardPeriod) error {
-	draft, err := loadExportDraft(tx, admin, period)
+	draft, err := loadExportDraft(tx, period)
 	if err != nil {
 		return err
 	}
 	if draft.refusal != nil {
 		return draft.refusal
 	}
-	draft.export.ID = id
+	draft.export.ID, draft.export.CreatorID = id, admin.ID
 	entries, err := draft.loadEntries(tx)
 	if err != nil {
 		return err
@@ -76,6 +76,9 @@ func insertExport(tx *database.Tx, admin authorization.Actor, id uuid.UUID, peri
 		return err
 	}
 	if err := database.Insert(tx, entries...); err != nil {
+		return err
+	}
+	if err := database.Upsert(tx, model.ExportedPeriod{OrganizationID: tx.Organization.ID, PeriodStart: period.StartDate, CheckedAt: tx.Now}); err != nil {
 		return err
 	}
 	return recordTimecardChanges(tx, audit.Entry{

@@ -7,7 +7,6 @@ import (
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/apperror"
-	"turnout/server/internal/authorization"
 	"turnout/server/internal/database"
 	"turnout/server/internal/model"
 )
@@ -26,8 +25,8 @@ type memberDifference struct {
 	lines  []model.PayLine
 }
 
-func loadExportDraft(tx *database.Tx, admin authorization.Actor, period model.TimecardPeriod) (exportDraft, error) {
-	timecards, err := loadTeamTimecards(tx, admin, period, nil)
+func loadExportDraft(tx *database.Tx, period model.TimecardPeriod) (exportDraft, error) {
+	timecards, err := loadTeamTimecards(tx, period, tx.Query())
 	if err != nil {
 		return exportDraft{}, err
 	}
@@ -63,13 +62,16 @@ func loadExportDraft(tx *database.Tx, admin authorization.Actor, period model.Ti
 		Totals:         sumLines(draft.listLines()),
 		OmittedCount:   len(omittedMembers),
 		OmittedMembers: omittedMembers,
-		CreatorID:      admin.ID,
 		CreatedAt:      tx.Now,
 	}
 	if draft.refusal = requirePeriodEnded(period, tx.Now); draft.refusal == nil && len(draft.differences) == 0 {
 		draft.refusal = apperror.Conflict("nothing_to_export", "no approved timecard of periodStart=%s differs from the exports", period.StartDate)
 	}
 	return draft, nil
+}
+
+func (d exportDraft) hasUnexportedHours() bool {
+	return len(d.differences) > 0 || d.export.OmittedCount > 0
 }
 
 func (d exportDraft) listLines() []model.PayLine {

@@ -31,12 +31,14 @@ var issueCodesBySeverity = []api.TimecardIssueCode{
 	api.TimecardIssueCodeUnmatchedIn,
 	api.TimecardIssueCodeReportedOut,
 	api.TimecardIssueCodePendingCorrection,
+	api.TimecardIssueCodeWorkedTimeOff,
+	api.TimecardIssueCodeInactiveTimeOff,
 	api.TimecardIssueCodeNoPunches,
 	api.TimecardIssueCodeException,
 }
 
 // findIssues returns what keeps a member's timecard from being clean. records includes the member's substitutes.
-func findIssues(period model.TimecardPeriod, records map[uuid.UUID]*overtime.Record, memberID uuid.UUID, pendingCorrections []model.Correction) []api.TimecardIssue {
+func findIssues(period model.TimecardPeriod, records map[uuid.UUID]*overtime.Record, member model.Member, pendingCorrections []model.Correction) []api.TimecardIssue {
 	datesByCode := map[api.TimecardIssueCode][]orgtime.Date{}
 	addIssue := func(code api.TimecardIssueCode, instant time.Time) {
 		if period.Interval.Contains(instant) {
@@ -44,7 +46,7 @@ func findIssues(period model.TimecardPeriod, records map[uuid.UUID]*overtime.Rec
 		}
 	}
 
-	record := records[memberID]
+	record := records[member.ID]
 	hasPeriodEnded := !record.Now.Before(period.Interval.End)
 	for _, pair := range record.Pairs {
 		if pair.Out == nil && (hasPeriodEnded || pair.IsMissingOut(record.Now)) {
@@ -66,6 +68,14 @@ func findIssues(period model.TimecardPeriod, records map[uuid.UUID]*overtime.Rec
 			addIssue(api.TimecardIssueCodeNoPunches, shift.AnchorAt)
 		}
 	}
+	for _, day := range record.DaysOff {
+		if lo.SomeBy(record.Pairs, func(pair timecard.Pair) bool { return isPunchedDuringTimeOff(pair, day, period.Location) }) {
+			addIssue(api.TimecardIssueCodeWorkedTimeOff, day.Date.Start(period.Location))
+		}
+		if !member.Active {
+			addIssue(api.TimecardIssueCodeInactiveTimeOff, day.Date.Start(period.Location))
+		}
+	}
 
 	return lo.FilterMap(issueCodesBySeverity, func(code api.TimecardIssueCode, _ int) (api.TimecardIssue, bool) {
 		dates := datesByCode[code]
@@ -82,4 +92,12 @@ func isMissingPunches(shift model.Shift, assignee overtime.Record) bool {
 	return !lo.SomeBy(assignee.Pairs, func(pair timecard.Pair) bool {
 		return pair.Out == nil && lo.SomeBy(pair.Block, func(matched timecard.Shift) bool { return matched.ID == shift.ID })
 	})
+}
+
+// isPunchedDuringTimeOff reports whether pair and day pay for the same time. A pair within the clock grace of its shift does not.
+func isPunchedDuringTimeOff(pair timecard.Pair, day model.TimeOffDay, location *time.Location) bool {
+	if day.PartialStartAt == nil {
+		return len(pair.Block) == 0 && orgtime.DateOf(pair.In.DeviceTime, location) == day.Date
+	}
+	return len(pair.ListExceptions()) > 0 && pair.Interval().Overlaps(orgtime.Interval{Start: *day.PartialStartAt, End: *day.PartialEndAt})
 }

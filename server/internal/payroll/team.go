@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"turnout/server/internal/api"
 	"turnout/server/internal/authorization"
@@ -31,7 +32,7 @@ func (s *Service) ListTimecards(ctx context.Context, actor authorization.Actor, 
 	}
 	tx := s.store.Read(ctx, actor.Scope())
 	period := tx.Organization.FindTimecardPeriod(lo.FromPtrOr(params.Period, tx.Today()))
-	timecards, err := loadTeamTimecards(tx, actor, period, params.Search)
+	timecards, err := loadTeamTimecards(tx, period, queryTeamMembers(tx, actor, params.Search))
 	if err != nil {
 		return api.TeamTimecardList{}, err
 	}
@@ -61,17 +62,23 @@ func (s *Service) ListTimecards(ctx context.Context, actor authorization.Actor, 
 	}, err
 }
 
-// loadTeamMembers returns by name the members whom the actor approves for. Inactive members can still be owed hours.
-func loadTeamMembers(tx *database.Tx, actor authorization.Actor, search *string) ([]model.Member, error) {
-	query := database.SearchMembers(tx, search).Select("id", "display_name", "sort_name", "unit_ids", "active", "employee_number")
+// queryTeamMembers matches the members whom the actor approves for. Inactive members can still be owed hours.
+func queryTeamMembers(tx *database.Tx, actor authorization.Actor, search *string) *gorm.DB {
+	query := database.SearchMembers(tx, search)
 	if !actor.IsAdmin() {
 		query = query.Where("unit_ids && ?", actor.UnitIDs)
 	}
-	return database.FindAll[model.Member](query.Order("sort_name, id"))
+	return query
 }
 
-func loadTeamTimecards(tx *database.Tx, actor authorization.Actor, period model.TimecardPeriod, search *string) ([]memberTimecard, error) {
-	members, err := loadTeamMembers(tx, actor, search)
+// loadTeamMembers returns the members of memberQuery by name, with the columns that a timecard needs.
+func loadTeamMembers(memberQuery *gorm.DB) ([]model.Member, error) {
+	return database.FindAll[model.Member](
+		memberQuery.Select("id", "display_name", "sort_name", "unit_ids", "active", "employee_number").Order("sort_name, id"))
+}
+
+func loadTeamTimecards(tx *database.Tx, period model.TimecardPeriod, memberQuery *gorm.DB) ([]memberTimecard, error) {
+	members, err := loadTeamMembers(memberQuery)
 	if err != nil {
 		return nil, err
 	}

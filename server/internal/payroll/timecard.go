@@ -72,7 +72,7 @@ func loadSelectedTimecards(tx *database.Tx, period model.TimecardPeriod, members
 			period:         period,
 			record:         records[member.ID],
 			lines:          buildLines(period, *records[member.ID]),
-			issues:         findIssues(period, records, member.ID, correctionsByMember[member.ID]),
+			issues:         findIssues(period, records, member, correctionsByMember[member.ID]),
 			electedMinutes: electionsByMember[member.ID].Minutes,
 			approval:       approvalsByMember[member.ID],
 		}

@@ -58,6 +58,7 @@ func buildPayrollRows(o *organization) []row {
 			"regular": "R1", "overtime": "O1", "compTime": "C1", "timeOff": []any{JSON{"ptoTypeId": o.ptoTypeID, "code": "S1"}},
 		}},
 		{route: "GET /payroll-export-preview", allowed: onlyAdmin, params: period},
+		{route: "GET /outdated-pay-periods", allowed: onlyAdmin},
 		{route: "GET /payroll-exports", allowed: onlyAdmin},
 		{route: "POST /payroll-exports", allowed: onlyAdmin, body: JSON{"id": newRecordID, "period": endedPeriod}},
 		{route: "GET /payroll-exports/{id}", allowed: onlyAdmin, params: JSON{"id": o.payrollExportID}},

@@ -31,6 +31,7 @@ const countedConsequences = [
   { field: 'bidCount', icon: 'plus-square' },
   { field: 'swapCount', icon: 'repeat' },
   { field: 'timeOffCount', icon: 'sun' },
+  { field: 'approvedTimeOffCount', icon: 'alert-triangle' },
 ] as const satisfies { field: keyof DeactivationPreview; icon: IconName }[];
 
 /** Lists what the server would change, and offers the deactivation only after that. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, MetaRow, Row } from '@/components/common';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Overtime } from '@/services/api/schema';
+import type { Overtime, TimecardIssueCode } from '@/services/api/schema';
 import type { CalendarDate } from '@/utils/dates';
 import { TimecardIssues } from './TimecardIssues';
 import { TimecardStatusBadge } from './TimecardStatusBadge';
@@ -13,7 +13,13 @@ interface ApprovalCardProps {
   onAddTime: (date: CalendarDate) => void;
 }
 
-/** Until the pay period ends it shows only shifts without punches, which no day card does. */
+const issueCodesWithoutDayCard: TimecardIssueCode[] = [
+  'worked_time_off',
+  'inactive_time_off',
+  'no_punches',
+];
+
+/** Until the pay period ends it shows only the issues that no day card does. */
 export function ApprovalCard({
   overtime,
   onAddTime,
@@ -24,7 +30,7 @@ export function ApprovalCard({
   const isInProgress = status === 'in_progress';
   const issues = overtime.issues.filter(
     ({ code, isBlocking }) =>
-      code === 'no_punches' || (isBlocking && !isInProgress),
+      issueCodesWithoutDayCard.includes(code) || (isBlocking && !isInProgress),
   );
   const unpunchedDate = issues.find(({ code }) => code === 'no_punches')
     ?.dates[0];

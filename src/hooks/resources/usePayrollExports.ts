@@ -9,6 +9,7 @@ import {
 } from '@/hooks/useApiQuery';
 import { transferTimeoutMs, unwrapResponse } from '@/services/api/client';
 import type {
+  OutdatedPayPeriodList,
   PayrollExport,
   PayrollExportInput,
   PayrollExportPreview,
@@ -50,6 +51,14 @@ export function usePayrollExportPreview(
       unwrapResponse(
         api.GET('/payroll-export-preview', { params: { query: { period } } }),
       ),
+  });
+}
+
+export function useOutdatedPayPeriods(): QueryResult<OutdatedPayPeriodList> {
+  return useApiQuery({
+    queryKey: ['outdatedPayPeriods'],
+    topics: ['timecard'],
+    load: (api) => unwrapResponse(api.GET('/outdated-pay-periods')),
   });
 }
 

@@ -81,6 +81,10 @@ export const members = {
     swapCount_other: '{{count}} pending swaps or covers are cancelled.',
     timeOffCount_one: '{{count}} pending time-off request is cancelled.',
     timeOffCount_other: '{{count}} pending time-off requests are cancelled.',
+    approvedTimeOffCount_one:
+      '{{count}} approved time-off request is kept. Cancel it if it should not be paid.',
+    approvedTimeOffCount_other:
+      '{{count}} approved time-off requests are kept. Cancel those that should not be paid.',
   },
   reactivation: {
     action: 'Reactivate',

@@ -101,6 +101,8 @@ export const payroll = {
     unmatched_in: 'No clock-out: {{dates}}',
     reported_out: 'Reported clock-out to review: {{dates}}',
     pending_correction: 'Correction to decide: {{dates}}',
+    worked_time_off: 'Paid for both punches and time off: {{dates}}',
+    inactive_time_off: 'Paid time off of a deactivated member: {{dates}}',
     no_punches: 'Shift with no punches: {{dates}}',
     exception: 'Punch exception: {{dates}}',
   },
@@ -112,7 +114,7 @@ export const payroll = {
     exported: 'Exported for payroll',
     done: 'Timecard approved for {{name}}',
   },
-  previousPeriod: {
+  outdatedPeriod: {
     unapproved_one:
       '{{dates}} was exported, but {{count}} timecard has changed since or was never approved. Pay may be owed.',
     unapproved_other:

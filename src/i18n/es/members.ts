@@ -87,6 +87,10 @@ export const members: typeof english = {
       'Se cancela {{count}} solicitud de tiempo libre pendiente.',
     timeOffCount_other:
       'Se cancelan {{count}} solicitudes de tiempo libre pendientes.',
+    approvedTimeOffCount_one:
+      'Se conserva {{count}} solicitud de tiempo libre aprobada. Cancélala si no debe pagarse.',
+    approvedTimeOffCount_other:
+      'Se conservan {{count}} solicitudes de tiempo libre aprobadas. Cancela las que no deban pagarse.',
   },
   reactivation: {
     action: 'Reactivar',

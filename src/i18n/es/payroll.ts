@@ -103,6 +103,9 @@ export const payroll: typeof english = {
     unmatched_in: 'Sin salida: {{dates}}',
     reported_out: 'Salida informada por revisar: {{dates}}',
     pending_correction: 'Corrección por decidir: {{dates}}',
+    worked_time_off: 'Se pagan marcaciones y tiempo libre a la vez: {{dates}}',
+    inactive_time_off:
+      'Tiempo libre pagado de un miembro desactivado: {{dates}}',
     no_punches: 'Turno sin marcaciones: {{dates}}',
     exception: 'Marcación con excepción: {{dates}}',
   },
@@ -114,7 +117,7 @@ export const payroll: typeof english = {
     exported: 'Exportada a la nómina',
     done: 'Hoja de horas de {{name}} aprobada',
   },
-  previousPeriod: {
+  outdatedPeriod: {
     unapproved_one:
       'El período {{dates}} ya se exportó, pero {{count}} hoja de horas cambió después o nunca se aprobó. Puede haber pagos pendientes.',
     unapproved_other:

@@ -11,7 +11,7 @@ import {
   SectionHeader,
 } from '@/components/common';
 import { ExportPreview } from '@/components/payroll/ExportPreview';
-import { PreviousPeriodNotice } from '@/components/payroll/PreviousPeriodNotice';
+import { OutdatedPeriodNotices } from '@/components/payroll/OutdatedPeriodNotices';
 import { StoredExportCard } from '@/components/payroll/StoredExportCard';
 import { usePayCodes } from '@/hooks/resources/usePayCodes';
 import {
@@ -35,7 +35,7 @@ export function PayrollExportsScreen({
   const header = payrollExports.data && (
     <>
       <PeriodStepper {...stepperProps} />
-      <PreviousPeriodNotice periodStart={period.startDate} />
+      <OutdatedPeriodNotices periodStart={period.startDate} />
       {preview.data ? (
         <ExportPreview preview={preview.data} />
       ) : (

@@ -11,7 +11,7 @@ import {
   useNoResultsState,
 } from '@/components/common';
 import { ApproveCleanButton } from '@/components/payroll/ApproveCleanButton';
-import { PreviousPeriodNotice } from '@/components/payroll/PreviousPeriodNotice';
+import { OutdatedPeriodNotices } from '@/components/payroll/OutdatedPeriodNotices';
 import { TeamTimecardCard } from '@/components/payroll/TeamTimecardCard';
 import { useCurrentMember } from '@/contexts/MemberContext';
 import { useTeamTimecards } from '@/hooks/resources/useTeamTimecards';
@@ -41,7 +41,7 @@ export function TeamTimecardsScreen({
     <>
       <PeriodStepper {...stepperProps} />
       <SearchField label={t('common.search')} {...searchField} />
-      {isAdmin && <PreviousPeriodNotice periodStart={period} />}
+      {isAdmin && <OutdatedPeriodNotices periodStart={period} />}
       {isCurrentPeriod && <Notice text={t('payroll.team.inProgress')} />}
       {counts && !isCurrentPeriod && !search && (
         <StatCards
