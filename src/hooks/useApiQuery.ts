@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   infiniteQueryOptions,
@@ -15,6 +14,7 @@ import type { ApiClient } from '@/services/api/client';
 import type { Page } from '@/services/api/pages';
 import type { LiveTopic } from '@/services/api/schema';
 import { useApi } from './useApi';
+import { useDeferredIsFocused } from './useDeferredIsFocused';
 
 interface QueryDefinition {
   queryKey: QueryKey;
@@ -88,7 +88,7 @@ export function prefetchApiQuery(
 export function useApiQuery<Data>(query: ApiQuery<Data>): QueryResult<Data> {
   return useQuery({
     ...toQueryOptions(useApi(), query),
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }
 
@@ -106,7 +106,7 @@ export function usePagedApiQuery<Item>(
   return useInfiniteQuery({
     ...toPagedQueryOptions(useApi(), query),
     select: flattenPages<Item>,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }
 

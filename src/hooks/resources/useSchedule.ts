@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, useQueries } from '@tanstack/react-query';
 import { useCurrentMember, useOrganization } from '@/contexts/MemberContext';
 import { useApi } from '@/hooks/useApi';
@@ -8,6 +7,7 @@ import {
   toQueryOptions,
   useApiQuery,
 } from '@/hooks/useApiQuery';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useToday } from '@/hooks/useNow';
 import { type ApiClient, unwrapResponse } from '@/services/api/client';
 import { loadAllPages } from '@/services/api/pages';
@@ -168,7 +168,7 @@ export function useScheduleQueries<Result = QueryResult<Schedule>[]>(
   return useQueries({
     queries: queries.map((query) => toQueryOptions(api, query)),
     combine,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }
 
