@@ -1,9 +1,10 @@
 -- +goose Up
 CREATE TABLE notifications (
     id uuid PRIMARY KEY,
-    -- No foreign key: the insert copies it from the member's row, and a check for each recipient would slow a broadcast.
+    -- No foreign keys: the insert copies both ids from the member's row, which is never deleted, and a check for each
+    -- recipient would slow a broadcast.
     organization_id uuid NOT NULL,
-    member_id uuid NOT NULL REFERENCES members,
+    member_id uuid NOT NULL,
     category text NOT NULL,
     kind text NOT NULL,
     params jsonb NOT NULL,

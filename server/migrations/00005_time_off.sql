@@ -20,6 +20,7 @@ CREATE TABLE time_off_requests (
 CREATE INDEX time_off_requests_by_member ON time_off_requests (member_id, created_at, id);
 CREATE INDEX time_off_requests_by_update ON time_off_requests (organization_id, updated_at, id);
 CREATE INDEX time_off_requests_by_status ON time_off_requests (organization_id, status, updated_at);
+CREATE INDEX absences_by_approver ON time_off_requests (approver_id) WHERE is_absence;
 
 CREATE TABLE time_off_days (
     request_id uuid NOT NULL REFERENCES time_off_requests,

@@ -109,12 +109,11 @@ components:
         correctionId: { type: string, format: uuid, description: The correction that created the punch. }
     TimecardDay:
       type: object
-      required: [ memberId, date, workedMinutes, timeOffMinutes, exceptions, punches ]
+      required: [ memberId, date, workedMinutes, exceptions, punches ]
       properties:
         memberId: { type: string, format: uuid }
         date: { $ref: '#/components/schemas/Date' }
         workedMinutes: { type: integer }
-        timeOffMinutes: { type: integer }
         exceptions: { type: array, items: { $ref: '#/components/schemas/PunchException' } }
         punches:
           type: array

@@ -89,7 +89,7 @@ func newMemberSource(kind api.InboxItemKind, table string) source {
 		ownerColumn:        "member_id",
 		queryPending:       func(tx *database.Tx) *gorm.DB { return tx.Query().Where("status = 'pending'") },
 		submittedCondition: "true",
-		unitCondition:      "member_id IN (SELECT id FROM members WHERE organization_id = @organizationID AND unit_ids && @unitIDs)",
+		unitCondition:      "member_id = ANY(ARRAY(SELECT id FROM members WHERE organization_id = @organizationID AND unit_ids && @unitIDs))",
 		approvalSQL: `SELECT '` + string(kind) + `', id, updated_at, 0, party.* FROM (@pending) AS pending LEFT JOIN
 			(SELECT unit_ids, ARRAY[id] FROM members WHERE id = @actorID) AS party ON member_id = @actorID`,
 	}

@@ -34,9 +34,6 @@ func (s *Service) GetTimecard(ctx context.Context, actor authorization.Actor, pa
 	if err := builder.addReplacedPunches(punches); err != nil {
 		return api.Timecard{}, err
 	}
-	if err := builder.addTimeOff(); err != nil {
-		return api.Timecard{}, err
-	}
 	return builder.result, nil
 }
 
@@ -101,13 +98,4 @@ func (b *timecardBuilder) addReplacedPunches(punches []model.Punch) error {
 		}
 	}
 	return nil
-}
-
-func (b *timecardBuilder) addTimeOff() error {
-	daysOff, err := database.FindAll[model.TimeOffDay](b.tx.Query().Select("date", "paid_minutes").
-		Where("member_id = ? AND is_approved AND date BETWEEN ? AND ?", b.result.Member.ID, b.result.PeriodStart, b.result.PeriodEnd))
-	for _, dayOff := range daysOff {
-		b.findDay(dayOff.Date).TimeOffMinutes += dayOff.PaidMinutes
-	}
-	return err
 }

@@ -77,6 +77,9 @@ func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
 	if len(openShifts) == 0 {
 		return nil
 	}
+	if len(openShifts) == 1 {
+		return notifyOpenShift(tx, openShifts[0])
+	}
 	shiftsByPosition := lo.GroupBy(openShifts, func(shift model.Shift) uuid.UUID { return shift.PositionID })
 	members, err := LoadQualifiedMembers(tx, lo.Keys(shiftsByPosition))
 	if err != nil {
@@ -104,6 +107,26 @@ func NotifyEligibleMembers(tx *database.Tx, openShifts []model.Shift) error {
 		}
 	}
 	return digest.Store(tx, api.NotificationCategoryOpenShift, "shifts_opened")
+}
+
+// notifyOpenShift needs no digest, so the approval that opens one shift does not load every qualified member.
+func notifyOpenShift(tx *database.Tx, shift model.Shift) error {
+	memberIDs, err := LoadEligibleMemberIDs(tx, shift)
+	if err != nil {
+		return err
+	}
+	labels, err := LoadShiftLabels(tx, shift)
+	if err != nil {
+		return err
+	}
+	return notification.Store(tx, notification.Draft{
+		MemberIDs:  memberIDs,
+		Category:   api.NotificationCategoryOpenShift,
+		Kind:       "shift_opened",
+		Params:     labels.BuildParams(shift),
+		RecordType: api.RecordTypeShift,
+		RecordID:   &shift.ID,
+	})
 }
 
 // ShiftDigest gives each member one notification: about their one shift, or a summary of several.

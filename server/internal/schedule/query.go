@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -56,8 +57,24 @@ var eligibilityColumns = []string{"id", "display_name", "position_ids", "active"
 
 // LoadQualifiedMembers returns the active members who hold one of positionIDs, with extraColumns and those that FindConflict reads.
 func LoadQualifiedMembers(tx *database.Tx, positionIDs model.IDList, extraColumns ...string) ([]model.Member, error) {
-	return database.FindAll[model.Member](
-		tx.Query().Select(slices.Concat(eligibilityColumns, extraColumns)).Where("active AND position_ids && ?", positionIDs))
+	return database.FindAll[model.Member](queryQualifiedMembers(tx, positionIDs).Select(slices.Concat(eligibilityColumns, extraColumns)))
+}
+
+// LoadEligibleMemberIDs returns the members who can work shift, without loading their rows.
+func LoadEligibleMemberIDs(tx *database.Tx, shift model.Shift) ([]uuid.UUID, error) {
+	availability, err := LoadOrganizationAvailability(tx, shift)
+	if err != nil {
+		return nil, err
+	}
+	var qualifiedIDs []uuid.UUID
+	if err := queryQualifiedMembers(tx, model.IDList{shift.PositionID}).Pluck("id", &qualifiedIDs).Error; err != nil {
+		return nil, fmt.Errorf("load members with position id=%s: %w", shift.PositionID, err)
+	}
+	return lo.Without(qualifiedIDs, availability.ListUnavailableMemberIDs(shift)...), nil
+}
+
+func queryQualifiedMembers(tx *database.Tx, positionIDs model.IDList) *gorm.DB {
+	return tx.Query().Model(&model.Member{}).Where("active AND position_ids && ?", positionIDs)
 }
 
 // LoadMembersForEligibility returns members by id, with only the columns that FindConflict reads.

@@ -42,15 +42,6 @@ func loadEligibleMemberIDs(tx *database.Tx, request model.SwapRequest) ([]uuid.U
 	if err != nil {
 		return nil, err
 	}
-	members, err := schedule.LoadQualifiedMembers(tx, model.IDList{shift.PositionID})
-	if err != nil {
-		return nil, err
-	}
-	availability, err := schedule.LoadOrganizationAvailability(tx, shift)
-	if err != nil {
-		return nil, err
-	}
-	return lo.FilterMap(members, func(member model.Member, _ int) (uuid.UUID, bool) {
-		return member.ID, member.ID != request.RequesterID && availability.FindConflict(member, shift) == nil
-	}), nil
+	memberIDs, err := schedule.LoadEligibleMemberIDs(tx, shift)
+	return lo.Without(memberIDs, request.RequesterID), err
 }

@@ -11,7 +11,6 @@ const timecard = {
     {
       date: '2027-01-16',
       workedMinutes: 0,
-      timeOffMinutes: 0,
       punches: [storedIn],
     },
   ],
@@ -43,4 +42,17 @@ it('shows a punch once when it is both stored and waiting', () => {
   );
 
   expect(day.pairs).toEqual([{ in: storedIn }]);
+});
+
+it("adds up a day's time-off lines", () => {
+  const payLines = [
+    { date: '2027-01-15', category: 'time_off', minutes: 480 },
+    { date: '2027-01-16', category: 'regular', minutes: 300 },
+    { date: '2027-01-16', category: 'time_off', minutes: 120 },
+    { date: '2027-01-16', category: 'time_off', minutes: 60 },
+  ];
+
+  const [day] = buildShownDays(timecard, [], 'America/Chicago', payLines);
+
+  expect(day.timeOffMinutes).toBe(180);
 });

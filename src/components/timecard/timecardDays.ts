@@ -1,5 +1,10 @@
 import { countPunchMinutes } from '@/components/clock/wallClock';
-import type { Punch, PunchKind, Timecard } from '@/services/api/schema';
+import type {
+  PayLine,
+  Punch,
+  PunchKind,
+  Timecard,
+} from '@/services/api/schema';
 import { isWaiting, type QueueEntry } from '@/services/punchQueue/entryStore';
 import { type CalendarDate, getDate } from '@/utils/dates';
 
@@ -56,6 +61,7 @@ export function buildShownDays(
   timecard: Timecard,
   entries: QueueEntry[],
   timeZone: string,
+  payLines: PayLine[] = [],
 ): ShownDay[] {
   const storedPunches = timecard.days.flatMap((day) => day.punches);
   // After a lost response a punch is both stored and waiting.
@@ -74,21 +80,21 @@ export function buildShownDays(
     },
   );
 
-  return timecard.days.map(
-    ({ date, workedMinutes, timeOffMinutes, replacedPunches = [] }) => {
-      const pairs = datedPairs
-        .filter((item) => item.date === date)
-        .map((item) => item.pair);
-      const unsentMinutes = pairs
-        .filter((pair) => !isStoredPunch(pair.out))
-        .reduce((sum, pair) => sum + (countPairMinutes(pair) ?? 0), 0);
-      return {
-        date,
-        pairs,
-        replacedPunches,
-        timeOffMinutes,
-        workedMinutes: workedMinutes + unsentMinutes,
-      };
-    },
-  );
+  return timecard.days.map(({ date, workedMinutes, replacedPunches = [] }) => {
+    const pairs = datedPairs
+      .filter((item) => item.date === date)
+      .map((item) => item.pair);
+    const unsentMinutes = pairs
+      .filter((pair) => !isStoredPunch(pair.out))
+      .reduce((sum, pair) => sum + (countPairMinutes(pair) ?? 0), 0);
+    return {
+      date,
+      pairs,
+      replacedPunches,
+      timeOffMinutes: payLines
+        .filter((line) => line.date === date && line.category === 'time_off')
+        .reduce((sum, line) => sum + line.minutes, 0),
+      workedMinutes: workedMinutes + unsentMinutes,
+    };
+  });
 }

@@ -178,6 +178,7 @@ export function TimecardScreen({
               timecard,
               memberId ? [] : entries,
               organization.timeZone,
+              overtime?.lines,
             ),
           )
         }

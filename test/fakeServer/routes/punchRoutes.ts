@@ -48,7 +48,6 @@ export function addPunchRoutes(server: FakeServer): void {
         memberId: member.id,
         date,
         workedMinutes: 0,
-        timeOffMinutes: 0,
         exceptions: [],
         punches: listOwnPunches().filter(
           (punch) => getDate(punch.deviceTime, organization.timeZone) === date,
