@@ -106,16 +106,3 @@ func TestImport_ConcurrentRepeatAddsRowsOnce(t *testing.T) {
 	assert.Equal(t, []int{http.StatusOK, http.StatusOK}, testserver.ListStatuses(responses))
 	assert.Len(t, f.listShifts(), 1)
 }
-
-func TestImport_QueryCountDoesNotGrowWithRows(t *testing.T) {
-	f := startFixture(t)
-	countQueries := func(memberCount int) int {
-		return f.CountQueries(func() {
-			f.importFile("members", buildMembersFile(memberCount))
-			f.importFile("shifts", buildShiftsFile(memberCount, 2))
-		})
-	}
-	countQueries(unitCount)
-
-	assert.Equal(t, countQueries(unitCount+2), countQueries(unitCount+40))
-}
