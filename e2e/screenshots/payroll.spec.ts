@@ -163,3 +163,33 @@ test('a change after the previous export', async ({
     .waitFor();
   await capture('payroll-previous-period');
 });
+
+test('time off that may be overpaid', async ({ backend, phone, capture }) => {
+  await phone.setClock('01-18 09:00');
+  const { admin, createMember } = await backend.createOrganization();
+  const dana = await createMember('Dana Whitlock');
+  const { id: ptoTypeId } = await admin.post('/pto-types', {
+    name: 'Vacation',
+    unit: 'days',
+  });
+  const memberPath = `/members/${dana.member.id}`;
+  await admin.post(`${memberPath}/pto-adjustments`, {
+    ptoTypeId,
+    amount: 2,
+    reason: 'Opening balance',
+  });
+  const request = await dana.post('/timeoff', {
+    ptoTypeId,
+    startDate: '2027-01-11',
+    endDate: '2027-01-12',
+  });
+  await admin.post(`/timeoff/${request.id}/approve`);
+  await createPunch(dana, 'in', '01-11 07:00');
+  await createPunch(dana, 'out', '01-11 15:00');
+  await admin.send('PATCH', memberPath, { active: false });
+
+  await phone.launchAs(admin);
+  await phone.openAdminTile('timecards');
+  await phone.tapButton('Dana Whitlock');
+  await capture('payroll-timecard-time-off');
+});

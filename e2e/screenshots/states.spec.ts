@@ -52,6 +52,12 @@ test.describe('a scheduled worker', () => {
   });
 
   test('failure with a cache', async ({ phone, page, capture, t }) => {
+    // A response is shown before it is stored.
+    await page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) =>
+        /"schedule".*"from":"2027-01-01/.test(key),
+      ),
+    );
     await page.route('**/shifts?*', respondUnavailable);
     await page.reload();
     await expect(

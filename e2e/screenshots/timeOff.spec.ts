@@ -18,7 +18,7 @@ test('time off as a worker', async ({ backend, phone, capture, t }) => {
   await capture('timeOff-ledger');
   await phone.tapButton(t('timeOff.ledger.causes.approval'));
   await capture('timeOff-approved');
-  await phone.tapButton(t('common.requestActions.cancel'));
+  await phone.tapButton(t('timeOff.card.cancelApproved'));
   await capture('timeOff-cancel');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('common.back'));

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
 import { maxFontScale, textVariants, useTheme } from '@/theme';
 import { getTextColor, type TextColor } from './AppText';
@@ -24,6 +24,7 @@ export function Icon({
       name={name}
       size={size}
       color={getTextColor(useTheme(), color)}
+      style={styles.icon}
       aria-hidden
     />
   );
@@ -43,3 +44,5 @@ export function LeadingIcon({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -16,7 +16,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProblemText } from '@/hooks/useProblemText';
 import { usePtoType } from '@/hooks/usePtoTypes';
 import type { TimeOffRequest } from '@/services/api/schema';
-import { joinDetails } from '@/utils/text';
 import { AffectedShifts } from './AffectedShifts';
 import { BalanceLeftRow } from './BalanceLeftRow';
 import { getPtoAppearance } from './ptoAppearance';
@@ -32,6 +31,7 @@ export function TimeOffCard({ request, onPress }: TimeOffCardProps): ReactNode {
   const { t } = useTranslation();
   const { describeBlockedReason } = useProblemText();
   const { name: ptoTypeName } = usePtoType(request.ptoTypeId);
+  const summary = useRequestSummary(request);
   const isOwn = useCurrentMember().id === request.memberId;
   const isPending = request.status === 'pending';
 
@@ -45,7 +45,7 @@ export function TimeOffCard({ request, onPress }: TimeOffCardProps): ReactNode {
         )
       }
       title={isOwn ? ptoTypeName : request.memberName}
-      subtitle={joinDetails(!isOwn && ptoTypeName, useRequestSummary(request))}
+      subtitle={isOwn ? summary : `${ptoTypeName}\n${summary}`}
       status={request.status}
       onPress={onPress}
     >
