@@ -24,7 +24,8 @@ CREATE TABLE notification_preferences (
     organization_id uuid NOT NULL REFERENCES organizations,
     categories jsonb NOT NULL,
     reminder_offset_min integer NOT NULL CHECK (reminder_offset_min IN (0, 15, 30, 60, 120)),
-    language text NOT NULL
+    language text NOT NULL,
+    uses_24_hour_clock boolean NOT NULL
 );
 
 -- A session is one sign-in on one phone, so revoking it ends that phone's pushes.

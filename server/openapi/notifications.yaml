@@ -112,7 +112,7 @@ components:
       enum: [ 0, 15, 30, 60, 120 ]
     Preferences:
       type: object
-      required: [ memberId, categories, reminderOffsetMin, pushTokens, language ]
+      required: [ memberId, categories, reminderOffsetMin, pushTokens, language, uses24HourClock ]
       properties:
         memberId: { type: string, format: uuid }
         categories:
@@ -122,6 +122,7 @@ components:
         reminderOffsetMin: { $ref: '#/components/schemas/ReminderOffset' }
         pushTokens: { type: array, items: { type: string } }
         language: { $ref: '#/components/schemas/Language' }
+        uses24HourClock: { type: boolean, description: The format of times in notifications. }
     PreferencesInput:
       type: object
       properties:
@@ -132,6 +133,7 @@ components:
           additionalProperties: { type: boolean }
         reminderOffsetMin: { $ref: '#/components/schemas/ReminderOffset' }
         language: { $ref: '#/components/schemas/Language' }
+        uses24HourClock: { type: boolean, description: The format of times in notifications. }
     Notification:
       type: object
       required: [ id, category, title, body, recordType, recordId, createdAt, readAt ]

@@ -24,14 +24,13 @@ var localeFiles embed.FS
 var bundle = loadBundle()
 
 type dateFormat struct {
-	locale         monday.Locale
-	dateLayout     string
-	dateTimeLayout string
+	locale     monday.Locale
+	dateLayout string
 }
 
 var dateFormats = map[api.Language]dateFormat{
-	api.LanguageEn: {locale: monday.LocaleEnUS, dateLayout: "Mon, Jan 2", dateTimeLayout: "Mon, Jan 2, 15:04"},
-	api.LanguageEs: {locale: monday.LocaleEsES, dateLayout: "Mon 2 Jan", dateTimeLayout: "Mon 2 Jan, 15:04"},
+	api.LanguageEn: {locale: monday.LocaleEnUS, dateLayout: "Mon, Jan 2"},
+	api.LanguageEs: {locale: monday.LocaleEsES, dateLayout: "Mon 2 Jan"},
 }
 
 func loadBundle() *i18n.Bundle {
@@ -60,7 +59,8 @@ func FormatDate(userLanguage api.Language, date orgtime.Date) string {
 }
 
 // FormatInstant returns the date and wall-clock time of instant in location.
-func FormatInstant(userLanguage api.Language, instant time.Time, location *time.Location) string {
+func FormatInstant(userLanguage api.Language, uses24HourClock bool, instant time.Time, location *time.Location) string {
 	format := dateFormats[userLanguage]
-	return monday.Format(instant.In(location), format.dateTimeLayout, format.locale)
+	timeLayout := lo.Ternary(uses24HourClock, "15:04", "3:04 PM")
+	return monday.Format(instant.In(location), format.dateLayout+", "+timeLayout, format.locale)
 }

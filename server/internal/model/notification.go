@@ -37,13 +37,14 @@ type NotificationParams struct {
 	EndDate      orgtime.Date `json:"endDate,omitzero"`
 }
 
-// NotificationPreference is a member's choice of pushes, reminder offset and language.
+// NotificationPreference is a member's choice of pushes, reminder offset and locale.
 type NotificationPreference struct {
 	MemberID          uuid.UUID `gorm:"primaryKey"`
 	OrganizationID    uuid.UUID
 	Categories        map[api.NotificationCategory]bool `gorm:"serializer:json"`
 	ReminderOffsetMin api.ReminderOffset
 	Language          api.Language
+	Uses24HourClock   bool `gorm:"column:uses_24_hour_clock"`
 }
 
 // NewNotificationPreference returns the preferences that a member starts with.
@@ -62,6 +63,7 @@ func NewNotificationPreference(organizationID, memberID uuid.UUID) NotificationP
 		},
 		ReminderOffsetMin: api.ReminderOffsetN60,
 		Language:          api.LanguageEn,
+		Uses24HourClock:   true,
 	}
 }
 

@@ -35,15 +35,15 @@ func (s *Service) ListNotifications(ctx context.Context, actor authorization.Act
 	}
 	items := make([]api.Notification, len(rows))
 	for index, row := range rows {
-		if items[index], err = toAPINotification(row, preference.Language, tx.Location()); err != nil {
+		if items[index], err = toAPINotification(row, preference, tx.Location()); err != nil {
 			return api.NotificationList{}, err
 		}
 	}
 	return api.NotificationList{Items: items, NextCursor: nextCursor}, nil
 }
 
-func toAPINotification(row model.Notification, language api.Language, location *time.Location) (api.Notification, error) {
-	text, err := renderText(row.Kind, row.Params, language, location)
+func toAPINotification(row model.Notification, preference model.NotificationPreference, location *time.Location) (api.Notification, error) {
+	text, err := renderText(row.Kind, row.Params, preference, location)
 	return api.Notification{
 		ID:         row.ID,
 		Category:   row.Category,

@@ -34,6 +34,16 @@ func TestListNotifications_FollowsLaterLanguageChange(t *testing.T) {
 	assert.Contains(t, listNotifications(dana)[0].Body, "Lun 11 ene, 07:00")
 }
 
+func TestListNotifications_Follows12HourClock(t *testing.T) {
+	t.Parallel()
+	server, dana := startWithMember(t)
+	server.CreateShift(dana, "01-11 19:00", "01-12 07:00")
+
+	dana.Put("/prefs", testserver.JSON{"language": "es", "uses24HourClock": false}).RequireSuccess()
+
+	assert.Contains(t, listNotifications(dana)[0].Body, "Lun 11 ene, 7:00 PM")
+}
+
 func TestListNotifications_PagesNewestFirst(t *testing.T) {
 	t.Parallel()
 	server, dana := startWithMember(t)

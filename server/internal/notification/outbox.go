@@ -83,7 +83,7 @@ func (s *Service) buildMessages(tx *database.Tx, rows []model.Notification) ([]p
 		if !isActive || !isAllowed || !recipient.preference.Categories[row.Category] {
 			continue
 		}
-		text, err := renderText(row.Kind, row.Params, recipient.preference.Language, tx.Location())
+		text, err := renderText(row.Kind, row.Params, recipient.preference, tx.Location())
 		if err != nil {
 			// Returning the error would undo the claim and block the outbox on this row.
 			s.logger.Error("push text cannot be rendered", "notificationId", row.ID, "error", err)

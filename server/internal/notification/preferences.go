@@ -49,6 +49,7 @@ func (s *Service) UpdatePreferences(ctx context.Context, actor authorization.Act
 func applyInput(preference model.NotificationPreference, input api.PreferencesInput) (model.NotificationPreference, error) {
 	api.PatchField(&preference.ReminderOffsetMin, input.ReminderOffsetMin)
 	api.PatchField(&preference.Language, input.Language)
+	api.PatchField(&preference.Uses24HourClock, input.Uses24HourClock)
 	preference.Categories = maps.Clone(preference.Categories)
 	for name, isEnabled := range lo.FromPtr(input.Categories) {
 		category := api.NotificationCategory(name)
@@ -61,18 +62,18 @@ func applyInput(preference model.NotificationPreference, input api.PreferencesIn
 	return preference, nil
 }
 
-// savePreference writes nothing for an unchanged preference, because the app sends its language whenever it opens.
+// savePreference writes nothing for an unchanged preference, because the app sends its locale whenever it opens.
 func savePreference(tx *database.Tx, current, updated model.NotificationPreference) error {
-	changesLanguage := current.Language != updated.Language
+	changesLocale := current.Language != updated.Language || current.Uses24HourClock != updated.Uses24HourClock
 	changesDelivery := current.ReminderOffsetMin != updated.ReminderOffsetMin || !maps.Equal(current.Categories, updated.Categories)
-	if !changesLanguage && !changesDelivery {
+	if !changesLocale && !changesDelivery {
 		return nil
 	}
 	if err := database.Upsert(tx, updated); err != nil {
 		return err
 	}
 	tx.PublishToMembers(api.LiveTopicPreferences, updated.MemberID)
-	if changesLanguage {
+	if changesLocale {
 		tx.PublishToMembers(api.LiveTopicNotifications, updated.MemberID)
 	}
 	if !changesDelivery {
@@ -99,6 +100,7 @@ func loadAPIPreferences(tx *database.Tx, preference model.NotificationPreference
 		Categories:        lo.MapKeys(preference.Categories, func(_ bool, category api.NotificationCategory) string { return string(category) }),
 		ReminderOffsetMin: preference.ReminderOffsetMin,
 		Language:          preference.Language,
+		Uses24HourClock:   preference.Uses24HourClock,
 		PushTokens:        lo.Map(tokens, func(token model.PushToken, _ int) string { return token.Token }),
 	}, err
 }

@@ -24,6 +24,7 @@ func TestGetPreferences_ReturnsDefaults(t *testing.T) {
 		Categories:        map[string]bool{"open_shift": true, "swap": true, "bid": true, "event": true, "pto": true, "message": true, "reminder": true},
 		ReminderOffsetMin: 60,
 		Language:          api.LanguageEn,
+		Uses24HourClock:   true,
 		PushTokens:        []string{},
 	}, getPreferences(dana))
 }

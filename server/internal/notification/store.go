@@ -68,7 +68,7 @@ func Store(tx *database.Tx, drafts ...Draft) error {
 // validateDrafts refuses a kind without text, because one such row would make its member's list unreadable.
 func validateDrafts(tx *database.Tx, drafts []Draft) error {
 	for _, draft := range lo.UniqBy(drafts, func(draft Draft) string { return draft.Kind }) {
-		if _, err := renderText(draft.Kind, draft.Params, api.LanguageEn, tx.Location()); err != nil {
+		if _, err := renderText(draft.Kind, draft.Params, model.NotificationPreference{Language: api.LanguageEn}, tx.Location()); err != nil {
 			return err
 		}
 	}

@@ -4,15 +4,15 @@ import (
 	"strings"
 	"time"
 
-	"turnout/server/internal/api"
 	"turnout/server/internal/localization"
 	"turnout/server/internal/model"
 )
 
 type renderedText struct{ title, body string }
 
-func renderText(kind string, params model.NotificationParams, language api.Language, location *time.Location) (renderedText, error) {
-	start := localization.FormatInstant(language, params.Start, location)
+func renderText(kind string, params model.NotificationParams, preference model.NotificationPreference, location *time.Location) (renderedText, error) {
+	language := preference.Language
+	start := localization.FormatInstant(language, preference.Uses24HourClock, params.Start, location)
 	data := map[string]any{
 		"MemberName":   params.MemberName,
 		"UnitName":     params.UnitName,

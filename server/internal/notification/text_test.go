@@ -55,7 +55,7 @@ func TestRenderText_RendersEveryKindInBothLanguages(t *testing.T) {
 			t.Run(fmt.Sprintf("%s/%s/count=%d", kind, language, count), func(t *testing.T) {
 				params := model.NotificationParams{MemberName: "Dana", UnitName: "Station 1", PositionName: "Paramedic", Title: "Drill", Count: count}
 
-				text, err := renderText(kind, params, language, time.UTC)
+				text, err := renderText(kind, params, model.NotificationPreference{Language: language}, time.UTC)
 
 				require.NoError(t, err)
 				assert.NotEmpty(t, text.title)

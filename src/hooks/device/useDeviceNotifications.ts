@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useLanguageSync } from '@/hooks/resources/usePreferences';
+import { useLocaleSync } from '@/hooks/resources/usePreferences';
 import { buildTapAction } from '@/navigation/notificationLinks';
 import { usePushRegistration } from './usePushRegistration';
 import { useReminderScheduling } from './useReminders';
@@ -10,7 +10,7 @@ import { useReminderScheduling } from './useReminders';
 export function useDeviceNotifications(): void {
   const { reminders } = useServices();
   const navigation = useNavigation();
-  useLanguageSync();
+  useLocaleSync();
   usePushRegistration();
   useReminderScheduling();
 

@@ -38,18 +38,20 @@ export function useUpdatePreferences(): MutationResult<void, PreferencesInput> {
 }
 
 /**
- * Sends this phone's language whenever the app opens, so pushes and mail follow the phone last used.
+ * Sends this phone's locale whenever the app opens, so pushes and mail follow the phone last used.
  * It does not react to the server's value, or two phones would overwrite each other without end.
  */
-export function useLanguageSync(): void {
+export function useLocaleSync(): void {
   const api = useApi();
-  const { language } = useDisplaySettings();
+  const { language, uses24HourClock } = useDisplaySettings();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     // After a failure, the next return to the foreground tries again.
     if (isForeground && isOnline)
-      void Promise.allSettled([api.PUT('/prefs', { body: { language } })]);
-  }, [api, language, isForeground, isOnline]);
+      void Promise.allSettled([
+        api.PUT('/prefs', { body: { language, uses24HourClock } }),
+      ]);
+  }, [api, language, uses24HourClock, isForeground, isOnline]);
 }

@@ -11,6 +11,7 @@ export function addPreferenceRoutes(server: FakeServer): void {
       ]),
     ),
     reminderOffsetMin: 60,
+    uses24HourClock: true,
     pushTokens: [],
     language: 'en',
   };

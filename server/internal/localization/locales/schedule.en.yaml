@@ -15,7 +15,7 @@ notification:
       other: '{{.Count}} shifts were added, changed or removed.'
   shift_opened:
     title: Open shift
-    body: '{{.UnitName}} needs a {{.PositionName}} on {{.Start}}.'
+    body: '{{.UnitName}} has an open {{.PositionName}} shift on {{.Start}}.'
   shifts_opened:
     title: New open shifts
     body:
