@@ -45,7 +45,8 @@ CREATE TABLE events (
     end_at timestamptz NOT NULL CHECK (end_at > start_at),
     is_cancelled boolean NOT NULL
 );
-CREATE INDEX events_by_start ON events (organization_id, start_at, id);
+CREATE INDEX events_by_start ON events (organization_id, start_at, id, end_at);
+CREATE INDEX events_by_unit ON events USING gin (unit_ids) WITH (fastupdate = off);
 
 CREATE TABLE calendar_subscriptions (
     id uuid PRIMARY KEY,

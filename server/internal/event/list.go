@@ -32,7 +32,7 @@ func queryScheduledEvents(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
 
 // QueryMemberEvents starts a query for the events on member's schedule that intersect interval.
 func QueryMemberEvents(tx *database.Tx, member model.Member, interval orgtime.Interval) *gorm.DB {
-	return queryScheduledEvents(tx, interval).Where("cardinality(unit_ids) = 0 OR unit_ids && ?", member.UnitIDs)
+	return queryScheduledEvents(tx, interval).Where("unit_ids = '{}' OR unit_ids && ?", member.UnitIDs)
 }
 
 // ListEvents returns the scheduled events that intersect a range.

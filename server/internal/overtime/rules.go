@@ -56,7 +56,8 @@ func LoadRules(tx *database.Tx) ([]model.PayRule, error) {
 // LoadRuleHistories returns the history of each of memberIDs, with two queries.
 func LoadRuleHistories(tx *database.Tx, memberIDs model.IDList) (map[uuid.UUID]RuleHistory, error) {
 	// Rules are never deleted, so loading them second finds the rule of every assignment.
-	assignments, err := database.FindAll[model.PayRuleAssignment](tx.Query().Where("member_id = ANY(?)", memberIDs).Order("start_date"))
+	assignments, err := database.FindAll[model.PayRuleAssignment](
+		tx.Query().Select("member_id", "start_date", "pay_rule_id").Where("member_id = ANY(?)", memberIDs).Order("start_date"))
 	if err != nil {
 		return nil, err
 	}
