@@ -27,10 +27,10 @@ func (s *Service) ListRules(ctx context.Context, actor authorization.Actor) (api
 	if err != nil {
 		return api.PayRuleList{}, err
 	}
-	membersByRule, err := loadRuleMembers(tx)
+	memberCounts, err := countRuleMembers(tx)
 	return api.PayRuleList{Items: lo.Map(rules, func(rule model.PayRule, _ int) api.PayRule {
 		item := toAPIRule(rule)
-		item.MemberCount = new(len(membersByRule[rule.ID]))
+		item.MemberCount = new(memberCounts[rule.ID])
 		return item
 	})}, err
 }

@@ -149,6 +149,16 @@ func TestAssignRule_ReplacesLaterAssignments(t *testing.T) {
 	assert.Equal(t, []api.PayRuleMember{{ID: f.dana.ID, DisplayName: "Dana Whitlock", StartDate: new(orgtime.Date("2027-02-01"))}}, f.listRuleMembers(rule))
 }
 
+func TestListRuleMembers_EndsDefaultRuleBeforeNextAssignment(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	f.assignRule(f.createRule(), "2027-02-01", api.Audience{MemberIDs: &[]uuid.UUID{f.dana.ID}}).RequireSuccess()
+
+	expectedMember := api.PayRuleMember{ID: f.dana.ID, DisplayName: "Dana Whitlock", EndDate: new(orgtime.Date("2027-01-31"))}
+	assert.Contains(t, f.listRuleMembers(f.listRules()[0]), expectedMember)
+}
+
 func TestGetOnDuty_CountsMemberPaidFromScheduleAsOnDuty(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

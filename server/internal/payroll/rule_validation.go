@@ -58,8 +58,8 @@ func validateRule(tx *database.Tx, rule, previous model.PayRule) error {
 	if !rule.Archived || previous.Archived {
 		return nil
 	}
-	membersByRule, err := loadRuleMembers(tx)
-	if rule.IsDefault() || len(membersByRule[rule.ID]) > 0 {
+	memberCounts, err := countRuleMembers(tx)
+	if rule.IsDefault() || memberCounts[rule.ID] > 0 {
 		return apperror.Conflict("pay_rule_in_use", "pay rule id=%s is the default or has members", rule.ID)
 	}
 	return err
