@@ -67,7 +67,8 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `go -C server run ./dev -reset -database turnout_e2e_${port} -preview ../dev/dist`,
+    // A recurring job would expire the demo's requests while a test has moved the clock ahead.
+    command: `go -C server run ./dev -reset -jobs=false -database turnout_e2e_${port} -preview ../dev/dist`,
     url: `${baseURL}/readyz`,
     timeout: 600_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 3000 },

@@ -30,6 +30,7 @@ var (
 	databaseName     = flag.String("database", "", "database name; the one in DATABASE_URL by default")
 	shouldReset      = flag.Bool("reset", false, "drop the database first")
 	shouldLoadDemo   = flag.Bool("demo", true, "load the demo data into a new database")
+	shouldRunJobs    = flag.Bool("jobs", true, "run the recurring jobs")
 	previewDirectory = flag.String("preview", "", "directory of an exported browser preview to serve at /")
 )
 
@@ -63,6 +64,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	server.SkipRecurringJobs = !*shouldRunJobs
 	routes.auth = server.Services.Auth
 	server.Handler = routes.wrapHandler(server.Handler, *previewDirectory)
 

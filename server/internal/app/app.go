@@ -39,6 +39,8 @@ type App struct {
 	Metrics  *metrics.Registry
 	// Handler is what Serve serves. An entry point may wrap it first.
 	Handler http.Handler
+	// SkipRecurringJobs is for a caller that moves the clock, whose jobs would act on every organization at that time.
+	SkipRecurringJobs bool
 
 	config      config.Config
 	logger      *slog.Logger

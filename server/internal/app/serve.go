@@ -26,7 +26,9 @@ func (a *App) Serve(ctx context.Context) error {
 		})
 	}
 	group.Go(func() error { return a.outboxQueue.Run(ctx) })
-	group.Go(func() error { return jobs.RunRecurringJobs(ctx, a.Services, a.logger) })
+	if !a.SkipRecurringJobs {
+		group.Go(func() error { return jobs.RunRecurringJobs(ctx, a.Services, a.logger) })
+	}
 	result := make(chan error, 1)
 	go func() { result <- group.Wait() }()
 
