@@ -16,7 +16,7 @@ import {
   saveSession,
   type Session,
 } from '@/services/sessionStore';
-import { revokeSignedOutToken } from '@/services/signOut';
+import { revokeSignedOutToken, revokeToken } from '@/services/signOut';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -91,7 +91,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
           clearSession(),
           ...listenerResults,
         ]);
-        await Promise.allSettled([revokeSignedOutToken(services)]);
+        await Promise.allSettled([revokeToken(services, session.token)]);
       },
       addSignOutListener(listener) {
         signOutListeners.add(listener);

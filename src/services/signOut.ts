@@ -3,12 +3,13 @@ import { ApiError } from './api/errors';
 import type { Services } from './types';
 
 /**
- * Ends the session of the last sign-out on the server, and with it the pushes to this phone.
- * Rejects, and keeps the token for another attempt, when the server is unreachable or failing.
+ * Ends the session of `token` on the server, and with it the pushes to this phone.
+ * Rejects, and keeps the stored token for another attempt, when the server is unreachable or failing.
  */
-export async function revokeSignedOutToken(services: Services): Promise<void> {
-  const token = await services.signedOutTokenStore.getToken();
-  if (!token) return;
+export async function revokeToken(
+  services: Services,
+  token: string,
+): Promise<void> {
   try {
     const { response } = await createApiClient(services, { token }).POST(
       '/auth/sign-out',
@@ -21,4 +22,10 @@ export async function revokeSignedOutToken(services: Services): Promise<void> {
     if (!hasSessionEnded) throw error;
   }
   await services.signedOutTokenStore.removeToken();
+}
+
+/** Repeats the revocation of a sign-out that did not reach the server. */
+export async function revokeSignedOutToken(services: Services): Promise<void> {
+  const token = await services.signedOutTokenStore.getToken();
+  if (token) await revokeToken(services, token);
 }

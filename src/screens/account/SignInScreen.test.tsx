@@ -203,6 +203,23 @@ it('names an unsent punch before and after signing out', async () => {
   ).toBeVisible();
 });
 
+it('revokes the token at sign-out when the secure store cannot be written', async () => {
+  const context = createTestContext();
+  const { server, services } = context;
+  await saveSession(services, { token: 'token-dana', memberId: 'dana' });
+  jest
+    .spyOn(services.signedOutTokenStore, 'setToken')
+    .mockRejectedValue(new Error('write failed'));
+  await launchApp(context);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await waitFor(() =>
+    expect(server.listRequests('post', '/auth/sign-out')).toHaveLength(1),
+  );
+});
+
 describe('after a sign-out without a connection', () => {
   async function signOutOffline() {
     const context = createTestContext();
