@@ -32,6 +32,7 @@ func queryScheduledEvents(tx *database.Tx, interval orgtime.Interval) *gorm.DB {
 
 // QueryMemberEvents starts a query for the events on member's schedule that intersect interval.
 func QueryMemberEvents(tx *database.Tx, member model.Member, interval orgtime.Interval) *gorm.DB {
+	// events_by_unit serves both operators; cardinality(unit_ids) = 0 would scan the organization's events.
 	return queryScheduledEvents(tx, interval).Where("unit_ids = '{}' OR unit_ids && ?", member.UnitIDs)
 }
 

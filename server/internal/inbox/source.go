@@ -82,6 +82,7 @@ func newTimeOffSource() source {
 }
 
 // newMemberSource describes a table whose requests the approvers of the member's units decide.
+// Its unitCondition uses ANY(ARRAY(...)), which unlike IN can use an index inside an OR.
 func newMemberSource(kind api.InboxItemKind, table string) source {
 	return source{
 		kind:               kind,

@@ -58,6 +58,7 @@ func (s *Service) ListCrewCandidates(ctx context.Context, actor authorization.Ac
 		return api.CrewCandidateList{}, err
 	}
 	tx := s.store.Read(ctx, actor.Scope())
+	// NOT IN reads the memberships once, not once for each member.
 	memberships := queryMembershipsFrom(tx, params.StartDate).Select("member_id")
 	query := tx.Query().Select("id", "display_name", "sort_name", "unit_ids", "position_ids").Where("active AND id NOT IN (?)", memberships)
 	members, nextCursor, err := database.MemberNameOrder.FindPage(query, params.Cursor, params.Limit)
